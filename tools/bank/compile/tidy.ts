@@ -1,0 +1,9 @@
+import { isUnitSymbol, NO_BREAK_SPACE } from '../calc/units';
+
+/** Drops blank lines, and keeps each number on one line with its unit. */
+export const tidy = (text: string): string =>
+  text
+    .replace(/\n{2,}/g, '\n')
+    .replace(/(\d) ([A-Za-zΩμ°]+)/g, (whole, digit, word) =>
+      isUnitSymbol(word) ? digit + NO_BREAK_SPACE + word : whole,
+    );

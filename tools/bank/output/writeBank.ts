@@ -1,0 +1,66 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { CompiledBank } from '../compile/compileBank';
+import { assetNameOf } from '../figures/readFigure';
+import { renderPng } from '../figures/render';
+import type { CompiledTopic } from '../model';
+import { indexOf } from './bankIndex';
+
+export function writeFile(file: string, data: string | Buffer): string {
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, data);
+  return file;
+}
+
+/** The module that hands the bank to the app. Vite loads its imports lazily; Metro embeds them. */
+function loaderOf(topics: CompiledTopic[]): string {
+  const figures = topics.flatMap(topic =>
+    topic.figures.map(figure => ({
+      ...figure,
+      asset: assetNameOf(topic.id, figure),
+    })),
+  );
+  return [
+    "import type { BankSource } from '../../src/services/bank/types';",
+    ...figures.map(
+      ({ asset }, index) => `import figure${index} from './figures/${asset}';`,
+    ),
+    '',
+    'export const bundledBank: BankSource = {',
+    "  index: () => import('./index.json'),",
+    '  topics: {',
+    ...topics.map(
+      ({ id }) => `    '${id}': () => import('./topics/${id}.json'),`,
+    ),
+    '  },',
+    '  figures: {',
+    ...figures.map(
+      ({ asset, width, height }, index) =>
+        `    '${asset}': { source: figure${index}, aspectRatio: ${width} / ${height} },`,
+    ),
+    '  },',
+    '};',
+    '',
+  ].join('\n');
+}
+
+export function writeBank(bank: CompiledBank, dir: string): void {
+  rmSync(dir, { recursive: true, force: true });
+  writeFile(path.join(dir, 'index.json'), JSON.stringify(indexOf(bank)));
+  writeFile(path.join(dir, 'bundledBank.ts'), loaderOf(bank.topics));
+  for (const { id, problems, figures } of bank.topics) {
+    const questions = problems.flatMap(({ variants }) =>
+      variants.map(({ question }) => question),
+    );
+    writeFile(
+      path.join(dir, 'topics', `${id}.json`),
+      JSON.stringify(questions),
+    );
+    figures.forEach(figure =>
+      writeFile(
+        path.join(dir, 'figures', assetNameOf(id, figure)),
+        renderPng(figure.svg, bank.symbols),
+      ),
+    );
+  }
+}
