@@ -62,3 +62,6 @@ export const questionIdOf = (topicId: string, number: number): string =>
 
 export const topicIdOf = (questionId: string): string =>
   questionId.slice(0, -NUMBER_WIDTH - 1);
+
+export const numberOf = (questionId: string): number =>
+  Number(questionId.slice(-NUMBER_WIDTH));

@@ -1,0 +1,18 @@
+export const distinct = <T>(items: T[]): T[] => [...new Set(items)];
+
+/** The value that every item is, or null. */
+export const soleOf = <T>(items: T[]): T | null =>
+  distinct(items).length === 1 ? items[0] : null;
+
+export const chunksOf = <T>(items: T[], size: number): T[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+export const pickKeys = <T>(
+  record: Record<string, T>,
+  keep: (key: string) => boolean,
+): Record<string, T> =>
+  Object.keys(record).every(keep)
+    ? record
+    : Object.fromEntries(Object.entries(record).filter(([key]) => keep(key)));

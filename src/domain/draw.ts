@@ -1,0 +1,109 @@
+import { bookmarkedIds } from './bookmarks';
+import type { Catalog } from './catalog';
+import { distinct } from './collections';
+import { MAX_COUNT, MIN_COUNT } from './count';
+import { type Random, shuffle } from './random';
+import type { Bookmark, QuizRequest, Source, Stats } from './records';
+import { isMissed, statOf } from './stats';
+
+export interface DrawContext {
+  catalog: Catalog;
+  stats: Stats;
+  bookmarks: Bookmark[];
+  random: Random;
+}
+
+/** The Normal quiz that starts without Quiz Setup. */
+export const quickQuiz = (source: Source): QuizRequest => ({
+  source,
+  mode: 'normal',
+  requestedCount: source.kind === 'skill' ? MIN_COUNT : MAX_COUNT,
+  secondsPerQuestion: null,
+});
+
+/**
+ * Deals a pool at random: those that `leads` picks, then the unseen, then the
+ * rest. Among equals, problems that the quiz does not hold yet come first.
+ */
+function deal(
+  pool: string[],
+  { catalog, stats, random }: DrawContext,
+  leads: (id: string) => boolean = () => false,
+): string[] {
+  const held = new Map<string, number>();
+  return shuffle(pool, random)
+    .map(id => ({ id, tier: leads(id) ? 0 : statOf(stats, id) ? 2 : 1 }))
+    .sort((a, b) => a.tier - b.tier)
+    .map(card => {
+      const [problem] = catalog.casesOf(card.id);
+      const repeat = held.get(problem) ?? 0;
+      held.set(problem, repeat + 1);
+      return { ...card, repeat };
+    })
+    .sort((a, b) => a.tier - b.tier || a.repeat - b.repeat)
+    .map(({ id }) => id);
+}
+
+/** For each missed calculation that has any, its cases with other numbers. */
+export const otherCasesOf = (
+  missedIds: string[],
+  catalog: Catalog,
+): string[][] =>
+  distinct(missedIds.flatMap(id => catalog.casesOf(id).slice(0, 1)))
+    .map(problem =>
+      catalog.casesOf(problem).filter(id => !missedIds.includes(id)),
+    )
+    .filter(cases => cases.length > 0);
+
+function poolOf(source: Source, context: DrawContext): string[] {
+  const { catalog, stats, bookmarks } = context;
+  switch (source.kind) {
+    case 'topic':
+      return catalog
+        .idsOf(source.topicId)
+        .filter(id => !source.missedOnly || isMissed(stats, id));
+    case 'skill':
+      return catalog.idsOf(source.topicId, source.skill);
+    case 'examMissed':
+      return catalog
+        .topicsOf(source.examId)
+        .flatMap(({ id }) =>
+          poolOf({ kind: 'topic', topicId: id, missedOnly: true }, context),
+        );
+    case 'bookmarks':
+      return bookmarkedIds(bookmarks, source.examId, catalog);
+    case 'retryMissed':
+      return source.questionIds.filter(catalog.has);
+    case 'newNumbers':
+      return otherCasesOf(source.questionIds, catalog).map(
+        cases => deal(cases, context)[0],
+      );
+  }
+}
+
+/** The one draw that every quiz goes through. Empty when the pool is. */
+export function draw(
+  { source, mode, requestedCount }: QuizRequest,
+  context: DrawContext,
+): string[] {
+  const pool = poolOf(source, context);
+  if (mode !== 'vitali3' || source.kind !== 'topic' || pool.length === 0) {
+    return deal(pool, context).slice(0, requestedCount);
+  }
+  // A run always covers the whole topic, so one memorised question cannot farm a best.
+  return deal(
+    context.catalog.idsOf(source.topicId),
+    context,
+    id => source.missedOnly && isMissed(context.stats, id),
+  );
+}
+
+/** Another pass through a topic, which does not open with the question just asked. */
+export function reshuffle(
+  topicId: string,
+  lastId: string | undefined,
+  context: DrawContext,
+): string[] {
+  const ids = deal(context.catalog.idsOf(topicId), context);
+  return ids[0] === lastId ? [...ids.slice(1), ...ids.slice(0, 1)] : ids;
+}
