@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { compileBank } from '../compile/compileBank';
 import type { Faults } from '../fault';
-import { figureSheet } from '../figures/contactSheet';
+import { writeFigureSheets } from '../figures/contactSheet';
 import type { Symbols } from '../figures/symbols';
 import { blindItemOf, LETTERS } from '../ledger/blindPaper';
 import {
@@ -15,8 +15,12 @@ import { readSheet } from '../ledger/readSheet';
 import { vanishedIds } from '../ledger/verifyLedger';
 import type { CompiledTopic, Problem } from '../model';
 import { printProblem } from '../output/printProblem';
-import { writeFile } from '../output/writeBank';
-import { type Command, type Outcome, unlessFaulty } from './command';
+import {
+  type Command,
+  type Outcome,
+  unlessFaulty,
+  withFaults,
+} from './command';
 
 interface Check {
   topic: CompiledTopic;
@@ -36,7 +40,7 @@ const step =
     const { topics, symbols, faults } = compileBank(contentDir, [topicId]);
     const [topic] = topics;
     const ledger = topic && readLedger(topic, faults);
-    if (faults.list.length > 0) return unlessFaulty(faults, () => []);
+    if (faults.list.length > 0) return withFaults([], faults);
     return run({
       topic,
       ledger,
@@ -71,15 +75,18 @@ export const blind = step(({ topic, symbols, outDir, inState }) => {
     ...figure,
     name: `Figure ${index + 1}`,
   }));
-  const sheet =
-    figures.length > 0
-      ? [
-          `Figures: ${writeFile(path.join(outDir, 'sheets', `${topic.id}-blind.png`), figureSheet(numbered, symbols))}`,
-        ]
-      : [];
+  const sheets = writeFigureSheets(
+    path.join(outDir, 'sheets', `${topic.id}-blind`),
+    numbered,
+    symbols,
+  );
   return {
     ok: true,
-    lines: [`${problems.length} to solve.`, ...sheet, ...items],
+    lines: [
+      `${problems.length} to solve.`,
+      ...sheets.map(file => `Figures: ${file}`),
+      ...items,
+    ],
   };
 });
 

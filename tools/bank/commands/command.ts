@@ -11,10 +11,14 @@ export type Command = (
   words: string[],
 ) => Outcome | Promise<Outcome>;
 
-/** Fails with every fault, or else does what is left and succeeds with its lines. */
-export function unlessFaulty(faults: Faults, finish: () => string[]): Outcome {
-  const lines = faults.lines();
-  return lines.length > 0
-    ? { ok: false, lines: [...lines, `${lines.length} to mend.`] }
-    : { ok: true, lines: finish() };
+/** Prints the lines, then fails with every fault if there is any. */
+export function withFaults(lines: string[], faults: Faults): Outcome {
+  const found = faults.lines();
+  return found.length > 0
+    ? { ok: false, lines: [...lines, ...found, `${found.length} to mend.`] }
+    : { ok: true, lines };
 }
+
+/** Does what is left only if nothing is at fault. */
+export const unlessFaulty = (faults: Faults, finish: () => string[]): Outcome =>
+  withFaults(faults.list.length > 0 ? [] : finish(), faults);

@@ -1,19 +1,17 @@
 import path from 'node:path';
 import { compileBank } from '../compile/compileBank';
-import { figureSheet, symbolSheet } from '../figures/contactSheet';
+import { symbolSheet, writeFigureSheets } from '../figures/contactSheet';
 import { readSymbols } from '../figures/symbols';
 import { readLedger } from '../ledger/ledger';
 import { verifyLedger } from '../ledger/verifyLedger';
 import { printProblem } from '../output/printProblem';
 import { reportOf } from '../output/report';
-import { writeFile } from '../output/writeBank';
-import { type Command, unlessFaulty } from './command';
+import { writeFile } from '../output/writeFile';
+import { type Command, unlessFaulty, withFaults } from './command';
 
 export const check: Command = ({ contentDir }, topicIds) => {
   const bank = compileBank(contentDir, topicIds);
-  const report = reportOf(bank);
-  const { ok, lines } = unlessFaulty(bank.faults, () => []);
-  return { ok, lines: [report, ...lines] };
+  return withFaults([reportOf(bank)], bank.faults);
 };
 
 export const verify: Command = ({ contentDir }, topicIds) => {
@@ -35,19 +33,19 @@ export const show: Command = ({ contentDir }, [topicId = '', ...numbers]) => {
         numbers.length === 0 ||
         variants.some(({ number }) => numbers.map(Number).includes(number)),
     );
-  const { ok, lines } = unlessFaulty(faults, () => []);
-  return { ok, lines: [...problems.map(printProblem), ...lines] };
+  return withFaults(problems.map(printProblem), faults);
 };
 
 export const sheet: Command = ({ contentDir, outDir }, [topicId]) => {
-  const file = path.join(outDir, 'sheets', `${topicId ?? 'symbols'}.png`);
+  const stem = path.join(outDir, 'sheets', topicId ?? 'symbols');
   if (!topicId)
     return {
       ok: true,
-      lines: [writeFile(file, symbolSheet(readSymbols(contentDir)))],
+      lines: [writeFile(`${stem}.png`, symbolSheet(readSymbols(contentDir)))],
     };
   const { topics, symbols, faults } = compileBank(contentDir, [topicId]);
-  return unlessFaulty(faults, () => [
-    writeFile(file, figureSheet(topics[0].figures, symbols)),
-  ]);
+  const sound = topics
+    .flatMap(({ figures }) => figures)
+    .filter(({ file }) => !faults.list.some(fault => fault.file === file));
+  return withFaults(writeFigureSheets(stem, sound, symbols), faults);
 };

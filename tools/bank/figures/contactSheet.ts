@@ -1,4 +1,6 @@
+import { chunksOf } from '../../../src/domain/collections';
 import type { Figure } from '../model';
+import { writeFile } from '../output/writeFile';
 import { renderPng } from './render';
 import type { Symbols } from './symbols';
 
@@ -37,7 +39,7 @@ export function symbolSheet(symbols: Symbols): Buffer {
   return sheetOf(tiles, 110, 74, 10, symbols);
 }
 
-export function figureSheet(figures: Figure[], symbols: Symbols): Buffer {
+function figureSheet(figures: Figure[], symbols: Symbols): Buffer {
   const heightOf = (figure: Figure) => (320 * figure.height) / figure.width;
   const tiles = figures.map(figure => ({
     caption: figure.name,
@@ -45,3 +47,13 @@ export function figureSheet(figures: Figure[], symbols: Symbols): Buffer {
   }));
   return sheetOf(tiles, 340, Math.max(0, ...figures.map(heightOf)), 3, symbols);
 }
+
+/** Writes `<stem>-1.png` and onward, twelve figures to a sheet, and returns their paths. */
+export const writeFigureSheets = (
+  stem: string,
+  figures: Figure[],
+  symbols: Symbols,
+): string[] =>
+  chunksOf(figures, 12).map((page, index) =>
+    writeFile(`${stem}-${index + 1}.png`, figureSheet(page, symbols)),
+  );

@@ -20,6 +20,9 @@ const HEADINGS = [
 const spread = ({ problems, scores }: Guessing): string =>
   problems ? `${scores.map(Math.round).join(' / ')} of ${problems}` : '—';
 
+/** A line that only restates a value in another unit is no step. */
+const isWorking = (line: string): boolean => !/^\w+\s*(\||$)/.test(line);
+
 function rowOf(
   name: string,
   problems: Problem[],
@@ -33,7 +36,9 @@ function rowOf(
     problems.flatMap(({ variants }) => variants).length,
     problems.length,
     calculations.length,
-    calculations.filter(({ work }) => Object.keys(work).length > 1).length,
+    calculations.filter(
+      ({ work }) => Object.values(work).filter(isWorking).length > 1,
+    ).length,
     problems.filter(({ source }) => source.figure).length,
     spread(guessByLength(problems)),
     spread(guessByRank(problems)),

@@ -1,16 +1,11 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import path from 'node:path';
 import type { CompiledBank } from '../compile/compileBank';
 import { assetNameOf } from '../figures/readFigure';
 import { renderPng } from '../figures/render';
 import type { CompiledTopic } from '../model';
 import { indexOf } from './bankIndex';
-
-export function writeFile(file: string, data: string | Buffer): string {
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(file, data);
-  return file;
-}
+import { writeFile } from './writeFile';
 
 /** The module that hands the bank to the app. Vite loads its imports lazily; Metro embeds them. */
 function loaderOf(topics: CompiledTopic[]): string {
