@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  down: { flexGrow: 1 },
+  across: { alignItems: 'center' },
+});

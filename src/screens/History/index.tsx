@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/molecules/Notice';
+import { ListScreen } from '../../components/templates/ListScreen';
+import type { ScreenProps } from '../routes';
+import { AttemptRow } from './components/AttemptRow';
+import { useAttempts } from './hooks/useAttempts';
+
+export function HistoryScreen({
+  navigation,
+}: ScreenProps<'History'>): ReactElement {
+  const { attempts, isEmpty, loadMore, remove } = useAttempts();
+  return (
+    <ListScreen
+      title="History"
+      subtitle={
+        attempts.length > 0 ? 'Swipe a quiz left to delete it' : undefined
+      }
+      onBack={navigation.goBack}
+      items={attempts}
+      keyOf={attempt => attempt.id}
+      renderItem={attempt => (
+        <AttemptRow
+          attempt={attempt}
+          onOpen={() =>
+            navigation.navigate('Results', { attemptId: attempt.id })
+          }
+          onDelete={() => remove(attempt.id)}
+        />
+      )}
+      onEndReached={loadMore}
+    >
+      {isEmpty && (
+        <Notice
+          icon="history"
+          message="No quizzes yet. Pick a topic to start."
+        />
+      )}
+    </ListScreen>
+  );
+}

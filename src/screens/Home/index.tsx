@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/molecules/Notice';
+import { ScrollScreen } from '../../components/templates/ScrollScreen';
+import { useApp } from '../../context/AppContext';
+import { isOpen } from '../../domain/quiz';
+import { useScreenStore } from '../../hooks/useScreenStore';
+import type { ScreenProps } from '../routes';
+import { ContinueBanner } from './components/ContinueBanner';
+import { ExamCard } from './components/ExamCard';
+import { Logo } from './components/Logo';
+import { Shortcut } from './components/Shortcut';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { bank, quiz, shell } = useApp();
+  const session = useScreenStore(quiz, state => state.quiz?.session);
+  const hasNewerData = useScreenStore(shell, state => state.hasNewerData);
+
+  function resume(): void {
+    quiz.resume();
+    navigation.navigate('Quiz');
+  }
+
+  return (
+    <ScrollScreen
+      title="Ohmstretch"
+      subtitle="Electrical exam reviewer"
+      badge={<Logo />}
+      footer={
+        <>
+          <Shortcut icon="history" screen="History" />
+          <Shortcut icon="bookmark" screen="Bookmarks" />
+          <Shortcut icon="settings" screen="Settings" />
+        </>
+      }
+    >
+      {hasNewerData && (
+        <Notice
+          icon="alert"
+          message="Your saved data is from a newer version of Ohmstretch and is left untouched. Update the app to see it. Until then, nothing new is saved."
+        />
+      )}
+      {session && isOpen(session) && (
+        <ContinueBanner session={session} onPress={resume} />
+      )}
+      {bank.catalog.exams.map(exam => (
+        <ExamCard
+          key={exam.id}
+          exam={exam}
+          onPress={() => navigation.navigate('TopicList', { examId: exam.id })}
+        />
+      ))}
+    </ScrollScreen>
+  );
+}

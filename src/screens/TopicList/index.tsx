@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Coverage } from '../../components/molecules/Coverage';
+import { GroupHeading } from '../../components/molecules/GroupHeading';
+import { LinkCard } from '../../components/molecules/LinkCard';
+import { ListScreen } from '../../components/templates/ListScreen';
+import { formatCount } from '../../components/wording';
+import { useApp } from '../../context/AppContext';
+import type { Paper, Topic } from '../../domain/bank';
+import { tallyOf } from '../../domain/progress';
+import { useProgress } from '../../hooks/useScreenStore';
+import type { ScreenProps } from '../routes';
+import { TopicRow } from './components/TopicRow';
+
+export function TopicListScreen({
+  navigation,
+  route,
+}: ScreenProps<'TopicList'>): ReactElement {
+  const { examId } = route.params;
+  const { catalog } = useApp().bank;
+  const stats = useProgress(progress => progress.stats);
+  const bests = useProgress(progress => progress.bests);
+  const tally = tallyOf(catalog.topicsOf(examId), stats);
+  const items = catalog
+    .papersOf(examId)
+    .flatMap<Paper | Topic>(({ paper, topics }) => [paper, ...topics]);
+
+  return (
+    <ListScreen
+      title={catalog.exam(examId).name}
+      subtitle="Pick a topic"
+      onBack={navigation.goBack}
+      items={items}
+      keyOf={item => item.id}
+      firstRows={6}
+      renderItem={(item, index) =>
+        'weight' in item ? (
+          <GroupHeading
+            title={item.name}
+            remark={`${item.weight}% of the exam`}
+            isFirst={index === 0}
+          />
+        ) : (
+          <TopicRow
+            topic={item}
+            stats={stats}
+            best={bests[item.id]}
+            onPress={() =>
+              navigation.navigate('QuizSetup', { topicId: item.id })
+            }
+          />
+        )
+      }
+    >
+      <LinkCard
+        icon="chart"
+        title="Your progress"
+        caption="Standing, weak skills and misses"
+        onPress={() => navigation.navigate('Progress', { examId })}
+      >
+        <Coverage
+          tally={tally}
+          caption={`${formatCount(tally.attempted)} of ${formatCount(tally.total)} attempted`}
+        />
+      </LinkCard>
+    </ListScreen>
+  );
+}
