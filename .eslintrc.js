@@ -109,6 +109,6 @@ module.exports = {
         ],
       },
     },
-    { files: TESTS, env: { jest: true, node: true } },
+    { files: TESTS, env: { jest: true, node: true, browser: true } },
   ],
 };

@@ -81,7 +81,7 @@ export function QuizSetupScreen({
             caption={
               mode === 'vitali3'
                 ? 'Missed questions come first, then the run goes on through the topic.'
-                : 'The ones you got wrong on your last try.'
+                : 'Wrong on your last try.'
             }
             isOn={missedOnly}
             onChange={setWantsMissed}

@@ -39,6 +39,7 @@ export function SwipeToDelete({
     <Swipeable
       renderRightActions={renderAction}
       overshootRight={false}
+      useNativeAnimations={false}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableOpen={(_, row) => onDelete().finally(row.close)}
