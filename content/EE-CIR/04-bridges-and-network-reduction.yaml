@@ -93,7 +93,7 @@ problems:
       between two corners at opposite ends of a diagonal through the center of
       the cube. What current does it supply?
     cases:
-      413: { R: 18 Ω, V: 24 V }
+      413: { R: 30 Ω, V: 36 V }
       414: { R: 15 Ω, V: 12 V }
       415: { R: 33 Ω, V: 48 V }
     work:

@@ -162,7 +162,7 @@ problems:
     cases:
       622: { R: 6 Ω, I1: 3 A, I2: -2 A }
       623: { R: 10 Ω, I1: 2.5 A, I2: -1 A }
-      624: { R: 8 Ω, I1: 4 A, I2: 1.5 A }
+      624: { R: 12 Ω, I1: 4 A, I2: 1.5 A }
     work:
       I: I1 - I2 | A
       answer: I^2 * R | W

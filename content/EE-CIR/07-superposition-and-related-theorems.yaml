@@ -6,9 +6,9 @@ problems:
       current in R~2~ is due to the current source?
     figure: two-sources
     cases:
-      701: { I: 6 A, R1: 6 Ω, R2: 12 Ω, R3: 6 Ω, R4: 10 Ω }
+      701: { I: 6 A, R1: 6 Ω, R2: 12 Ω, R3: 5 Ω, R4: 15 Ω }
       702: { I: 4 A, R1: 10 Ω, R2: 15 Ω, R3: 7 Ω, R4: 12 Ω }
-      703: { I: 5 A, R1: 4 Ω, R2: 12 Ω, R3: 5 Ω, R4: 8 Ω }
+      703: { I: 5 A, R1: 4 Ω, R2: 12 Ω, R3: 9 Ω, R4: 8 Ω }
     work:
       Rp: parallel(R1, R2) | Ω
       I3: I * R4 / (R4 + R3 + Rp) | A
@@ -29,7 +29,7 @@ problems:
       it in the same direction. What does it dissipate with both acting?
     cases:
       704: { R: 5 Ω, P1: 45 W, P2: 20 W }
-      705: { R: 8 Ω, P1: 50 W, P2: 8 W }
+      705: { R: 4 Ω, P1: 100 W, P2: 16 W }
       706: { R: 12 Ω, P1: 192 W, P2: 27 W }
     work:
       I1: sqrt(P1 / R) | A
@@ -107,7 +107,7 @@ problems:
       G: 1 / R1 + 1 / R2 + 1 / R3 | S
       answer: I / G | V
     explain: |
-      By Millman's theorem, the voltage is the signed sum of the branch currents E/R over the total conductance.
+      By Millman's theorem, the voltage is the signed sum of the short-circuit currents E/R over the total conductance.
       ΣI = E~1~/R~1~ + E~2~/R~2~ − E~3~/R~3~ = {E1} / {R1} + {E2} / {R2} − {E3} / {R3} = {I}
       ΣG = 1 / {R1} + 1 / {R2} + 1 / {R3} = {G}
       V~ab~ = ΣI / ΣG = {I} / {G} = {answer}
@@ -137,7 +137,7 @@ problems:
     wrong:
       I1^2 * R: 'That keeps the current at {I1}, which holds only for a source of the same voltage.'
       I1^2 * R * E2 / E1: 'That scales the power with the source voltage instead of with its square.'
-      E2 * I: 'That puts the whole {E2} across the resistor.'
+      E2^2 / R: 'That puts the whole {E2} across the resistor.'
 
   - stem: >-
       A {R} branch carries {I}. The rest of the linear network, seen from this
@@ -146,7 +146,7 @@ problems:
     cases:
       719: { R: 10 Ω, I: 3 A, Rt: 6 Ω, dR: 4 Ω }
       720: { R: 25 Ω, I: 2 A, Rt: 10 Ω, dR: 5 Ω }
-      721: { R: 8 Ω, I: 6 A, Rt: 5 Ω, dR: 2 Ω }
+      721: { R: 9 Ω, I: 6 A, Rt: 4 Ω, dR: 2 Ω }
     work:
       Vc: I * dR | V
       answer: Vc / (Rt + R + dR) | A

@@ -66,9 +66,9 @@ problems:
       A linear DC supply gives {V1} across a {R1} load and {V2} across a {R2}
       load. What current will it send through a {R3} load?
     cases:
-      810: { V1: 20 V, R1: 10 Ω, V2: 16 V, R2: 4 Ω, R3: 3 Ω }
-      811: { V1: 40 V, R1: 20 Ω, V2: 32 V, R2: 8 Ω, R3: 5 Ω }
-      812: { V1: 10 V, R1: 25 Ω, V2: 8 V, R2: 10 Ω, R3: 6 Ω }
+      810: { V1: 21 V, R1: 14 Ω, V2: 16 V, R2: 4 Ω, R3: 3 Ω }
+      811: { V1: 42 V, R1: 28 Ω, V2: 28.8 V, R2: 6 Ω, R3: 2 Ω }
+      812: { V1: 10 V, R1: 25 Ω, V2: 9 V, R2: 15 Ω, R3: 6 Ω }
     work:
       I1: V1 / R1 | A
       I2: V2 / R2 | A

@@ -195,7 +195,7 @@ problems:
     wrong:
       N * E / (R + N * r): 'That puts all the cells in series, where their own resistance limits the current.'
       E / (R + r / N): 'That puts all the cells in parallel, which leaves the emf of a single cell.'
-      m * E / (R + m * r / n): 'That uses {n} strings of {m} cells instead of {m} strings of {n}.'
+      n * E / R: 'That finds the best arrangement but leaves out the resistance of the cells.'
 
   - id: 928
     stem: >-

@@ -19,7 +19,7 @@ problems:
     wrong:
       E * C1 / (C1 + Cp): 'That shares the voltage in proportion to capacitance, which gives the voltage across C~2~ and C~3~.'
       E * parallel(C2, C3) / (C1 + parallel(C2, C3)): 'That combines C~2~ and C~3~ by product over sum, but parallel capacitances add.'
-      E * parallel(C1, Cp) / (C1 + Cp): 'That divides the charge by the sum of all three capacitances instead of by C~1~.'
+      E * C2 / (C1 + C2): 'That leaves out C~3~, which also draws its charge through C~1~.'
 
   - stem: >-
       A {C1} capacitor is charged to {V} and removed from the supply. It is then

@@ -51,8 +51,8 @@ problems:
       In a timer, a {C} capacitor charges through {R} from a {V} supply. How
       long does its voltage take to rise from {V0} to {V1}?
     cases:
-      1108: { C: 100 μF, R: 47 kΩ, V: 12 V, V0: 4 V, V1: 8 V }
-      1109: { C: 220 μF, R: 100 kΩ, V: 24 V, V0: 6 V, V1: 18 V }
+      1108: { C: 100 μF, R: 47 kΩ, V: 12 V, V0: 2 V, V1: 8 V }
+      1109: { C: 220 μF, R: 100 kΩ, V: 24 V, V0: 6 V, V1: 20 V }
       1110: { C: 330 μF, R: 22 kΩ, V: 15 V, V0: 3 V, V1: 10 V }
     work:
       Ro: R | Ω

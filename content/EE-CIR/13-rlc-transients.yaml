@@ -93,7 +93,7 @@ problems:
     cases:
       1313: { R: 200 Ω, L: 0.1 H, C: 10 μF }
       1314: { R: 500 Ω, L: 0.4 H, C: 10 μF }
-      1315: { R: 80 Ω, L: 0.25 H, C: 100 μF }
+      1315: { R: 40 Ω, L: 0.25 H, C: 100 μF }
     work:
       F: C | F
       a: 1 / (2 * R * F) | s⁻¹
@@ -114,7 +114,7 @@ problems:
       An overdamped series circuit with R = {R}, L = {L} and C = {C} holds no
       energy when it is switched onto {V} DC. What current flows {t} later?
     cases:
-      1316: { R: 250 Ω, L: 1 H, C: 100 μF, V: 120 V, t: 0.01 s }
+      1316: { R: 100 Ω, L: 0.4 H, C: 250 μF, V: 120 V, t: 0.01 s }
       1317: { R: 60 Ω, L: 0.5 H, C: 1000 μF, V: 48 V, t: 0.02 s }
       1318: { R: 100 Ω, L: 2 H, C: 1250 μF, V: 240 V, t: 0.06 s }
     work:
@@ -173,7 +173,7 @@ problems:
     cases:
       1322: { L: 0.5 H, I: 2 A, C: 10 μF, V0: 250 V }
       1323: { L: 0.2 H, I: 5 A, C: 50 μF, V0: 125 V }
-      1324: { L: 2 H, I: 1.5 A, C: 8 μF, V0: 400 V }
+      1324: { L: 2 H, I: 1.5 A, C: 6 μF, V0: 400 V }
     work:
       F: C | F
       W: L * I^2 / 2 + F * V0^2 / 2 | J | 5sf
