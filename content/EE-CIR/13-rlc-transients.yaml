@@ -166,29 +166,6 @@ problems:
       V * exp(-x): 'That is the overshoot alone, without the supply voltage beneath it.'
 
   - stem: >-
-      A switch suddenly cuts off the supply to a {L} reactor carrying {I}. The
-      current can flow only into a {C} capacitor across the reactor, which holds
-      {V0} at that instant. Neglecting losses, what peak voltage does the
-      capacitor reach?
-    cases:
-      1322: { L: 0.5 H, I: 2 A, C: 10 μF, V0: 250 V }
-      1323: { L: 0.2 H, I: 5 A, C: 50 μF, V0: 125 V }
-      1324: { L: 2 H, I: 1.5 A, C: 6 μF, V0: 400 V }
-    work:
-      F: C | F
-      W: L * I^2 / 2 + F * V0^2 / 2 | J | 5sf
-      answer: sqrt(2 * W / F) | V
-    explain: |
-      At the voltage peak the current is zero, so the capacitor holds all the energy that both parts began with.
-      C = {C} = {F}
-      W = ½LI² + ½CV~0~² = 0.5 × {L} × {I}² + 0.5 × {F} × {V0}² = {W}
-      V~peak~ = √(2W / C) = √(2 × {W} / {F}) = {answer}
-    wrong:
-      I * sqrt(L / F): 'That leaves out the energy already in the capacitor.'
-      V0 + I * sqrt(L / F): 'That adds the two voltages directly, but it is the energies that add.'
-      sqrt(W / F): 'That sets the total energy equal to CV² instead of ½CV².'
-
-  - stem: >-
       A capacitor charged to {V} discharges through {R} and {L} in series. The
       circuit is critically damped, and the current starts from zero. What is
       the peak current?

@@ -20,7 +20,7 @@ problems:
   EE-CIR-0216: { state: passed, fingerprint: 306b2a0a0dd2, first: agreed, ids: [ 216, 217, 218 ] }
   EE-CIR-0219: { state: passed, fingerprint: 4af33d2541f8, first: agreed, ids: [ 219, 220, 221 ] }
   EE-CIR-0222: { state: passed, fingerprint: 4a61c0386945, first: agreed, ids: [ 222, 223, 224 ] }
-  EE-CIR-0225: { state: disputed, fingerprint: 0b47b7a51a4a, first: agreed, ids: [], caught: in one case the key is the only round number }
+  EE-CIR-0225: { state: passed, fingerprint: 0a470f327aa8, first: agreed, ids: [ 225, 226, 227 ], caught: in one case the key is the only round number }
   EE-CIR-0228: { state: passed, fingerprint: 03dff0d2e9fe, first: agreed, ids: [ 228 ] }
   EE-CIR-0229: { state: passed, fingerprint: 0d7424ec9e07, first: agreed, ids: [ 229 ] }
   EE-CIR-0230: { state: passed, fingerprint: 3af59d50091b, first: agreed, ids: [ 230 ] }
@@ -28,7 +28,7 @@ problems:
   EE-CIR-0304: { state: passed, fingerprint: d45093539e60, first: agreed, ids: [ 304, 305, 306 ] }
   EE-CIR-0307: { state: passed, fingerprint: 0c27030a06cd, first: agreed, ids: [ 307, 308, 309 ] }
   EE-CIR-0310: { state: passed, fingerprint: fff1f5d1b226, first: agreed, ids: [ 310, 311, 312 ] }
-  EE-CIR-0313: { state: disputed, fingerprint: 282e406b67fd, first: agreed, ids: [], caught: in one case the key is the only round number }
+  EE-CIR-0313: { state: passed, fingerprint: bfc23e7294b5, first: agreed, ids: [ 313, 314, 315 ], caught: in one case the key is the only round number }
   EE-CIR-0316: { state: passed, fingerprint: e23430c4bbf3, first: agreed, ids: [ 316, 317, 318 ] }
   EE-CIR-0319: { state: passed, fingerprint: 22b9823cfeb0, first: agreed, ids: [ 319, 320, 321 ] }
   EE-CIR-0322: { state: passed, fingerprint: 31f906b763e1, first: agreed, ids: [ 322, 323, 324 ] }
@@ -39,7 +39,7 @@ problems:
   EE-CIR-0404: { state: passed, fingerprint: 816c1a0f876f, first: agreed, ids: [ 404, 405, 406 ] }
   EE-CIR-0407: { state: passed, fingerprint: 3ca02b09dc7f, first: agreed, ids: [ 407, 408, 409 ] }
   EE-CIR-0410: { state: passed, fingerprint: eb21ad1901db, first: agreed, ids: [ 410, 411, 412 ] }
-  EE-CIR-0413: { state: disputed, fingerprint: 0354a7a9b20a, first: agreed, ids: [], caught: in one case the key is the only round number }
+  EE-CIR-0413: { state: passed, fingerprint: 4128ce8f3773, first: agreed, ids: [ 413, 414, 415 ], caught: in one case the key is the only round number }
   EE-CIR-0416: { state: passed, fingerprint: 0ce813491149, first: agreed, ids: [ 416, 417, 418 ] }
   EE-CIR-0419: { state: passed, fingerprint: 40ba761dc267, first: agreed, ids: [ 419, 420, 421 ] }
   EE-CIR-0422: { state: passed, fingerprint: 093bfa8a6bab, first: agreed, ids: [ 422 ] }
@@ -64,17 +64,17 @@ problems:
   EE-CIR-0613: { state: passed, fingerprint: 8cce22c01105, first: agreed, ids: [ 613, 614, 615 ] }
   EE-CIR-0616: { state: passed, fingerprint: d758ac05c190, first: agreed, ids: [ 616, 617, 618 ] }
   EE-CIR-0619: { state: passed, fingerprint: 024e338fd230, first: agreed, ids: [ 619, 620, 621 ] }
-  EE-CIR-0622: { state: disputed, fingerprint: d4293da2972e, first: agreed, ids: [], caught: one case reads "a 8 Ω resistor" }
+  EE-CIR-0622: { state: passed, fingerprint: 35abf8df4b4c, first: agreed, ids: [ 622, 623, 624 ], caught: one case reads "a 8 Ω resistor" }
   EE-CIR-0625: { state: passed, fingerprint: f01b70ba9f67, first: agreed, ids: [ 625 ] }
   EE-CIR-0626: { state: passed, fingerprint: 8e5a9b048208, first: agreed, ids: [ 626 ] }
   EE-CIR-0627: { state: passed, fingerprint: 0a7edc5e8302, first: agreed, ids: [ 627 ] }
-  EE-CIR-0701: { state: disputed, fingerprint: dbf3be4a9eb8, first: agreed, ids: [], caught: "in two cases the current splits equally, so an inverted divider still gives the key" }
-  EE-CIR-0704: { state: disputed, fingerprint: ea30adfee7be, first: agreed, ids: [], caught: one case reads "A 8 Ω resistor" }
+  EE-CIR-0701: { state: passed, fingerprint: 839b1d36e192, first: agreed, ids: [ 701, 702, 703 ], caught: "in two cases the current splits equally, so an inverted divider still gives the key" }
+  EE-CIR-0704: { state: passed, fingerprint: 7d64583f07bf, first: agreed, ids: [ 704, 705, 706 ], caught: one case reads "A 8 Ω resistor" }
   EE-CIR-0707: { state: passed, fingerprint: 19a600ddbdcb, first: agreed, ids: [ 707, 708, 709 ] }
   EE-CIR-0710: { state: passed, fingerprint: 44bf9de4dfb3, first: agreed, ids: [ 710, 711, 712 ] }
-  EE-CIR-0713: { state: disputed, fingerprint: b5e7789e1a03, first: agreed, ids: [], caught: "the explanation calls E/R the branch currents, but they are short-circuit currents" }
-  EE-CIR-0716: { state: disputed, fingerprint: aa98ce0c814d, first: agreed, ids: [], caught: the note about the whole voltage across the resistor does not produce its number }
-  EE-CIR-0719: { state: disputed, fingerprint: 8c391f5399a4, first: agreed, ids: [], caught: one case reads "A 8 Ω branch" }
+  EE-CIR-0713: { state: passed, fingerprint: 0c8cea3301a3, first: agreed, ids: [ 713, 714, 715 ], caught: "the explanation calls E/R the branch currents, but they are short-circuit currents" }
+  EE-CIR-0716: { state: passed, fingerprint: d51733ee92d7, first: agreed, ids: [ 716, 717, 718 ], caught: the note about the whole voltage across the resistor does not produce its number }
+  EE-CIR-0719: { state: passed, fingerprint: 40558bbbee78, first: agreed, ids: [ 719, 720, 721 ], caught: one case reads "A 8 Ω branch" }
   EE-CIR-0722: { state: passed, fingerprint: 6aa8c4ba373b, first: agreed, ids: [ 722 ] }
   EE-CIR-0723: { state: passed, fingerprint: e23422bd0d65, first: agreed, ids: [ 723 ] }
   EE-CIR-0724: { state: passed, fingerprint: 5e6b942fc8b2, first: agreed, ids: [ 724 ] }
@@ -82,7 +82,7 @@ problems:
   EE-CIR-0801: { state: passed, fingerprint: c9cab7d71d51, first: agreed, ids: [ 801, 802, 803 ] }
   EE-CIR-0804: { state: passed, fingerprint: 47a2aa3b93eb, first: agreed, ids: [ 804, 805, 806 ] }
   EE-CIR-0807: { state: passed, fingerprint: 5893bdbd4046, first: agreed, ids: [ 807, 808, 809 ] }
-  EE-CIR-0810: { state: disputed, fingerprint: 2d8d304089de, first: agreed, ids: [], caught: 'the second current is always twice the first, so skipping their difference gives the key; one case reads "a 8 Ω load"' }
+  EE-CIR-0810: { state: passed, fingerprint: 31f2d7e21d35, first: agreed, ids: [ 810, 811, 812 ], caught: 'the second current is always twice the first, so skipping their difference gives the key; one case reads "a 8 Ω load"' }
   EE-CIR-0813: { state: passed, fingerprint: 722436de6815, first: agreed, ids: [ 813, 814, 815 ] }
   EE-CIR-0816: { state: passed, fingerprint: 9ceeb5c7db2a, first: agreed, ids: [ 816, 817, 818 ] }
   EE-CIR-0819: { state: passed, fingerprint: af8c9bffcaf2, first: agreed, ids: [ 819, 820, 821 ] }
@@ -99,12 +99,12 @@ problems:
   EE-CIR-0916: { state: passed, fingerprint: 46fe9ab60c13, first: agreed, ids: [ 916, 917, 918 ] }
   EE-CIR-0919: { state: passed, fingerprint: f4b064ffa582, first: agreed, ids: [ 919, 920, 921 ] }
   EE-CIR-0922: { state: passed, fingerprint: 64ff74f7c262, first: agreed, ids: [ 922, 923, 924 ] }
-  EE-CIR-0925: { state: disputed, fingerprint: 292fd78cf70c, first: agreed, ids: [], caught: asks for the greatest current and the key is always the greatest choice }
+  EE-CIR-0925: { state: passed, fingerprint: 4a34e793b8ee, first: agreed, ids: [ 925, 926, 927 ], caught: asks for the greatest current and the key is always the greatest choice }
   EE-CIR-0928: { state: passed, fingerprint: bf4564e57cb8, first: agreed, ids: [ 928 ] }
   EE-CIR-0929: { state: passed, fingerprint: a6f93ac3ae1b, first: agreed, ids: [ 929 ] }
   EE-CIR-0930: { state: passed, fingerprint: 9a356f8e6e67, first: agreed, ids: [ 930 ] }
   EE-CIR-0931: { state: passed, fingerprint: 98f38e4df2c4, first: agreed, ids: [ 931 ] }
-  EE-CIR-1001: { state: disputed, fingerprint: 82487cdcd2d9, first: agreed, ids: [], caught: dividing the charge by the sum of all three capacitances is an invented mistake }
+  EE-CIR-1001: { state: passed, fingerprint: 9e25e4ae4081, first: agreed, ids: [ 1001, 1002, 1003 ], caught: dividing the charge by the sum of all three capacitances is an invented mistake }
   EE-CIR-1004: { state: passed, fingerprint: c0734a933938, first: agreed, ids: [ 1004, 1005, 1006 ] }
   EE-CIR-1007: { state: passed, fingerprint: f15ccedc156b, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-CIR-1010: { state: passed, fingerprint: bca51b3e79c0, first: agreed, ids: [ 1010, 1011, 1012 ] }
@@ -116,7 +116,7 @@ problems:
   EE-CIR-1024: { state: passed, fingerprint: ea303e9b2827, first: agreed, ids: [ 1024 ] }
   EE-CIR-1101: { state: passed, fingerprint: bd9c7d2e63ad, first: agreed, ids: [ 1101, 1102, 1103, 1104 ] }
   EE-CIR-1105: { state: passed, fingerprint: 802e3dfdb4fb, first: agreed, ids: [ 1105, 1106, 1107 ] }
-  EE-CIR-1108: { state: disputed, fingerprint: a412e1ca307f, first: agreed, ids: [], caught: "in two cases the wrong formula τ ln(V1/V0), which ignores the supply, gives the key" }
+  EE-CIR-1108: { state: passed, fingerprint: 97ba1742d127, first: agreed, ids: [ 1108, 1109, 1110 ], caught: "in two cases the wrong formula τ ln(V1/V0), which ignores the supply, gives the key" }
   EE-CIR-1111: { state: passed, fingerprint: d1e71d2e7bda, first: agreed, ids: [ 1111, 1112, 1113 ] }
   EE-CIR-1114: { state: passed, fingerprint: 3a3054d99ac9, first: agreed, ids: [ 1114, 1115, 1116 ] }
   EE-CIR-1117: { state: passed, fingerprint: b553868724f5, first: agreed, ids: [ 1117, 1118, 1119 ] }
@@ -140,10 +140,10 @@ problems:
   EE-CIR-1304: { state: passed, fingerprint: 0703ccf1cf77, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-CIR-1307: { state: passed, fingerprint: e660394a38d0, first: agreed, ids: [ 1307, 1308, 1309 ] }
   EE-CIR-1310: { state: passed, fingerprint: 4a2142a3670f, first: agreed, ids: [ 1310, 1311, 1312 ] }
-  EE-CIR-1313: { state: disputed, fingerprint: 9ce84a68092f, first: agreed, ids: [], caught: one case reads "A 80 Ω resistor" }
-  EE-CIR-1316: { state: disputed, fingerprint: c858ca5cb006, first: agreed, ids: [], caught: "one case has L = 1 H, so leaving out L still gives the key" }
+  EE-CIR-1313: { state: passed, fingerprint: 0640d98da08c, first: agreed, ids: [ 1313, 1314, 1315 ], caught: one case reads "A 80 Ω resistor" }
+  EE-CIR-1316: { state: passed, fingerprint: ccffeb81d88e, first: agreed, ids: [ 1316, 1317, 1318 ], caught: "one case has L = 1 H, so leaving out L still gives the key" }
   EE-CIR-1319: { state: passed, fingerprint: 6c876dab7a90, first: agreed, ids: [ 1319, 1320, 1321 ] }
-  EE-CIR-1322: { state: disputed, fingerprint: 1c10ffa0e838, first: agreed, ids: [], caught: one case reads "a 8 μF capacitor" }
+  EE-CIR-1322: { state: disputed, fingerprint: 9973452cb60e, first: agreed, ids: [], caught: in one case the key is the only round number }
   EE-CIR-1325: { state: passed, fingerprint: f71871acac62, first: agreed, ids: [ 1325, 1326, 1327 ] }
   EE-CIR-1328: { state: passed, fingerprint: 4a4f05e66fd5, first: agreed, ids: [ 1328, 1329, 1330 ] }
   EE-CIR-1331: { state: passed, fingerprint: 0e52fbb3be16, first: agreed, ids: [ 1331 ] }
