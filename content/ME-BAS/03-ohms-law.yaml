@@ -105,13 +105,13 @@ problems:
       A DC brake coil runs on a fixed voltage. It draws {I1} when cold. After an
       hour, its resistance is {k} higher. What current does it draw then?
     cases:
-      316: { I1: 2.5 A, k: 25% }
-      317: { I1: 1.8 A, k: 20% }
-      318: { I1: 3.9 A, k: 30% }
+      316: { I1: 2.2 A, k: 25% }
+      317: { I1: 1.6 A, k: 20% }
+      318: { I1: 3.4 A, k: 30% }
     work:
       f: 1 + k
       kd: k
-      answer: I1 / f | A
+      answer: I1 / f | A | 2dp
     explain: |
       At a fixed voltage, current is inversely proportional to resistance.
       R~hot~ ÷ R~cold~ = 1 + {kd} = {f}

@@ -81,7 +81,7 @@ problems:
       Round up to the next whole lamp: {answer} lamps.
     wrong:
       floor(x): 'That rounds down, which puts more than {Vl} on each lamp.'
-      ceil(x / 2): 'That uses half the voltage, as if the string ran from one line to a center tap.'
+      ceil(x / sqrt(2)): 'That divides the supply by √2 first, but {V} is already the effective value.'
       ceil(sqrt(2) * x): 'That uses the peak voltage, but the supply and the lamps are both rated in effective volts.'
 
   - stem: >-

@@ -4,20 +4,20 @@ problems:
       An oven has three elements of {R1}, {R2} and {R3} in parallel. What is their
       combined resistance?
     cases:
-      501: { R1: 20 Ω, R2: 25 Ω, R3: 100 Ω }
-      502: { R1: 40 Ω, R2: 50 Ω, R3: 200 Ω }
-      503: { R1: 25 Ω, R2: 80 Ω, R3: 100 Ω }
+      501: { R1: 20 Ω, R2: 35 Ω, R3: 60 Ω }
+      502: { R1: 40 Ω, R2: 50 Ω, R3: 80 Ω }
+      503: { R1: 25 Ω, R2: 40 Ω, R3: 100 Ω }
     work:
       G: 1 / R1 + 1 / R2 + 1 / R3 | S
-      answer: 1 / G | Ω
+      answer: 1 / G | Ω | 3sf
     explain: |
       In parallel the reciprocals add. The total is less than the smallest branch.
       1/R~T~ = 1/R~1~ + 1/R~2~ + 1/R~3~ = 1 ÷ {R1} + 1 ÷ {R2} + 1 ÷ {R3} = {G}
       R~T~ = 1 ÷ {G} = {answer}
     wrong:
+      bare(G): 'That is the sum of the reciprocals; the last step is to divide 1 by it.'
       R1 + R2 + R3: 'That adds the elements as if they were in series.'
-      (R1 + R2 + R3) / 3: 'That is the average, but a parallel total is below the smallest branch.'
-      bare(R1 * R2 * R3 / (R1 + R2 + R3)): 'Product over sum works for two resistors at a time, not for three.'
+      parallel(R1, R2): 'That combines two elements and leaves out the {R3} one.'
 
   - stem: >-
       A test load measures {R1}. What resistance must be connected in parallel
@@ -56,7 +56,7 @@ problems:
       I~3~ = V ÷ R~3~ = {V} ÷ {R3} = {I3}
       I = I~2~ + I~3~ = {I2} + {I3} = {answer}
     wrong:
-      V / R1 + I2 + I3: 'That is the supply current, but the current of R~1~ turns off before the ammeter.'
+      V / R1 + I2 + I3: 'That is the supply current, but the current of R~1~ does not pass through the ammeter.'
       I2: 'That leaves out the current of R~3~, which also passes through the ammeter.'
       V / R1: 'That is the current of R~1~, the one branch that the ammeter does not feed.'
 
@@ -105,13 +105,13 @@ problems:
       Two heaters in parallel draw {I} in total from a {V} supply. One heater has
       a resistance of {R1}. What is the resistance of the other?
     cases:
-      516: { I: 14 A, V: 230 V, R1: 23 Ω }
-      517: { I: 11 A, V: 240 V, R1: 30 Ω }
-      518: { I: 16 A, V: 220 V, R1: 20 Ω }
+      516: { I: 14 A, V: 230 V, R1: 25 Ω }
+      517: { I: 13 A, V: 240 V, R1: 60 Ω }
+      518: { I: 17 A, V: 220 V, R1: 20 Ω }
     work:
       I1: V / R1 | A
       I2: I - I1 | A
-      answer: V / I2 | Ω
+      answer: V / I2 | Ω | 1dp
     explain: |
       Both heaters have the full voltage, and their currents add up to the total.
       I~1~ = V ÷ R~1~ = {V} ÷ {R1} = {I1}
@@ -120,7 +120,7 @@ problems:
     wrong:
       V / I: 'That is the combined resistance of both heaters.'
       R1 - V / I: 'That subtracts the combined resistance from {R1}; in parallel, subtract the currents.'
-      V / (I + I1): 'That adds the known branch current to the total instead of subtracting it.'
+      V / (I / 2): 'That gives each heater half of the current, which is right only when their resistances are equal.'
 
   - id: 519
     stem: >-

@@ -70,7 +70,7 @@ problems:
       R~4~ = {R4}. What is the resistance between terminals A and B?
     figure: resistor-ladder
     cases:
-      610: { R1: 5 Ω, R2: 30 Ω, R3: 8 Ω, R4: 12 Ω }
+      610: { R1: 5 Ω, R2: 30 Ω, R3: 6 Ω, R4: 14 Ω }
       611: { R1: 8 Ω, R2: 60 Ω, R3: 12 Ω, R4: 18 Ω }
       612: { R1: 3 Ω, R2: 12 Ω, R3: 6 Ω, R4: 18 Ω }
     work:
@@ -94,7 +94,7 @@ problems:
     figure: open-bridge
     cases:
       613: { V: 24 V, R1: 100 Ω, R2: 300 Ω, R3: 280 Ω, R4: 200 Ω }
-      614: { V: 12 V, R1: 100 Ω, R2: 400 Ω, R3: 200 Ω, R4: 300 Ω }
+      614: { V: 12 V, R1: 100 Ω, R2: 400 Ω, R3: 350 Ω, R4: 250 Ω }
       615: { V: 48 V, R1: 200 Ω, R2: 1000 Ω, R3: 300 Ω, R4: 500 Ω }
     work:
       VA: V * R2 / (R1 + R2) | V
@@ -114,9 +114,9 @@ problems:
       A voltage divider has {R1} and {R2} in series across {V} DC. A {RL} load is
       then connected across the {R2} resistor. What voltage does the load get?
     cases:
-      616: { R1: 200 Ω, R2: 300 Ω, V: 24 V, RL: 150 Ω }
+      616: { R1: 400 Ω, R2: 300 Ω, V: 24 V, RL: 150 Ω }
       617: { R1: 560 Ω, R2: 600 Ω, V: 48 V, RL: 400 Ω }
-      618: { R1: 360 Ω, R2: 400 Ω, V: 12 V, RL: 600 Ω }
+      618: { R1: 80 Ω, R2: 400 Ω, V: 12 V, RL: 600 Ω }
     work:
       Rp: parallel(R2, RL) | Ω
       answer: V * Rp / (R1 + Rp) | V

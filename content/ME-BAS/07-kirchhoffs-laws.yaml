@@ -134,28 +134,28 @@ problems:
 
   - id: 718
     stem: >-
-      You guess the direction of each current in a DC circuit and apply
-      Kirchhoff's laws correctly. One branch current comes out as −2 A. What does
-      this mean?
-    answer: '2 A flows opposite to the direction guessed'
+      A resistor joins points X and Y in a DC circuit. You draw its current arrow
+      from X to Y and apply Kirchhoff's laws correctly. The result is −2 A. What
+      is the conventional current in the resistor?
+    answer: '2 A, flowing from Y to X'
     explain: |
       The arrow you draw just sets which direction counts as positive.
       A negative result has the right size, and the real current runs against the arrow.
     wrong:
-      '2 A leaks from that branch to ground': 'The equations cover only the paths that were drawn, so they cannot show a leak.'
-      '2 A is used up inside that branch': 'Current is not used up; the same amount enters and leaves a branch.'
-      '2 A more is needed from the source': 'The sign shows direction, not a shortage of current.'
+      '2 A, flowing from X to Y': 'That ignores the minus sign; a current along the arrow would come out as +2 A.'
+      'Zero, as the branch is blocked': 'A resistor conducts both ways. The minus sign shows direction, not a lack of current.'
+      'Unknown until solved again': 'There is no need to start again; a reversed arrow just gives +2 A.'
 
   - id: 719
     stem: >-
       A 115/230 V three-wire DC feeder has one heater from each outer wire to the
       neutral. The two heaters are exactly alike. The neutral comes loose at the
-      source. What voltage does each heater get?
-    answer: 'Each still gets 115 V'
+      source. What voltage does each heater get now?
+    answer: '115 V'
     explain: |
       With equal loads the neutral carries no current, so losing it changes nothing at first.
       The heaters share 230 V equally in series. The fault shows as soon as the loads become unequal.
     wrong:
-      'Each now gets the full 230 V': 'The heaters are in series across 230 V, so they must share it.'
-      'Each now gets no voltage': 'There is still a path from one outer wire to the other through both heaters.'
-      'Each now gets about 58 V': 'That shares 115 V between them, but the outer wires are 230 V apart.'
+      '230 V': 'The heaters are in series across 230 V, so they must share it.'
+      '0 V': 'There is still a path from one outer wire to the other through both heaters.'
+      '57.5 V': 'That shares 115 V between them, but the outer wires are 230 V apart.'

@@ -47,7 +47,7 @@ problems:
       How long is the cable?
     const: { rho: 0.0172 Ω·mm²/m }
     cases:
-      807: { A: 2.0 mm², R: 1.29 Ω }
+      807: { A: 8.0 mm², R: 0.43 Ω }
       808: { A: 3.5 mm², R: 0.86 Ω }
       809: { A: 5.5 mm², R: 0.75 Ω }
     work:
@@ -130,7 +130,7 @@ problems:
     cases:
       819: { n: 7, d: 1.2 mm }
       820: { n: 7, d: 1.6 mm }
-      821: { n: 19, d: 1.8 mm }
+      821: { n: 19, d: 2.3 mm }
     work:
       a: pi * d^2 / 4 | mm²
       answer: n * a | mm² | 3sf
@@ -183,7 +183,7 @@ problems:
       'The filament is much shorter when cold': 'Its length changes very little, far too little to explain the reading.'
 
   - id: 825
-    stem: 'Which material has less resistance when it is warmed well above room temperature?'
+    stem: 'In which material does the resistance go down as the temperature goes up?'
     answer: 'Pure silicon'
     explain: |
       In a pure semiconductor, heat frees more charge carriers, so the resistance falls. This is a negative temperature coefficient.

@@ -149,7 +149,7 @@ problems:
     answer: 'It falls to one fourth'
     explain: |
       For the same power, twice the voltage needs half the current.
-      Cable loss is I²R, and half the current squared is one fourth. This is why power is sent at high voltage.
+      Cable loss is I²R, so half the current gives 0.5 × 0.5 = 0.25 of the loss. This is why power is sent at high voltage.
     wrong:
       'It falls to one half': 'The current is halved, but the loss follows the square of the current.'
       'It stays the same': 'The cable has the same resistance, but it now carries less current.'

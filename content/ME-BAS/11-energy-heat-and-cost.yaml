@@ -111,9 +111,9 @@ problems:
       P = ({P1} + {P2}) ÷ 1000 = {P}
       t = energy ÷ P = {W} ÷ {P} = {answer}
     wrong:
-      W / P1 + W / P2: 'That lets each load spend the whole credit and adds the two times.'
-      W / (P / 2): 'That averages the two loads instead of adding them.'
       bare(W): 'That is the number of kilowatt-hours bought, not the hours of use.'
+      W / P1: 'That counts the lights and leaves out the fans.'
+      W / P2: 'That counts the fans and leaves out the lights.'
 
   - stem: 'A resistor bank of {R} carries {I} for {t}. How much heat does it give off?'
     cases:

@@ -4,9 +4,9 @@ problems:
       The pole face of an electromagnet measures {a} by {b}. A flux of {F} passes
       through it. What is the flux density?
     cases:
-      1201: { a: 10 cm, b: 5 cm, F: 6 mWb }
+      1201: { a: 15 cm, b: 4 cm, F: 7.2 mWb }
       1202: { a: 8 cm, b: 5 cm, F: 3.2 mWb }
-      1203: { a: 12 cm, b: 10 cm, F: 9 mWb }
+      1203: { a: 15 cm, b: 8 cm, F: 9 mWb }
     work:
       A: a * b | m²
       Fw: F | Wb
@@ -22,23 +22,24 @@ problems:
       bare(A / Fw): 'That divides the area by the flux, which is upside down.'
 
   - stem: >-
-      A DC contactor coil has {N} turns and a resistance of {R}. What
-      magnetomotive force, in ampere-turns, does it make on {V}?
+      A contactor coil has {N} turns and a resistance of {R}. It is fed from
+      {V} DC through a series resistor of {Rs}. What magnetomotive force, in
+      ampere-turns, does the coil make?
     cases:
-      1204: { N: 2000, R: 80 Ω, V: 24 V }
-      1205: { N: 4500, R: 300 Ω, V: 48 V }
-      1206: { N: 8000, R: 880 Ω, V: 110 V }
+      1204: { N: 2000, R: 80 Ω, V: 24 V, Rs: 40 Ω }
+      1205: { N: 4500, R: 300 Ω, V: 48 V, Rs: 100 Ω }
+      1206: { N: 8000, R: 880 Ω, V: 110 V, Rs: 220 Ω }
     work:
-      I: V / R | A
+      I: V / (R + Rs) | A
       answer: N * I | At
     explain: |
       Magnetomotive force (mmf) drives the flux. It is the number of turns times the current.
-      I = V ÷ R = {V} ÷ {R} = {I}
+      I = V ÷ R~T~ = {V} ÷ ({R} + {Rs}) = {I}
       mmf = N × I = {N} × {I} = {answer}
     wrong:
+      N * V / R: 'That leaves out the series resistor and puts the full supply on the coil.'
+      N * V / Rs: 'That finds the current from the series resistor alone, without the resistance of the coil.'
       bare(N * V): 'That multiplies the turns by the voltage instead of the current.'
-      bare(N / I): 'That divides the turns by the current instead of multiplying.'
-      bare(N * V * I): 'That multiplies the turns by the power instead of the current.'
 
   - stem: >-
       An iron ring has an average magnetic path of {l}. It needs a magnetizing
@@ -87,12 +88,12 @@ problems:
 
   - id: 1212
     stem: 'Why is the core of a DC relay made of soft iron instead of hardened steel?'
-    answer: 'It loses its magnetism when the current stops'
+    answer: 'It keeps little magnetism after the current stops'
     explain: |
       Soft iron is easy to magnetize and easy to demagnetize.
       A hardened steel core would become a permanent magnet and could hold the relay closed.
     wrong:
-      'It keeps its magnetism after the current has stopped': 'That describes hardened steel, and it would stop the relay from releasing.'
+      'It keeps strong magnetism after the current stops': 'That describes hardened steel, and it could stop the relay from releasing.'
       'It carries the coil current with less heating': 'The coil is insulated from the core, which carries flux and not the coil current.'
       'It offers more reluctance to the magnetic flux': 'Soft iron has low reluctance, which is what a core needs.'
 
