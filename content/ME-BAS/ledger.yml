@@ -25,7 +25,7 @@ problems:
   ME-BAS-0307: { state: passed, fingerprint: 6600c8af6574, first: agreed, ids: [ 307, 308, 309 ] }
   ME-BAS-0310: { state: passed, fingerprint: 6140d4fdf6e8, first: agreed, ids: [ 310, 311, 312 ] }
   ME-BAS-0313: { state: passed, fingerprint: 5265206b5016, first: agreed, ids: [ 313, 314, 315 ] }
-  ME-BAS-0316: { state: disputed, fingerprint: a29761e8e53a, first: agreed, ids: [], caught: the key is the only whole number in two cases }
+  ME-BAS-0316: { state: passed, fingerprint: a3b2a309f9a0, first: agreed, ids: [ 316, 317, 318 ], caught: the key is the only whole number in two cases }
   ME-BAS-0319: { state: passed, fingerprint: 7baf1d44954d, first: agreed, ids: [ 319 ] }
   ME-BAS-0320: { state: passed, fingerprint: 9f2291796d2e, first: agreed, ids: [ 320 ] }
   ME-BAS-0321: { state: passed, fingerprint: 60481a7f62b1, first: agreed, ids: [ 321 ] }
@@ -33,7 +33,7 @@ problems:
   ME-BAS-0401: { state: passed, fingerprint: 740d81430a71, first: agreed, ids: [ 401, 402, 403 ] }
   ME-BAS-0404: { state: passed, fingerprint: c0b31c3b312d, first: agreed, ids: [ 404, 405, 406 ] }
   ME-BAS-0407: { state: passed, fingerprint: efed7e46e84a, first: agreed, ids: [ 407, 408, 409 ] }
-  ME-BAS-0410: { state: disputed, fingerprint: be0029a826b7, first: agreed, ids: [], caught: the center-tap choice is a mistake that nobody makes }
+  ME-BAS-0410: { state: passed, fingerprint: 4598d7bac4c6, first: agreed, ids: [ 410, 411, 412 ], caught: the center-tap choice is a mistake that nobody makes }
   ME-BAS-0413: { state: passed, fingerprint: 3e4e94336930, first: agreed, ids: [ 413, 414, 415 ] }
   ME-BAS-0416: { state: passed, fingerprint: 1dcc362fe697, first: agreed, ids: [ 416, 417, 418 ] }
   ME-BAS-0419: { state: passed, fingerprint: 6f17b5c45b29, first: agreed, ids: [ 419 ] }
@@ -41,12 +41,12 @@ problems:
   ME-BAS-0421: { state: passed, fingerprint: 0a9821357b7a, first: agreed, ids: [ 421 ] }
   ME-BAS-0422: { state: passed, fingerprint: 790e44a5da0a, first: agreed, ids: [ 422 ] }
   ME-BAS-0423: { state: passed, fingerprint: 0557c4b40abf, first: agreed, ids: [ 423 ] }
-  ME-BAS-0501: { state: disputed, fingerprint: 7293187a33a9, first: agreed, ids: [], caught: "the key is the only choice below the smallest branch, so no working is needed" }
+  ME-BAS-0501: { state: passed, fingerprint: 65a9ee48b4e0, first: agreed, ids: [ 501, 502, 503 ], caught: "the key is the only choice below the smallest branch, so no working is needed" }
   ME-BAS-0504: { state: passed, fingerprint: ce5adbe3e308, first: agreed, ids: [ 504, 505, 506 ] }
-  ME-BAS-0507: { state: disputed, fingerprint: d9546e4383f4, first: agreed, ids: [], caught: a note says the current "turns off" where it means that it branches away }
+  ME-BAS-0507: { state: passed, fingerprint: a37d5bff50a8, first: agreed, ids: [ 507, 508, 509 ], caught: a note says the current "turns off" where it means that it branches away }
   ME-BAS-0510: { state: passed, fingerprint: 0bdd6eb600ab, first: agreed, ids: [ 510, 511, 512 ] }
   ME-BAS-0513: { state: passed, fingerprint: 7d63c0f536b1, first: agreed, ids: [ 513, 514, 515 ] }
-  ME-BAS-0516: { state: disputed, fingerprint: bf369168dff7, first: agreed, ids: [], caught: the key is the only round number and the only one above the combined resistance }
+  ME-BAS-0516: { state: passed, fingerprint: ded6b9ce6443, first: agreed, ids: [ 516, 517, 518 ], caught: the key is the only round number and the only one above the combined resistance }
   ME-BAS-0519: { state: passed, fingerprint: c72fd484065c, first: agreed, ids: [ 519 ] }
   ME-BAS-0520: { state: passed, fingerprint: af3acaca288a, first: agreed, ids: [ 520 ] }
   ME-BAS-0521: { state: passed, fingerprint: 215afee1fbb4, first: agreed, ids: [ 521 ] }
@@ -55,9 +55,9 @@ problems:
   ME-BAS-0601: { state: passed, fingerprint: 54ad8b32e499, first: agreed, ids: [ 601, 602, 603 ] }
   ME-BAS-0604: { state: passed, fingerprint: e27ad01cadf2, first: agreed, ids: [ 604, 605, 606 ] }
   ME-BAS-0607: { state: passed, fingerprint: 66309b115fe9, first: agreed, ids: [ 607, 608, 609 ] }
-  ME-BAS-0610: { state: disputed, fingerprint: a8a4b097b216, first: agreed, ids: [], caught: "in one case the parallel part equals R4, so R1 + R4 gives the key" }
-  ME-BAS-0613: { state: disputed, fingerprint: fec878f325f6, first: agreed, ids: [], caught: in one case the drop across R1 alone equals the key }
-  ME-BAS-0616: { state: disputed, fingerprint: 4f477a672419, first: agreed, ids: [], caught: in two cases a divider that leaves out the upper resistor gives the key }
+  ME-BAS-0610: { state: passed, fingerprint: 7cebc188abb3, first: agreed, ids: [ 610, 611, 612 ], caught: "in one case the parallel part equals R4, so R1 + R4 gives the key" }
+  ME-BAS-0613: { state: passed, fingerprint: c5bebf608962, first: agreed, ids: [ 613, 614, 615 ], caught: in one case the drop across R1 alone equals the key }
+  ME-BAS-0616: { state: passed, fingerprint: b6ed7b8378f5, first: agreed, ids: [ 616, 617, 618 ], caught: in two cases a divider that leaves out the upper resistor gives the key }
   ME-BAS-0619: { state: passed, fingerprint: 3467db473cc2, first: agreed, ids: [ 619 ] }
   ME-BAS-0620: { state: passed, fingerprint: b773cfa9c21d, first: agreed, ids: [ 620 ] }
   ME-BAS-0621: { state: passed, fingerprint: 26269aa02472, first: agreed, ids: [ 621 ] }
@@ -68,19 +68,19 @@ problems:
   ME-BAS-0713: { state: passed, fingerprint: 2f1629be77cd, first: agreed, ids: [ 713, 714, 715 ] }
   ME-BAS-0716: { state: passed, fingerprint: 121e3a2e7a72, first: agreed, ids: [ 716 ] }
   ME-BAS-0717: { state: passed, fingerprint: 1799e5945f07, first: agreed, ids: [ 717 ] }
-  ME-BAS-0718: { state: disputed, fingerprint: d4c81a72d9f9, first: agreed, ids: [], caught: "only the key echoes the guessed direction, beside three strawmen" }
-  ME-BAS-0719: { state: disputed, fingerprint: 895679ee81b7, first: agreed, ids: [], caught: only the key says "still" while the others say "now" }
+  ME-BAS-0718: { state: passed, fingerprint: 56be911a2715, first: agreed, ids: [ 718 ], caught: "only the key echoes the guessed direction, beside three strawmen" }
+  ME-BAS-0719: { state: passed, fingerprint: 48e8600e726e, first: agreed, ids: [ 719 ], caught: only the key says "still" while the others say "now" }
   ME-BAS-0801: { state: passed, fingerprint: 2c7b1c278202, first: agreed, ids: [ 801, 802, 803 ] }
   ME-BAS-0804: { state: passed, fingerprint: c4d0f80f2c82, first: agreed, ids: [ 804, 805, 806 ] }
-  ME-BAS-0807: { state: disputed, fingerprint: 2dbf0dfcb37a, first: agreed, ids: [], caught: "with 2.0 mm² cores, skipping both the area and the halving gives the key" }
+  ME-BAS-0807: { state: passed, fingerprint: 556438d5b915, first: agreed, ids: [ 807, 808, 809 ], caught: "with 2.0 mm² cores, skipping both the area and the halving gives the key" }
   ME-BAS-0810: { state: passed, fingerprint: 0a680494f62a, first: agreed, ids: [ 810, 811, 812 ] }
   ME-BAS-0813: { state: passed, fingerprint: 6c066e74c72a, first: agreed, ids: [ 813, 814, 815 ] }
   ME-BAS-0816: { state: passed, fingerprint: 86bdc5a98334, first: agreed, ids: [ 816, 817, 818 ] }
-  ME-BAS-0819: { state: disputed, fingerprint: 346b1536a1c4, first: differed, ids: [], caught: rounding the strand area first prints 48.4 mm² for 48.3 mm² }
+  ME-BAS-0819: { state: passed, fingerprint: 167cebafbe1b, first: differed, ids: [ 819, 820, 821 ], caught: rounding the strand area first prints 48.4 mm² for 48.3 mm² }
   ME-BAS-0822: { state: passed, fingerprint: "677518534258", first: agreed, ids: [ 822 ] }
   ME-BAS-0823: { state: passed, fingerprint: 5efcdb35f4f5, first: agreed, ids: [ 823 ] }
   ME-BAS-0824: { state: passed, fingerprint: ee658d06d8ad, first: agreed, ids: [ 824 ] }
-  ME-BAS-0825: { state: disputed, fingerprint: 0ce88b9fd136, first: agreed, ids: [], caught: '"has less resistance when warmed" can be read as a comparison of materials, which makes copper right' }
+  ME-BAS-0825: { state: passed, fingerprint: 5c55b73b374d, first: agreed, ids: [ 825 ], caught: '"has less resistance when warmed" can be read as a comparison of materials, which makes copper right' }
   ME-BAS-0826: { state: passed, fingerprint: bf206975a13b, first: agreed, ids: [ 826 ] }
   ME-BAS-0827: { state: passed, fingerprint: 20e67e84b9f2, first: agreed, ids: [ 827 ] }
   ME-BAS-0828: { state: passed, fingerprint: 1afb0723a517, first: agreed, ids: [ 828 ] }
@@ -91,7 +91,7 @@ problems:
   ME-BAS-0913: { state: passed, fingerprint: ab11bb91122f, first: agreed, ids: [ 913, 914, 915 ] }
   ME-BAS-0916: { state: passed, fingerprint: 90e4bae83d5b, first: agreed, ids: [ 916, 917, 918 ] }
   ME-BAS-0919: { state: passed, fingerprint: 16b3222bbd54, first: agreed, ids: [ 919 ] }
-  ME-BAS-0920: { state: disputed, fingerprint: 4207742050ad, first: agreed, ids: [], caught: '"half the current squared is one fourth" reads as one half of I²' }
+  ME-BAS-0920: { state: passed, fingerprint: 3816a489b705, first: agreed, ids: [ 920 ], caught: '"half the current squared is one fourth" reads as one half of I²' }
   ME-BAS-0921: { state: passed, fingerprint: 07873a2e8cd7, first: agreed, ids: [ 921 ] }
   ME-BAS-1001: { state: passed, fingerprint: c3c846cc0556, first: agreed, ids: [ 1001, 1002, 1003 ] }
   ME-BAS-1004: { state: passed, fingerprint: 0e3dc5a387aa, first: agreed, ids: [ 1004, 1005, 1006 ] }
@@ -109,19 +109,19 @@ problems:
   ME-BAS-1104: { state: passed, fingerprint: 9d32acd0802f, first: agreed, ids: [ 1104, 1105, 1106 ] }
   ME-BAS-1107: { state: passed, fingerprint: 0b5d2dd88b84, first: agreed, ids: [ 1107, 1108, 1109 ] }
   ME-BAS-1110: { state: passed, fingerprint: 80cad4d1f99d, first: agreed, ids: [ 1110, 1111, 1112 ] }
-  ME-BAS-1113: { state: disputed, fingerprint: a7a01043656c, first: agreed, ids: [], caught: two wrong choices are mistakes that nobody makes }
+  ME-BAS-1113: { state: passed, fingerprint: d14d067ba2ca, first: agreed, ids: [ 1113, 1114, 1115 ], caught: two wrong choices are mistakes that nobody makes }
   ME-BAS-1116: { state: passed, fingerprint: a42630d4700f, first: agreed, ids: [ 1116, 1117, 1118 ] }
   ME-BAS-1119: { state: passed, fingerprint: 427985addf99, first: agreed, ids: [ 1119, 1120, 1121 ] }
   ME-BAS-1122: { state: passed, fingerprint: 9ed3beb3126c, first: agreed, ids: [ 1122 ] }
   ME-BAS-1123: { state: passed, fingerprint: ec200eb455c1, first: agreed, ids: [ 1123 ] }
   ME-BAS-1124: { state: passed, fingerprint: c17e94662e7c, first: agreed, ids: [ 1124 ] }
   ME-BAS-1125: { state: passed, fingerprint: 73a2afb99120, first: agreed, ids: [ 1125 ] }
-  ME-BAS-1201: { state: disputed, fingerprint: 1aa5cf6c7437, first: agreed, ids: [], caught: "with a 10 cm side, milliwebers divided by the other side gives the key" }
-  ME-BAS-1204: { state: disputed, fingerprint: 4dd956722421, first: agreed, ids: [], caught: "turns times power is an invented mistake, and the key is the only plausible size" }
+  ME-BAS-1201: { state: passed, fingerprint: e5d1c11b6218, first: agreed, ids: [ 1201, 1202, 1203 ], caught: "with a 10 cm side, milliwebers divided by the other side gives the key" }
+  ME-BAS-1204: { state: passed, fingerprint: 62424bdd9f5b, first: agreed, ids: [ 1204, 1205, 1206 ], caught: "turns times power is an invented mistake, and the key is the only plausible size" }
   ME-BAS-1207: { state: passed, fingerprint: bf19f7506a6f, first: agreed, ids: [ 1207, 1208, 1209 ] }
   ME-BAS-1210: { state: passed, fingerprint: fc02aacad7a7, first: agreed, ids: [ 1210 ] }
   ME-BAS-1211: { state: passed, fingerprint: e5bcc9b3f062, first: agreed, ids: [ 1211 ] }
-  ME-BAS-1212: { state: disputed, fingerprint: f637e7bb4ac6, first: agreed, ids: [], caught: "soft iron loses most of its magnetism, not all of it" }
+  ME-BAS-1212: { state: passed, fingerprint: ee876cd911bc, first: agreed, ids: [ 1212 ], caught: "soft iron loses most of its magnetism, not all of it" }
   ME-BAS-1213: { state: passed, fingerprint: e9863d3ea60f, first: agreed, ids: [ 1213 ] }
   ME-BAS-1214: { state: passed, fingerprint: d351b61518a4, first: agreed, ids: [ 1214 ] }
   ME-BAS-1215: { state: passed, fingerprint: 9b6268389f8e, first: agreed, ids: [ 1215 ] }
