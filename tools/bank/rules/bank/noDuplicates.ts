@@ -4,12 +4,14 @@ import { isCalculation } from '../../source/skillSchema';
 import type { Rule } from '../rule';
 
 const NEARLY = 0.8;
+const FILLERS = /\b(an?|the|of|in|is|are|its?|that|what|which|each|every)\b/g;
 
 /** Words and signs with numbers masked. Repeats are numbered, so they count. */
 function tokensOf(text: string): Set<string> {
   const seen = new Map<string, number>();
   const masked = plainText(text)
     .toLowerCase()
+    .replace(FILLERS, '')
     .replace(/−?\d(?:[\d,]*\d)?(?:\.\d+)?/g, '#');
   return new Set(
     (masked.match(/\p{L}+|[^\s\p{L}.,?:;]/gu) ?? []).map(token => {
