@@ -14,7 +14,10 @@ export function putQuiz(db: Database, quiz: Quiz, answer?: Answer): void {
   const before = docs.peek(history.quiz(session.id));
   const sequence = before?.sequence ?? head.quizCount;
 
-  docs.put(history.quiz(session.id), { ...quiz, sequence });
+  // Answers are only ever added, so a live quiz cannot bring back one that was purged.
+  const answers = before?.answers.concat(answer ?? []) ?? quiz.answers;
+
+  docs.put(history.quiz(session.id), { session, answers, sequence });
   if (answer)
     docs.edit(history.stats(topicIdOf(answer.questionId)), stats =>
       withAnswer(stats, answer),
