@@ -1,16 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useApp } from '../context/AppContext';
+import type { Catalog } from '../domain/catalog';
 import { isOpen } from '../domain/quiz';
-import type { QuizRequest } from '../domain/records';
+import type { QuizRequest, QuizSession } from '../domain/records';
+import { summaryOf } from '../domain/wording';
 import { useConfirm } from './useConfirm';
 
-const DISCARD_PAUSED = {
+const discardWarning = (session: QuizSession, catalog: Catalog) => ({
   title: 'Discard the paused quiz?',
-  message:
-    'Only one quiz can be paused at a time. The answers you gave in it stay in your statistics.',
+  message: `${summaryOf(session, catalog)}\n\nOnly one quiz can be paused at a time. To finish this one, cancel and continue it from Home.`,
   action: 'Discard and start',
-};
+});
 
 /** The one way to start a quiz. With `replace`, it takes the place of the current screen. */
 export function useStartQuiz(
@@ -33,7 +34,9 @@ export function useStartQuiz(
     const live = quiz.getState().quiz;
     if (
       !navigation.isFocused() ||
-      (live && isOpen(live.session) && !(await confirm(DISCARD_PAUSED)))
+      (live &&
+        isOpen(live.session) &&
+        !(await confirm(discardWarning(live.session, bank.catalog))))
     )
       return;
     quiz.begin(drawn);

@@ -5,7 +5,6 @@ import { useApp } from '../context/AppContext';
 import { usePalette } from '../context/PaletteContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { BookmarksScreen } from '../screens/Bookmarks';
-import { FigureScreen } from '../screens/Figure';
 import { HistoryScreen } from '../screens/History';
 import { HomeScreen } from '../screens/Home';
 import { ProgressScreen } from '../screens/Progress';
@@ -49,7 +48,6 @@ export function ScreenStack(): ReactElement {
         <Screen name="Results" component={ResultsScreen} />
         <Screen name="QuestionReview" component={QuestionReviewScreen} />
         <Screen name="Progress" component={ProgressScreen} />
-        <Screen name="Figure" component={FigureScreen} />
         <Screen name="History" component={HistoryScreen} />
         <Screen name="Bookmarks" component={BookmarksScreen} />
         <Screen name="Settings" component={SettingsScreen} />

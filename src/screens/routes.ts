@@ -16,7 +16,6 @@ export type Routes = {
   QuestionReview: { items: ReviewItem[]; startAt: number };
   /** With a `topicId`, it opens on that topic's missed questions. */
   Progress: { examId: ExamId; topicId?: string };
-  Figure: { imageAsset: string; alt: string };
   History: undefined;
   Bookmarks: undefined;
   Settings: undefined;

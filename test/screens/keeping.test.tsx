@@ -31,7 +31,7 @@ test('a bookmark quiz can span both exams, and follows the filter', async () => 
   await tap('Quiz these');
   await play('--');
   await tap('Back');
-  await pick('Master Electrician');
+  await pick('Electrician');
   await tap('Quiz these');
   expect(await play('+')).toEqual([electricians]);
 

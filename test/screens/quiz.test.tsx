@@ -137,10 +137,9 @@ describe('a figure', () => {
       },
     });
     await start('ME-FEW');
-    await tap(/Enlarge/);
-    await tap('Zoom in');
-    await tap('Back');
-    fireEvent(screen.getByLabelText('One loop.'), 'error');
+    await tap('Figure: One loop.');
+    expect(button('Figure: One loop.')).toBeExpanded();
+    fireEvent(screen.getByTestId('figure'), 'error');
     expect(screen.getByText('Figure unavailable')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -30,6 +31,7 @@ const DRAWINGS = {
   bookmark: Bookmark,
   chart: ChartLine,
   cross: X,
+  down: ChevronDown,
   enlarge: Maximize,
   forward: ChevronRight,
   history: History,

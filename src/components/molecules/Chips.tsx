@@ -16,7 +16,7 @@ const useStyles = makeStyles(palette => ({
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.outline,

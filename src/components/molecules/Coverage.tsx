@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Tally } from '../../domain/progress';
+import { formatCount } from '../../domain/wording';
 import { Bar } from '../atoms/Bar';
 import { Row, Stack } from '../atoms/Stack';
 import { Tag } from '../atoms/Tag';
 import { Text } from '../atoms/Text';
-import { formatCount } from '../wording';
 
 /** How much has been attempted, and how much of that stands missed. */
 export function Coverage({

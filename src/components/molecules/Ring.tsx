@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 import { usePalette } from '../../context/PaletteContext';
+import { formatPercent } from '../../domain/wording';
 import { fonts } from '../../theme';
 import { bandColor } from '../bandColor';
-import { formatPercent } from '../wording';
 
 const SIZE = 96;
 const STROKE = 10;
@@ -33,7 +33,7 @@ export function Ring({ percent, label, marks = [] }: RingProps): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={`${label}: ${percent === null ? 'no figure yet' : formatPercent(percent)}`}
+      aria-label={`${label}: ${percent === null ? 'too few answers yet' : formatPercent(percent)}`}
     >
       <Svg width={SIZE} height={SIZE}>
         <Circle {...CIRCLE} stroke={palette.border} />
@@ -50,8 +50,8 @@ export function Ring({ percent, label, marks = [] }: RingProps): ReactElement {
             x1={CENTER}
             x2={CENTER}
             y1={0}
-            y2={STROKE + 4}
-            stroke={palette.text}
+            y2={percent === null ? STROKE : STROKE + 4}
+            stroke={percent === null ? palette.outline : palette.text}
             strokeWidth={2}
             transform={`rotate(${3.6 * mark} ${CENTER} ${CENTER})`}
           />

@@ -8,7 +8,7 @@ export const BookmarkButton = memo(function BookmarkToggle({
 }: {
   questionId: string;
 }): ReactElement {
-  const { progress } = useApp();
+  const { progress, shell } = useApp();
   const isOn = useProgress(({ bookmarks }) =>
     bookmarks.some(bookmark => bookmark.questionId === questionId),
   );
@@ -17,7 +17,10 @@ export const BookmarkButton = memo(function BookmarkToggle({
       icon="bookmark"
       label={isOn ? 'Remove bookmark' : 'Bookmark'}
       filled={isOn}
-      onPress={() => progress.setBookmark(questionId, !isOn)}
+      onPress={() => {
+        shell.shieldTaps();
+        progress.setBookmark(questionId, !isOn);
+      }}
     />
   );
 });

@@ -1,26 +1,42 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useMoreBelow } from '../../hooks/useMoreBelow';
+import { Tag } from '../atoms/Tag';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { useStyles } from './styles';
 
 interface ScrollScreenProps extends FrameProps {
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
+  /** Shown at the bottom edge while content lies below it. */
+  moreHint?: string;
   children: ReactNode;
 }
 
 /** A screen of cards in one scrolling column. */
 export function ScrollScreen({
   scrollRef,
+  moreHint,
   children,
   ...frame
 }: ScrollScreenProps): ReactElement {
   const styles = useStyles();
+  const [hasMore, watchers] = useMoreBelow(moreHint !== undefined);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView ref={scrollRef} tabIndex={0} bounces={false}>
+      <ScrollView {...watchers} ref={scrollRef} tabIndex={0} bounces={false}>
         <View style={styles.overlap} />
         <View style={[styles.column, styles.cards]}>{children}</View>
       </ScrollView>
+      {hasMore && moreHint !== undefined && (
+        <View aria-hidden style={styles.moreHint}>
+          <Tag
+            icon="down"
+            label={moreHint}
+            color="onPrimary"
+            ground="primary"
+          />
+        </View>
+      )}
     </ScreenFrame>
   );
 }

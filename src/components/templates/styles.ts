@@ -18,6 +18,12 @@ export const useStyles = makeStyles(palette => ({
     backgroundColor: palette.header,
   },
   body: { flex: 1 },
+  moreHint: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.xs,
+    pointerEvents: 'none',
+  },
   cards: { gap: space.md, paddingBottom: space.md },
   list: { paddingBottom: space.sm },
   item: { paddingBottom: space.sm },

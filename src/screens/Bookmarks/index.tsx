@@ -7,14 +7,20 @@ import { Chips } from '../../components/molecules/Chips';
 import { Notice } from '../../components/molecules/Notice';
 import { QuestionRow } from '../../components/organisms/QuestionRow';
 import { ListScreen } from '../../components/templates/ListScreen';
-import { questionCount } from '../../components/wording';
 import { useApp } from '../../context/AppContext';
 import { type ExamId, topicIdOf } from '../../domain/bank';
 import { bookmarkedIds } from '../../domain/bookmarks';
 import { quickQuiz } from '../../domain/draw';
+import { questionCount } from '../../domain/wording';
 import { useProgress } from '../../hooks/useScreenStore';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import type { ScreenProps } from '../routes';
+
+const FILTERS: { value: ExamId | null; label: string }[] = [
+  { value: null, label: 'All' },
+  { value: 'EE', label: 'Engineering' },
+  { value: 'ME', label: 'Electrician' },
+];
 
 export function BookmarksScreen({
   navigation,
@@ -28,14 +34,11 @@ export function BookmarksScreen({
   const bookmarks = useProgress(state => state.bookmarks);
   const [examId, setExamId] = useState<ExamId | null>(null);
   const ids = bookmarkedIds(bookmarks, examId, catalog);
-  const filters = [
-    { value: null, label: 'All' },
-    ...catalog.exams.map(({ id, name }) => ({ value: id, label: name })),
-  ];
 
   function remove(id: string): void {
     shell.shieldTaps();
     progress.setBookmark(id, false);
+    shell.showToast('Bookmark removed.');
   }
 
   return (
@@ -84,7 +87,7 @@ export function BookmarksScreen({
         <Card>
           <Chips
             label="Exam"
-            options={filters}
+            options={FILTERS}
             value={examId}
             onChange={setExamId}
           />
@@ -93,7 +96,11 @@ export function BookmarksScreen({
       {ids.length === 0 && (
         <Notice
           icon="bookmark"
-          message="Tap the bookmark icon during a quiz to save questions."
+          message={
+            bookmarks.length > 0
+              ? 'No bookmarks for this exam yet.'
+              : 'Tap the bookmark icon during a quiz to save questions.'
+          }
         />
       )}
     </ListScreen>

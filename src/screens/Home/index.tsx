@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { LinkCard } from '../../components/molecules/LinkCard';
 import { Notice } from '../../components/molecules/Notice';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
 import { useApp } from '../../context/AppContext';
 import { isOpen } from '../../domain/quiz';
+import { summaryOf } from '../../domain/wording';
 import { useScreenStore } from '../../hooks/useScreenStore';
 import type { ScreenProps } from '../routes';
-import { ContinueBanner } from './components/ContinueBanner';
 import { ExamCard } from './components/ExamCard';
 import { Logo } from './components/Logo';
 import { Shortcut } from './components/Shortcut';
@@ -40,7 +41,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         />
       )}
       {session && isOpen(session) && (
-        <ContinueBanner session={session} onPress={resume} />
+        <LinkCard
+          highlighted
+          icon="play"
+          title="Continue quiz"
+          caption={summaryOf(session, bank.catalog)}
+          onPress={resume}
+        />
       )}
       {bank.catalog.exams.map(exam => (
         <ExamCard

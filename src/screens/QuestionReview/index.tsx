@@ -6,10 +6,11 @@ import { Feedback } from '../../components/organisms/question/Feedback';
 import { QuestionUnavailable } from '../../components/organisms/question/QuestionUnavailable';
 import { StemCard } from '../../components/organisms/question/StemCard';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
-import { missRecord } from '../../components/wording';
+import { useApp } from '../../context/AppContext';
 import { spokenText } from '../../domain/markup';
 import { BANK_ORDER } from '../../domain/quiz';
 import { statOf } from '../../domain/stats';
+import { missRecord } from '../../domain/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuestion } from '../../hooks/useQuestion';
 import { useProgress } from '../../hooks/useScreenStore';
@@ -22,6 +23,7 @@ export function QuestionReviewScreen({
   route,
 }: ScreenProps<'QuestionReview'>): ReactElement {
   const { items, startAt } = route.params;
+  const { shell } = useApp();
   const [index, setIndex] = useState(startAt);
   const { questionId, asked } = items[index];
   const { question, hasFailed, retry } = useQuestion(questionId);
@@ -29,6 +31,11 @@ export function QuestionReviewScreen({
   const chosenIndex = asked ? asked.chosenIndex : stat?.lastChosenIndex;
   const scrollRef = useScrollReset(index);
   useAnnouncement(question ? spokenText(question.stem) : null);
+
+  function turnTo(page: number): void {
+    shell.shieldTaps();
+    setIndex(page);
+  }
 
   return (
     <ScrollScreen
@@ -42,11 +49,11 @@ export function QuestionReviewScreen({
             kind="outlined"
             label="Previous"
             disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
+            onPress={() => turnTo(index - 1)}
           />
           <BookmarkButton questionId={questionId} />
           {index < items.length - 1 ? (
-            <Button wide label="Next" onPress={() => setIndex(index + 1)} />
+            <Button wide label="Next" onPress={() => turnTo(index + 1)} />
           ) : (
             <Button wide label="Done" onPress={() => navigation.goBack()} />
           )}

@@ -9,12 +9,12 @@ import { Feedback } from '../../components/organisms/question/Feedback';
 import { QuestionUnavailable } from '../../components/organisms/question/QuestionUnavailable';
 import { StemCard } from '../../components/organisms/question/StemCard';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
-import { positionOf, subjectOf } from '../../components/wording';
 import { useApp } from '../../context/AppContext';
 import { limitMs } from '../../domain/clock';
 import { answeredCount, currentAnswer } from '../../domain/quiz';
 import type { Quiz } from '../../domain/records';
 import { attemptOf } from '../../domain/results';
+import { positionOf, subjectOf } from '../../domain/wording';
 import { useQuestion } from '../../hooks/useQuestion';
 import { Countdown } from './components/Countdown';
 import { Hearts } from './components/Hearts';
@@ -47,7 +47,11 @@ export function QuizScreen(): ReactElement {
   return (
     <ScrollScreen
       title={positionOf(session)}
-      subtitle={subjectOf(attemptOf(session), bank.catalog)}
+      subtitle={
+        status === 'finished'
+          ? 'Finished. Tap Next for your results.'
+          : subjectOf(attemptOf(session), bank.catalog)
+      }
       badge={mode === 'vitali3' && <Hearts mistakes={session.mistakes} />}
       meter={
         <>
@@ -64,6 +68,7 @@ export function QuizScreen(): ReactElement {
         </>
       }
       scrollRef={scrollRef}
+      moreHint={isRunning ? 'More choices' : undefined}
       footer={
         <>
           <Button

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { Text } from '../../components/atoms/Text';
 import { Coverage } from '../../components/molecules/Coverage';
 import { GroupHeading } from '../../components/molecules/GroupHeading';
 import { LinkCard } from '../../components/molecules/LinkCard';
 import { ListScreen } from '../../components/templates/ListScreen';
-import { formatCount } from '../../components/wording';
 import { useApp } from '../../context/AppContext';
 import type { Paper, Topic } from '../../domain/bank';
 import { tallyOf } from '../../domain/progress';
+import { formatCount } from '../../domain/wording';
 import { useProgress } from '../../hooks/useScreenStore';
 import type { ScreenProps } from '../routes';
 import { TopicRow } from './components/TopicRow';
@@ -62,6 +63,11 @@ export function TopicListScreen({
           caption={`${formatCount(tally.attempted)} of ${formatCount(tally.total)} attempted`}
         />
       </LinkCard>
+      {tally.attempted > 0 && (
+        <Text variant="caption" color="muted">
+          Accuracy counts every try; Progress, only the last.
+        </Text>
+      )}
     </ListScreen>
   );
 }

@@ -5,6 +5,7 @@ export const tidy = (text: string): string =>
   text
     .replace(/\n{2,}/g, '\n')
     .replaceAll(' = ', ` =${NO_BREAK_SPACE}`)
+    .replace(/( \p{L}(?:~[^~]+~)?) =/gu, `$1${NO_BREAK_SPACE}=`)
     .replace(/(\d) ([A-Za-zΩμ°]+)/g, (whole, digit, word) =>
       isUnitSymbol(word) ? digit + NO_BREAK_SPACE + word : whole,
     );

@@ -10,8 +10,8 @@ interface BankTextProps extends Pick<TextProps, 'color' | 'numberOfLines'> {
 }
 
 const styles = StyleSheet.create({
-  script: { fontSize: 12, lineHeight: 14 },
-  sub: { transform: [{ translateY: 4 }] },
+  script: { fontSize: 11.5, lineHeight: 14 },
+  sub: { transform: [{ translateY: 2 }] },
   sup: { transform: [{ translateY: -6 }] },
 });
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import type { Question } from '../../../domain/bank';
+import { verdictOf } from '../../../domain/wording';
 import { BankText } from '../../atoms/BankText';
 import { Card } from '../../atoms/Card';
 import { Icon } from '../../atoms/Icon';
 import { Row, Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
-import { verdictOf } from '../../wording';
 import { ChoiceNote } from './ChoiceNote';
 
 interface FeedbackProps extends Pick<ViewProps, 'onLayout'> {

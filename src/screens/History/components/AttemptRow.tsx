@@ -5,15 +5,15 @@ import { Text } from '../../../components/atoms/Text';
 import { bandColor } from '../../../components/bandColor';
 import { Captioned } from '../../../components/molecules/Captioned';
 import { ListRow } from '../../../components/molecules/ListRow';
+import { useApp } from '../../../context/AppContext';
+import type { Attempt } from '../../../domain/records';
+import { percentOf } from '../../../domain/stats';
 import {
   examNameOf,
   MODE_NAMES,
   scoreOf,
   subjectOf,
-} from '../../../components/wording';
-import { useApp } from '../../../context/AppContext';
-import type { Attempt } from '../../../domain/records';
-import { percentOf } from '../../../domain/stats';
+} from '../../../domain/wording';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface AttemptRowProps {
@@ -47,7 +47,14 @@ export function AttemptRow({
               title={subjectOf(attempt, catalog)}
               caption={`${examNameOf(attempt, catalog)} · ${MODE_NAMES[attempt.mode]}\n${date}`}
             />
-            <Text variant="title">{scoreOf(attempt)}</Text>
+            <Text variant="title">
+              {attempt.mode === 'vitali3' && (
+                <Text variant="caption" color="muted">
+                  Score{' '}
+                </Text>
+              )}
+              {scoreOf(attempt)}
+            </Text>
           </Row>
         </ListRow>
       )}

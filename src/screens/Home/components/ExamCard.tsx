@@ -4,10 +4,10 @@ import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { Coverage } from '../../../components/molecules/Coverage';
 import { LinkCard } from '../../../components/molecules/LinkCard';
-import { formatCount } from '../../../components/wording';
 import { useApp } from '../../../context/AppContext';
 import type { Exam, ExamId } from '../../../domain/bank';
 import { tallyOf } from '../../../domain/progress';
+import { formatCount } from '../../../domain/wording';
 import { useProgress } from '../../../hooks/useScreenStore';
 
 const ICONS: Record<ExamId, IconName> = { EE: 'bolt', ME: 'wrench' };

@@ -5,7 +5,6 @@ import { Tag } from '../../../components/atoms/Tag';
 import { Text } from '../../../components/atoms/Text';
 import { bandColor } from '../../../components/bandColor';
 import { RingRow } from '../../../components/molecules/RingRow';
-import { formatCount } from '../../../components/wording';
 import { useApp } from '../../../context/AppContext';
 import type { ExamId } from '../../../domain/bank';
 import {
@@ -18,6 +17,7 @@ import {
   tallyOf,
 } from '../../../domain/progress';
 import type { Stats } from '../../../domain/records';
+import { formatCount } from '../../../domain/wording';
 
 const BAND_WORDS: Record<Band, string> = {
   passing: `Meets the ${PASS_MARK}% mark`,
@@ -55,7 +55,7 @@ export function PaperStandings({
             )}
             <Text variant="caption" color="muted">
               {standing === null
-                ? `${tally.attempted} answered. A figure shows at ${FEWEST_FOR_STANDING}.`
+                ? `${tally.attempted} answered. Answer ${FEWEST_FOR_STANDING} to see your standing.`
                 : `${formatCount(tally.right)} right of ${formatCount(tally.attempted)} answered`}
             </Text>
           </RingRow>

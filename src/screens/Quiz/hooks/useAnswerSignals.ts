@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { positionOf, verdictOf } from '../../../components/wording';
 import { useApp } from '../../../context/AppContext';
 import type { Question } from '../../../domain/bank';
 import { spokenText } from '../../../domain/markup';
 import type { Answer, QuizSession } from '../../../domain/records';
+import { positionOf, verdictOf } from '../../../domain/wording';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 function speechFor(

@@ -5,9 +5,9 @@ import { Heading } from '../../../components/atoms/Heading';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row, Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
-import { questionCount } from '../../../components/wording';
 import { usePalette } from '../../../context/PaletteContext';
 import { countStops, isLimitedByPool, MIN_COUNT } from '../../../domain/count';
+import { questionCount } from '../../../domain/wording';
 import { size } from '../../../theme';
 
 interface CountPickerProps {

@@ -4,8 +4,8 @@ import { Stack } from '../../../components/atoms/Stack';
 import { Tag } from '../../../components/atoms/Tag';
 import { Text } from '../../../components/atoms/Text';
 import { Chips } from '../../../components/molecules/Chips';
-import { MODE_NAMES } from '../../../components/wording';
 import { type BestScore, type Mode, MODES } from '../../../domain/records';
+import { MODE_NAMES } from '../../../domain/wording';
 
 const OPTIONS = MODES.map(value => ({ value, label: MODE_NAMES[value] }));
 

@@ -3,8 +3,8 @@ import { Row } from '../../../components/atoms/Stack';
 import { Tag } from '../../../components/atoms/Tag';
 import { Text } from '../../../components/atoms/Text';
 import { QuestionRow } from '../../../components/organisms/QuestionRow';
-import { verdictOf } from '../../../components/wording';
 import type { Answer } from '../../../domain/records';
+import { verdictOf } from '../../../domain/wording';
 
 export function AnswerRow({
   answer,

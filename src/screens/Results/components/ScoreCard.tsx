@@ -5,10 +5,10 @@ import { Tag } from '../../../components/atoms/Tag';
 import { Text } from '../../../components/atoms/Text';
 import { RingRow } from '../../../components/molecules/RingRow';
 import { Statistic } from '../../../components/molecules/Statistic';
-import { MODE_NAMES, scoreOf } from '../../../components/wording';
 import type { Quiz } from '../../../domain/records';
 import { attemptOf, changesOf } from '../../../domain/results';
 import { percentOf } from '../../../domain/stats';
+import { MODE_NAMES, scoreOf } from '../../../domain/wording';
 import { makeStyles } from '../../../hooks/makeStyles';
 import { space } from '../../../theme';
 import { formatElapsed } from '../formatElapsed';
@@ -56,7 +56,9 @@ export function ScoreCard({
           />
         )}
         <Text variant="caption" color="muted">
-          {fixed} fixed, {newlyMissed} newly missed
+          {fixed + session.mistakes > 0
+            ? `${fixed} fixed, ${newlyMissed} newly missed`
+            : 'Nothing missed'}
         </Text>
       </RingRow>
       <View style={styles.facts}>

@@ -6,7 +6,7 @@ import { Text } from '../../../components/atoms/Text';
 import { useApp } from '../../../context/AppContext';
 
 const NOTES = [
-  'The questions are model-written and model-checked: one AI model run wrote each, and another solved it without seeing the answer. No licensed engineer has reviewed them. If one looks wrong, trust your textbook and report the id shown above it.',
+  'The questions are model-written and model-checked: an AI model wrote each one, and a separate run solved it without seeing the answer. No licensed engineer has reviewed them. If one looks wrong, trust your textbook, and quote the id shown above it in a store review so that it can be mended.',
   'Code questions follow the Philippine Electrical Code 2017. Their figures come from secondary sources, so check the Code itself before using one on a job.',
   'Ohmstretch works offline and sends nothing anywhere. It is not affiliated with the Professional Regulation Commission.',
 ];

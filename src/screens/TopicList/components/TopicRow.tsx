@@ -6,10 +6,10 @@ import { bandColor } from '../../../components/bandColor';
 import { Captioned } from '../../../components/molecules/Captioned';
 import { Coverage } from '../../../components/molecules/Coverage';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { formatPercent, questionCount } from '../../../components/wording';
 import type { Topic } from '../../../domain/bank';
 import { accuracyOf, tallyOf } from '../../../domain/progress';
 import type { BestScore, Stats } from '../../../domain/records';
+import { formatPercent, questionCount } from '../../../domain/wording';
 
 interface TopicRowProps {
   topic: Topic;

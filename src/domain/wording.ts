@@ -1,12 +1,13 @@
-import type { Catalog } from '../domain/catalog';
+import type { Catalog } from './catalog';
 import type {
   Answer,
   Attempt,
   Mode,
   QuestionStat,
   QuizSession,
-} from '../domain/records';
-import { timesMissed } from '../domain/stats';
+} from './records';
+import { attemptOf } from './results';
+import { timesMissed } from './stats';
 
 export const MODE_NAMES: Record<Mode, string> = {
   normal: 'Normal',
@@ -25,7 +26,7 @@ export const questionCount = (count: number): string =>
   `${formatCount(count)} ${count === 1 ? 'question' : 'questions'}`;
 
 export const missRecord = (stat: QuestionStat): string =>
-  `Missed ${timesMissed(stat)} of ${stat.timesSeen} ${stat.timesSeen === 1 ? 'time' : 'times'}`;
+  `Missed ${timesMissed(stat)} of ${stat.timesSeen} times`;
 
 export const verdictOf = ({
   isCorrect,
@@ -51,7 +52,8 @@ export function subjectOf(
   if (sourceKind === 'bookmarks') return 'Bookmarks';
   if (sourceKind === 'newNumbers') return 'New numbers';
   if (sourceKind === 'examMissed' || !topicId) return 'Missed questions';
-  return skill ?? catalog.topic(topicId)?.name ?? 'Removed topic';
+  const name = skill ?? catalog.topic(topicId)?.name ?? 'Removed topic';
+  return sourceKind === 'retryMissed' ? `Retry: ${name}` : name;
 }
 
 export const examNameOf = ({ examId }: Attempt, catalog: Catalog): string =>
@@ -60,3 +62,7 @@ export const examNameOf = ({ examId }: Attempt, catalog: Catalog): string =>
 /** A Vitali-3 run has no total to be out of. */
 export const scoreOf = ({ mode, score, total }: Attempt): string =>
   mode === 'vitali3' ? String(score) : `${score} / ${total}`;
+
+/** Where an unfinished quiz stands, on two lines. */
+export const summaryOf = (session: QuizSession, catalog: Catalog): string =>
+  `${subjectOf(attemptOf(session), catalog)}\n${MODE_NAMES[session.mode]} · ${positionOf(session)}`;

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export const styles = StyleSheet.create({
-  down: { flexGrow: 1 },
-  across: { alignItems: 'center' },
-});
