@@ -39,6 +39,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: [
+    'build',
     'generated',
     'android',
     'ios',
@@ -50,13 +51,20 @@ module.exports = {
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      { alphabetize: { order: 'asc', caseInsensitive: true } },
+    ],
   },
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
       plugins: ['@typescript-eslint'],
-      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        'no-undef': 'off',
+      },
     },
     {
       files: ['*.ts', '*.tsx'],
