@@ -66,9 +66,9 @@ problems:
       The seal declares that the work is her own or was done under her immediate supervision.
       Sealing any other work is a ground for revocation, even if the design is sound.
     wrong:
-      'One finished independently by a registered electrical engineer': 'The license of its author does not make it work done under her supervision.'
-      'One finished by a contractor who assumes all liability in writing': 'A private waiver cannot replace the supervision that the seal declares.'
-      'One finished abroad and already sealed by a foreign engineer': 'A foreign seal does not make the design her work.'
+      'One drawn independently by a registered electrical engineer': 'The license of its author does not make it work done under her supervision.'
+      'One drawn by a contractor who assumes all liability in writing': 'A private waiver cannot replace the supervision that the seal declares.'
+      'One drawn abroad and already sealed by a foreign engineer': 'A foreign seal does not make the design her work.'
     source: 'RA 7920, Sections 26 and 29'
 
   - id: 106

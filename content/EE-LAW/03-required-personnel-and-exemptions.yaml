@@ -24,7 +24,7 @@ problems:
       When operation takes more than one shift in 24 hours, the minimum complement applies to each shift.
       At this size that means a professional or registered electrical engineer on all three.
     wrong:
-      'No, each other shift needs a master electrician instead': 'A master electrician meets the complement up to 500 kVA and 600 V, far below this plant.'
+      'No, but master electricians may cover the other shifts': 'A master electrician meets the complement up to 500 kVA and 600 V, far below this plant.'
       'Yes, one licensed engineer is enough for each plant': 'The complement is counted by shift, not by plant.'
       'Yes, if the engineer can arrive within an hour': 'The act has no provision for covering a shift on call.'
     source: 'RA 7920, Section 33'

@@ -40,8 +40,8 @@ problems:
       A vacancy is filled for just the unexpired part of the term.
     wrong:
       'Three years': 'That is a fresh full term, but a replacement serves the remainder of the old one.'
-      'One year': 'That is the remainder of a two-year term, which belongs to members of a CPD Council.'
-      'Six years': 'That is the remainder of a seven-year term, which belongs to PRC commissioners.'
+      'One year': 'That is the part of the term already served, not the part that remains.'
+      'Five years': 'That takes the term as six years, which is the length of two terms.'
     source: 'RA 7920, Section 6'
 
   - id: 404

@@ -140,6 +140,6 @@ problems:
       Generators and distribution utilities may therefore hold no interest, direct or indirect, in TRANSCO or its concessionaire.
     wrong:
       'A 20% stake in a private distribution utility': 'This is allowed. The act limits how much power a utility buys from an associated generator.'
-      'A 60% stake in a licensed retail electricity supplier': 'The ban in the act protects transmission and does not reach supply.'
+      'A 60% stake in a licensed retail electricity supplier': 'The act does not bar a generator from owning a supplier.'
       'A 100% stake in another small generation company': 'Generators may combine as long as they stay under the market share caps.'
     source: 'RA 9136, Section 45'

@@ -11,8 +11,8 @@ problems:
       Each certificate stands for renewable energy generated, so a utility that falls short can buy the difference.
     wrong:
       'Keeping its carbon emissions below a yearly allowance': 'The certificates count renewable energy, not emissions.'
-      'Paying a fixed tariff to wind and solar plants in its area': 'The feed-in tariff is paid in money for energy, not in certificates.'
-      'Holding enough reserve to back up its intermittent sources': 'A certificate records past generation and provides no reserve.'
+      'Paying a fixed tariff for energy from renewables': 'The feed-in tariff is paid in money for energy, not in certificates.'
+      'Holding enough reserve to back up its renewable sources': 'A certificate records past generation and provides no reserve.'
     source: 'RA 9513, Sections 6 and 8'
 
   - id: 802
@@ -79,14 +79,14 @@ problems:
       A qualified, registered wind farm has energy available, and the grid can
       take it safely. How does the Renewable Energy Act (RA 9513) require it to
       be dispatched?
-    answer: 'With priority, for whatever energy is available'
+    answer: 'With priority, in peak and off-peak hours alike'
     explain: |
       Wind, solar, run-of-river and ocean resources are variable and cannot be controlled.
       The act gives such intermittent plants must-dispatch status, so their energy is not wasted.
     wrong:
       'With priority, but during peak hours alone': 'The priority depends on the availability of the resource, not on the time of day.'
       'In merit order, if its price offer clears': 'That applies to conventional plants, and must-dispatch units go ahead of them.'
-      'As reserve, after the baseload plants are full': 'An uncontrollable resource cannot be held in reserve.'
+      'As reserve, after the baseload plants are full': 'Must-dispatch energy is taken first, not held back until other plants are loaded.'
     source: 'RA 9513, Section 20'
 
   - id: 807

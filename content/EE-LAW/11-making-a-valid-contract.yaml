@@ -10,7 +10,7 @@ problems:
       A contract needs consent, a definite object and a cause.
       With these present it generally binds in any form, and a short service needs no writing to be enforced.
     wrong:
-      'When they sign a written agreement': 'Writing makes this contract easier to prove but is not needed to form it.'
+      'When they sign a written agreement': 'The Civil Code asks that contracts above ₱500 be put in writing, but for a service like this the writing is just a convenience for proof.'
       'When the owner makes a down payment': 'The promise to pay is enough. Payment is performance.'
       'When the engineer starts work at the plant': 'Starting work performs a contract that already exists.'
     source: 'Civil Code, general principles of contracts'

@@ -111,12 +111,12 @@ problems:
       A contractor carelessly leaves a cable trench unguarded, and a passerby
       falls in. They have no contract with each other. Under the Civil Code, on
       what ground can the passerby claim damages?
-    answer: 'Quasi-delict, for harm caused by negligence'
+    answer: 'Quasi-delict'
     explain: |
       Whoever injures another by fault or negligence must pay for the damage, even with no contract between them.
-      The claimant shows the negligence, the damage and the causal link.
+      This is a quasi-delict. The claimant shows the negligence, the damage and the causal link.
     wrong:
-      'Quasi-contract, for a benefit unjustly kept': 'That restores an unjust gain, and the contractor received nothing from the passerby.'
-      'Breach of the contract with the owner': 'A contract generally gives rights to its parties, not to strangers.'
-      'Breach of warranty, for a hidden defect': 'A warranty runs to the buyer of a thing or of work.'
+      'Quasi-contract': 'That restores an unjust gain, and the contractor received nothing from the passerby.'
+      'Natural obligation': 'That rests on equity alone and gives no right to sue.'
+      'Implied warranty': 'A warranty runs to the buyer of a thing or of work.'
     source: 'Civil Code, general principles of obligations'

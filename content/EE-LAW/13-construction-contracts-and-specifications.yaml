@@ -123,17 +123,17 @@ problems:
   - id: 1312
     stem: >-
       A solar plant built under an engineering, procurement and construction
-      (EPC) contract misses its guaranteed output, through an error by the
-      contractor's design subconsultant. Who answers to the owner under that
-      contract?
-    answer: 'The EPC contractor'
+      (EPC) contract misses its guaranteed output. The cause is an error by the
+      contractor's design subconsultant, in drawings that the owner had reviewed.
+      On the usual terms of such a contract, who answers for the guarantee?
+    answer: 'The contractor, for the whole shortfall'
     explain: |
       An EPC or turnkey contract gives the owner one party responsible for design, supply and construction.
       That party answers for those it hires, and may pursue them separately.
     wrong:
-      'The design subconsultant': 'Its contract is with the contractor, not with the owner.'
-      "The owner's engineer": 'Reviewing the work for the owner does not take over the guarantee.'
-      'The panel maker': 'Its warranty covers its product, not the design of the plant.'
+      'The subconsultant, for the whole shortfall': 'Its contract is with the contractor, and it gave the owner no guarantee.'
+      'The contractor and the subconsultant, for half each': 'Subletting the design does not divide the responsibility of the contractor to the owner.'
+      'The contractor and the owner, for half each': 'Review by the owner does not relieve the contractor of responsibility for the design.'
     source: 'General contracting practice'
 
   - id: 1313

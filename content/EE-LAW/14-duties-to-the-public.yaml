@@ -36,29 +36,29 @@ problems:
       Two of 30 cables fail their insulation test on the eve of turnover. The
       manager promises to replace them next month and asks the test engineer to
       certify that all passed. What should the engineer sign?
-    answer: 'A report of all 30 results, with the two failures'
+    answer: 'A report of 28 passes, with the other two marked as failed'
     explain: |
       Others will energize the cables in reliance on the report.
       It must be true and complete on the day it is signed, whatever repairs are promised.
     wrong:
-      'A report of the 28 passes, silent on the other two': 'Leaving out a material fact misleads as surely as a false figure.'
-      'A passing report, once the promise is put in writing': 'A promise of repair does not make the statement true.'
-      'A passing report based on the average of the readings': 'Each cable must pass by itself, and an average hides the bad ones.'
+      'A report of 28 passes, with the other two left off the list': 'Leaving out a material fact misleads as surely as a false figure.'
+      'A report of 30 passes, with the written promise kept on file': 'A promise of repair does not make the statement true.'
+      'A report of 28 passes, with two tests marked as pending': 'Those tests were done, so calling them pending hides a known defect.'
     source: 'General principles of engineering ethics'
 
   - id: 1404
     stem: >-
-      Hours after a market fire, a reporter asks an electrical engineer whether
-      faulty wiring caused it. He has seen just a short video. Which response is
-      ethical?
-    answer: 'Saying that the cause cannot be known without an investigation'
+      A reporter asks a professional electrical engineer whether faulty wiring
+      caused a market fire. What must he have before he may ethically give a
+      professional opinion on it in public?
+    answer: 'Adequate knowledge of the facts of that fire'
     explain: |
       The public gives weight to what an engineer says.
       A professional opinion must rest on adequate knowledge of the facts and on honest conviction.
     wrong:
-      'Blaming the wiring, since it is a common cause of such fires': 'What is common does not establish what happened in this case.'
-      'Ruling out the wiring, to protect the name of the profession': 'A denial without facts is as unfounded as an accusation.'
-      'Naming a cause on condition that he is not identified': 'Anonymity does not supply the missing facts.'
+      'A certificate of specialty in fire investigation': 'A specialty certificate is optional, and no credential shows what happened in this fire.'
+      'A seat on the official team investigating that fire': 'An engineer who knows the facts needs no official appointment to give an opinion.'
+      'Clearance from the Board to speak to the press': 'The Board does not clear the statements of engineers beforehand.'
     source: 'General principles of engineering ethics'
 
   - id: 1405
@@ -87,19 +87,4 @@ problems:
       'A fee that is paid by the insurer alone': 'Experts are normally paid by the side that engages them.'
       'A meeting with its lawyer before the trial': 'Explaining her findings to counsel does not compromise them.'
       'A higher hourly rate for days spent in court': 'Pay for time does not depend on what she concludes.'
-    source: 'General principles of engineering ethics'
-
-  - id: 1407
-    stem: >-
-      An installation meets every requirement, but the inspector hints that its
-      certificate will take months unless he is given ₱10,000. What should the
-      project engineer do?
-    answer: 'Refuse to pay, and report the demand'
-    explain: |
-      A private payment to influence an official act is a bribe, even when the work deserves approval.
-      An engineer takes no part in it, directly or through another, and uses official channels instead.
-    wrong:
-      'Pay, since the work complies anyway': 'Compliance does not make the payment lawful.'
-      'Pay, provided that the client consents': 'A client cannot authorize a bribe.'
-      'Refuse, and let a liaison agent settle it': 'A bribe paid through an agent is still a bribe.'
     source: 'General principles of engineering ethics'

@@ -33,30 +33,32 @@ problems:
   - id: 1503
     stem: >-
       A professional electrical engineer who has designed nothing but building
-      wiring is asked by a client for a 230 kV protection study. What is the
-      ethical course?
-    answer: 'State his limits and have a specialist engaged'
+      wiring is asked by a client for a 230 kV protection study. Which course
+      is ethical?
+    answer: 'Accept, and have the client bring in a specialist'
     explain: |
       A license sets what an engineer may legally do, and competence sets what he should undertake.
       For work beyond his experience he tells the client and works with a qualified expert.
     wrong:
       'Accept, since his license covers every voltage': 'Legal authority is not the same as competence.'
-      'Accept, and adapt the settings of a similar station': 'Settings depend on the particular system, and he could not judge the copy.'
-      'Accept at a lower fee, with a liability disclaimer': 'A discount and a disclaimer do not make the study reliable.'
+      'Accept, and adapt the approved settings of a similar station': 'Settings depend on the particular system, and he could not judge the copy.'
+      'Accept, and seal a study that a specialist prepares alone': 'He may seal only work that he prepared or immediately supervised.'
     source: 'General principles of engineering ethics'
 
   - id: 1504
     stem: >-
       An engineer moves from one transformer maker to a rival. She signed no
-      confidentiality agreement. What may she ethically use in her new job?
-    answer: 'General design skill that she gained there'
+      confidentiality agreement, and knows a winding process that her former
+      employer owns and keeps secret. When may she ethically use it in her new
+      job?
+    answer: 'When her former employer consents to its use'
     explain: |
       Skill and general knowledge belong to the engineer.
       Confidential technical and business information stays with the former employer, with or without a signed agreement.
     wrong:
-      'A secret winding process that she recalls from memory': 'A secret is confidential whether it is carried on paper or in the head.'
-      'Unreleased drawings that she herself made there': 'Work done for an employer remains the property of that employer.'
-      'Internal cost figures for a coming public bid': 'Business information is as confidential as technical information.'
+      'When she works from memory, with no copied papers': 'A secret is confidential whether it is carried on paper or in the head.'
+      'When she helped to develop it in her former job': 'Helping to develop the process did not make it hers to disclose.'
+      'When a full year has passed since she left': 'The duty lasts as long as the process remains secret.'
     source: 'General principles of engineering ethics'
 
   - id: 1505
@@ -72,21 +74,6 @@ problems:
       'Withhold the plans until the client gives way': 'Refusal is for unsafe or unlawful work, not for a business choice.'
       'Report the decision to the building official': 'There is no hazard or violation to report.'
       'Drop the spare without any further comment': 'The client is owed a clear account of the risk that it is taking.'
-    source: 'General principles of engineering ethics'
-
-  - id: 1506
-    stem: >-
-      An engineer's feasibility study shows that a client's mini-hydro project
-      will not pay. If the project goes ahead, her firm gets a large design
-      contract. What should her report do?
-    answer: 'State plainly that the project is not viable'
-    explain: |
-      An engineer acts as a faithful adviser, and keeps estimates honest and realistic.
-      The client is told when a project will not succeed, even if that costs the engineer further work.
-    wrong:
-      'Present the data and leave out any conclusion': 'The client hired her for the conclusion, and withholding it misleads.'
-      'Use the wettest year on record as the base case': 'Choosing favorable data makes the estimate dishonest.'
-      'Defer the question until the design is finished': 'That has the client pay for a design that she expects to be useless.'
     source: 'General principles of engineering ethics'
 
   - id: 1507
