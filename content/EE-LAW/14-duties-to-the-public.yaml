@@ -31,21 +31,6 @@ problems:
       'Correcting the calculation in her own files': 'A corrected record leaves the unsafe breaker in service.'
     source: 'General principles of engineering ethics'
 
-  - id: 1403
-    stem: >-
-      Two of 30 cables fail their insulation test on the eve of turnover. The
-      manager promises to replace them next month and asks the test engineer to
-      certify that all passed. What should the engineer sign?
-    answer: 'A report of 28 passes, with the other two marked as failed'
-    explain: |
-      Others will energize the cables in reliance on the report.
-      It must be true and complete on the day it is signed, whatever repairs are promised.
-    wrong:
-      'A report of 28 passes, with the other two left off the list': 'Leaving out a material fact misleads as surely as a false figure.'
-      'A report of 30 passes, with the written promise kept on file': 'A promise of repair does not make the statement true.'
-      'A report of 28 passes, with two tests marked as pending': 'Those tests were done, so calling them pending hides a known defect.'
-    source: 'General principles of engineering ethics'
-
   - id: 1404
     stem: >-
       A reporter asks a professional electrical engineer whether faulty wiring
