@@ -140,18 +140,6 @@ problems:
       'c sinh(x/c)': 'That omits the inner derivative, 1/c.'
       '−c sinh(x/c)': 'That borrows the minus sign from cos and omits the inner derivative.'
 
-  - id: 418
-    stem: >-
-      For x > 1, what results from differentiating ln(ln x)?
-    answer: '1 / (x ln x)'
-    explain: |
-      The derivative of ln u is u′/u.
-      Here u = ln x and u′ = 1/x, so 1/x is divided by ln x.
-    wrong:
-      '1 / (ln x)': 'That omits the inner derivative, 1/x.'
-      '(2 ln x)/x': 'That is the derivative of (ln x)², a product rather than a composition.'
-      'x / (ln x)': 'That divides by the inner derivative, 1/x, instead of multiplying by it.'
-
   - id: 419
     stem: >-
       One student differentiates tan² x and another differentiates sec² x. Both

@@ -127,12 +127,12 @@ problems:
       answers 1. What went wrong?
     answer: 'The second use was on a form that is not 0/0'
     explain: |
-      L'Hôpital's rule holds only for the forms 0/0 and ∞/∞, so the form must be checked before every use.
+      L'Hôpital's rule is meant for the forms 0/0 and ∞/∞, so the form must be checked before every use.
       After the first use, substitution gives 5/1, and the limit is 5.
     wrong:
       'The first use was on a form that is not 0/0': 'At x = 1 the original numerator and denominator are both zero.'
       'Each use should have followed the quotient rule': 'The rule differentiates numerator and denominator separately.'
-      'The rule needs x to tend to zero or to infinity': 'The rule holds at any point where the form is 0/0 or ∞/∞.'
+      'The rule needs x to tend to zero or to infinity': 'The rule sets no condition on the value that x approaches, so x → 1 is allowed.'
 
   - id: 718
     stem: >-

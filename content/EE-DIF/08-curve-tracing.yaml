@@ -110,16 +110,17 @@ problems:
 
   - id: 814
     stem: >-
-      A polynomial has f′(c) = 0 and f″(c) = 0. What does this establish about
-      the point at x = c?
-    answer: 'It is stationary, but its type is still unknown'
+      At x = c, the first three derivatives of a polynomial are zero and the
+      fourth is negative. What does its graph have there?
+    answer: 'A relative maximum'
     explain: |
-      The second derivative test gives no verdict when f″ is zero; check the sign of f′ on each side instead.
-      At x = 0, x⁴ has a minimum, −x⁴ a maximum and x³ an inflection, and all three meet both conditions.
+      The second derivative test gives no verdict when f″ is zero, so go on to the first higher derivative that is not zero.
+      An odd order means an inflection. An even order means a minimum if that derivative is positive, and a maximum if it is negative.
+      Here the order is 4 and the sign is negative, so the graph turns as −x⁴ does at 0.
     wrong:
-      'It is an inflection with a horizontal tangent': 'An inflection needs f″ to change sign, which it does not for x⁴ at 0.'
-      'It is stationary, but it cannot be an extremum': 'The function x⁴ meets both conditions at 0 and has a minimum there.'
-      'It is an extremum, either a maximum or a minimum': 'The function x³ meets both conditions at 0 and has no extremum.'
+      'A falling inflection': 'A zero f″ is not enough; it must change sign, and here it is negative on both sides of c.'
+      'A rising inflection': 'That needs the first nonzero derivative to be positive and of odd order, as for x³ at 0.'
+      'A relative minimum': 'That would follow from a positive fourth derivative, as for x⁴ at 0.'
 
   - id: 815
     stem: >-
@@ -133,19 +134,6 @@ problems:
       'A maximum at 1, a minimum at 4': 'The derivative touches zero at 1 but keeps its sign.'
       'No extremum at 1, a maximum at 4': 'At 4 the function stops falling and starts rising.'
       'A minimum at 1, a maximum at 4': 'The function falls on both sides of 1, and it rises after 4.'
-
-  - id: 816
-    stem: >-
-      Throughout a heat run, the temperature T of a winding has dT/dt > 0 and
-      d²T/dt² < 0. How is the temperature behaving?
-    answer: 'Rising, more and more slowly'
-    explain: |
-      The first derivative gives the direction of change, and the second tells how that rate is changing.
-      A positive rate that is decreasing gives a graph that climbs and is concave downward.
-    wrong:
-      'Rising, more and more quickly': 'That needs both derivatives to be positive.'
-      'Falling, more and more slowly': 'That needs a negative first derivative and a positive second one.'
-      'Falling, more and more quickly': 'That needs both derivatives to be negative.'
 
   - id: 817
     stem: >-

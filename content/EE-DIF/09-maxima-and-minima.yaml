@@ -137,7 +137,7 @@ problems:
       the eye?
     cases:
       919: { H: 6 m, a: 4 m }
-      920: { H: 5 m, a: 8 m }
+      920: { H: 10 m, a: 7 m }
       921: { H: 9 m, a: 5 m }
     work:
       b: a + H | m
@@ -247,9 +247,9 @@ problems:
       By the quotient rule, the derivative of C/x is (xC′ − C)/x², which is zero when C′ = C/x.
       The average falls while one more unit costs less than the average, and rises once it costs more.
     wrong:
-      'Marginal cost equals marginal revenue': 'That is the condition for the greatest profit.'
+      'Marginal cost equals marginal revenue': 'That comes from maximizing profit, not from minimizing average cost.'
       'Marginal cost is at its minimum': 'That sets C″ = 0, which locates an inflection of the total cost.'
-      'Marginal cost is equal to zero': 'That makes the total cost stationary, not the average cost.'
+      'Selling price equals average cost': 'That is the break-even condition; the least average cost does not depend on the price.'
 
   - id: 935
     stem: >-

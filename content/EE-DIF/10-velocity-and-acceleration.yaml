@@ -1,11 +1,11 @@
 skill: Velocity and acceleration
 problems:
   - stem: >-
-      A slider moves on a straight track with s = t³ − {a}t² + {b}t, where s is
+      A particle moves on a straight line with s = t³ − {a}t² + {b}t, where s is
       in meters and t in seconds. What is its acceleration at the second instant
       when its velocity is zero?
     cases:
-      1001: { a: 12, b: 45 }
+      1001: { a: 18, b: 60 }
       1002: { a: 15, b: 63 }
       1003: { a: 15, b: 48 }
     work:
@@ -23,7 +23,7 @@ problems:
       bare(6 * t2): 'That drops the term −{a2}t when differentiating the velocity.'
 
   - stem: >-
-      The position of a trolley on a straight rail is s = {a}t − t³, in meters,
+      The position of a particle on a straight line is s = {a}t − t³, in meters,
       with t in seconds. What total distance does it travel from t = 0 to
       t = {T} s?
     cases:
@@ -36,7 +36,7 @@ problems:
       s2: bare(a * T - T^3) | m
       answer: s1 + (s1 - s2) | m
     explain: |
-      The trolley reverses where its velocity changes sign, so add the outward and return legs separately.
+      The particle reverses where its velocity changes sign, so add the outward and return legs separately.
       v = {a} − 3t² = 0 at t = √({a} / 3) = {t} s
       s({t}) = {a} × {t} − {t}³ = {s1}
       s({T}) = {a} × {T} − {T}³ = {s2}
