@@ -66,7 +66,7 @@ problems:
   EE-DIF-0710: { state: passed, fingerprint: 627518502d45, first: agreed, ids: [ 710, 711, 712 ] }
   EE-DIF-0713: { state: passed, fingerprint: 0f807b4fed57, first: agreed, ids: [ 713, 714, 715 ] }
   EE-DIF-0716: { state: passed, fingerprint: 9fa4140ab5db, first: agreed, ids: [ 716 ] }
-  EE-DIF-0717: { state: disputed, fingerprint: 33f6673edf78, first: agreed, ids: [], caught: "A note says that L'Hôpital's rule holds for every 0/0 or ∞/∞ form, but the ratio of derivatives must also have a limit." }
+  EE-DIF-0717: { state: passed, fingerprint: c0e12fe6da97, first: agreed, ids: [ 717 ], caught: "A note says that L'Hôpital's rule holds for every 0/0 or ∞/∞ form, but the ratio of derivatives must also have a limit." }
   EE-DIF-0718: { state: passed, fingerprint: e0feacc99e8a, first: agreed, ids: [ 718 ] }
   EE-DIF-0719: { state: passed, fingerprint: 27ceb500822f, first: agreed, ids: [ 719 ] }
   EE-DIF-0720: { state: passed, fingerprint: 9ebecf6dff52, first: agreed, ids: [ 720 ] }
@@ -75,7 +75,7 @@ problems:
   EE-DIF-0807: { state: passed, fingerprint: e26d24bf002d, first: agreed, ids: [ 807, 808, 809 ] }
   EE-DIF-0810: { state: passed, fingerprint: c43509fd9cd6, first: agreed, ids: [ 810, 811, 812 ] }
   EE-DIF-0813: { state: passed, fingerprint: f1ce5d94d603, first: agreed, ids: [ 813 ] }
-  EE-DIF-0814: { state: disputed, fingerprint: 72c38789eed5, first: agreed, ids: [], caught: The key is the only cautious choice among three definite claims. }
+  EE-DIF-0814: { state: passed, fingerprint: e9a865041dbf, first: agreed, ids: [ 814 ], caught: The key is the only cautious choice among three definite claims. }
   EE-DIF-0815: { state: passed, fingerprint: cda8913132cc, first: agreed, ids: [ 815 ] }
   EE-DIF-0816: { state: disputed, fingerprint: f2cdb214fb47, first: agreed, ids: [], caught: "Padding: reads the signs of the first and second derivatives, as 1010 does, with other nouns." }
   EE-DIF-0817: { state: passed, fingerprint: 767f127644f3, first: agreed, ids: [ 817 ] }
@@ -87,15 +87,15 @@ problems:
   EE-DIF-0910: { state: passed, fingerprint: eabffc27ed64, first: agreed, ids: [ 910, 911, 912 ] }
   EE-DIF-0913: { state: passed, fingerprint: 1e42dc5d4f70, first: agreed, ids: [ 913, 914, 915 ] }
   EE-DIF-0916: { state: passed, fingerprint: a6fe9b7bd53e, first: agreed, ids: [ 916, 917, 918 ] }
-  EE-DIF-0919: { state: disputed, fingerprint: 5b59f8284482, first: agreed, ids: [], caught: In case 920 a note has the student put the upper edge (5 m) below the lower edge (8 m). }
+  EE-DIF-0919: { state: passed, fingerprint: d2f1883d16b6, first: agreed, ids: [ 919, 920, 921 ], caught: In case 920 a note has the student put the upper edge (5 m) below the lower edge (8 m). }
   EE-DIF-0922: { state: passed, fingerprint: b8ad708c031c, first: agreed, ids: [ 922, 923, 924 ] }
   EE-DIF-0925: { state: passed, fingerprint: be4f5081253c, first: agreed, ids: [ 925, 926, 927 ] }
   EE-DIF-0928: { state: passed, fingerprint: 667cc0e773fb, first: agreed, ids: [ 928, 929, 930 ] }
   EE-DIF-0931: { state: passed, fingerprint: 63d89c748f30, first: agreed, ids: [ 931, 932, 933 ] }
-  EE-DIF-0934: { state: disputed, fingerprint: 85fd02399292, first: agreed, ids: [], caught: The key is the only choice that repeats "average cost" from the stem. }
+  EE-DIF-0934: { state: passed, fingerprint: f55f3e8f1e8a, first: agreed, ids: [ 934 ], caught: The key is the only choice that repeats "average cost" from the stem. }
   EE-DIF-0935: { state: passed, fingerprint: 2050a2bf431c, first: agreed, ids: [ 935 ] }
-  EE-DIF-1001: { state: disputed, fingerprint: aa0302aad063, first: agreed, ids: [], caught: "A slider starting at 45 to 63 m/s is unrealistic, and in the first case the third derivative also gives the key." }
-  EE-DIF-1004: { state: disputed, fingerprint: "019992003371", first: agreed, ids: [], caught: A trolley reaching 48 to 60 m/s within two seconds is unrealistic. }
+  EE-DIF-1001: { state: passed, fingerprint: 2d2c6e7c4bcd, first: agreed, ids: [ 1001, 1002, 1003 ], caught: "A slider starting at 45 to 63 m/s is unrealistic, and in the first case the third derivative also gives the key." }
+  EE-DIF-1004: { state: passed, fingerprint: dbbc56136835, first: agreed, ids: [ 1004, 1005, 1006 ], caught: A trolley reaching 48 to 60 m/s within two seconds is unrealistic. }
   EE-DIF-1007: { state: passed, fingerprint: d7df15da3f4c, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-DIF-1010: { state: passed, fingerprint: 4e0571f85660, first: agreed, ids: [ 1010 ] }
   EE-DIF-1011: { state: passed, fingerprint: 532ab795e469, first: agreed, ids: [ 1011 ] }
