@@ -14,21 +14,6 @@ problems:
       '130 A': 'That is the US NEC value for No. 2 AWG at 90 °C.'
     source: 'PEC 2017, Article 3.10'
 
-  - id: 202
-    stem: >-
-      You are checking a plan that shows a 50 mm² copper feeder. No derating
-      applies. Under PEC 2017, how much current may this size carry in the
-      75 °C column?
-    answer: '140 A'
-    explain: |
-      The PEC row for 50 mm² copper reads 115 A at 60 °C, 140 A at 75 °C and 150 A at 90 °C.
-      Do not borrow the US value for 1/0 AWG. That wire has more copper, so it carries more.
-    wrong:
-      '150 A': 'That is the US NEC value for 1/0 AWG at 75 °C. The PEC gives it to 50 mm² at 90 °C.'
-      '115 A': 'That is the 60 °C value for this size.'
-      '110 A': 'That is the 75 °C value for 50 mm² aluminum, not copper.'
-    source: 'PEC 2017, Article 3.10'
-
   - id: 203
     stem: >-
       The PEC ampacity table for wires in a raceway is based on one ambient

@@ -137,7 +137,6 @@ problems:
       'Its copper gains resistance faster as the air gets hot': 'Both wires have the same copper, which responds to heat in the same way.'
       'Its table ampacity is based on a cooler ambient': 'All three columns of the table are based on 30 °C.'
       'It has no nylon jacket to keep the hot air out': 'Nylon protects against scraping. It does not keep a wire cool.'
-    source: 'PEC 2017, Article 3.10'
 
   - id: 317
     stem: >-

@@ -16,16 +16,16 @@ problems:
 
   - id: 502
     stem: >-
-      A feeder has two wires in parallel on each phase. Which of these findings
-      is acceptable?
+      A new power feeder has two wires in parallel on each phase. You check
+      phases A and B. Which of these findings is acceptable?
     answer: 'Both A wires are 30 m; both B wires are 32 m'
     explain: |
-      Parallel wires share current by their impedance, so any mismatch overloads one of them.
+      Parallel wires share current by their impedance, so a mismatch can overload one of them.
       The wires of one phase must match in length, metal, size, insulation and terminals. Different phases need not match.
     wrong:
       'One A wire is 30 m long; the other A wire is 32 m': 'The shorter wire would take more than half of the current.'
-      'One A wire is copper; the other is aluminum': 'The copper wire would take more than half of the current.'
-      'One A wire is 100 mm²; the other A wire is 125 mm²': 'Unequal sizes do not share current in proportion to their ampacities.'
+      'One A wire is copper; the other is aluminum': 'The two metals differ in resistance, so the wires of one phase may not mix them.'
+      'Both A wires are 22 mm²; both B wires are 22 mm²': 'They match, but they are too small. Paralleling starts at 50 mm².'
     source: 'Based on NEC Article 310'
 
   - id: 503
@@ -73,7 +73,6 @@ problems:
       'They have half the total resistance': 'The total area is the same, so the resistance is about the same.'
       'They each take half of the line voltage': 'Parallel wires share the current. Both have the full voltage.'
       'They are allowed to run much hotter': 'Both figures come from the same 75 °C column.'
-    source: 'PEC 2017, Article 3.10'
 
   - stem: |
       A three-phase, three-wire feeder has {k} parallel {s} THW wires per phase, all in one conduit at 30 °C. Each has a table ampacity of {A}. What is the ampacity of the feeder?

@@ -2,8 +2,8 @@ skill: Conduit fill
 problems:
   - id: 601
     stem: >-
-      Four wires will be pulled into a 12 m conduit. Under the PEC, how much of
-      the inside area of the conduit may they fill?
+      Four wires will be pulled into a 12 m conduit. Under the PEC, what is the
+      largest share of its inside area that they may fill?
     answer: '40%'
     explain: |
       Three or more wires may fill up to 40% of a conduit, counting their insulation.
@@ -11,34 +11,34 @@ problems:
     wrong:
       '60%': 'That is too tight for a full run. The wires would jam and scrape at bends.'
       '80%': 'That is the ampacity factor for four loaded wires, not a fill limit.'
-      '25%': 'That is allowed, but it is well below the limit.'
+      '25%': 'That is well below the limit, so more wire may go in.'
     source: 'PEC 2017, Chapter 10'
 
   - id: 602
     stem: >-
       A conduit holds three insulated phase wires and one bare grounding wire.
       Which areas do you add up to check its fill?
-    answer: 'All four wires, with their insulation'
+    answer: 'All four wires, with any insulation'
     explain: |
       Fill is about space, not about current.
       Everything that takes up room counts: copper, insulation, and a grounding wire whether bare or covered.
     wrong:
       'All four wires, copper area alone': 'Insulation takes up room too. On a small wire it takes more than the copper.'
-      'The phase wires, with their insulation': 'The grounding wire is left out for derating, but not for fill.'
+      'The phase wires, with any insulation': 'The grounding wire is left out for derating, but not for fill.'
       'The phase wires, copper area alone': 'That leaves out both the insulation and the grounding wire.'
 
   - id: 603
     stem: >-
-      A set of wires just fits a 25 mm Schedule 40 PVC conduit at the fill
-      limit. Which other 25 mm raceway would the same wires overfill?
+      Four raceways all have the same 25 mm trade size. Which one has the
+      least room for wires?
     answer: 'Schedule 80 PVC conduit'
     explain: |
-      A trade size is a name, not the true bore. Schedule 80 has the same outside diameter but a thicker wall.
+      A trade size is a name, not the true bore. Schedule 80 has the same outside diameter as Schedule 40, but a thicker wall.
       At 40% fill, the 25 mm size takes 214 mm² of wire in Schedule 40 but 178 mm² in Schedule 80.
     wrong:
-      'Rigid metal conduit': 'It takes 229 mm², which is more than Schedule 40 PVC.'
+      'Rigid metal conduit': 'It is heavy, but it takes 229 mm² of wire, the most of these four.'
       'Electrical metallic tubing': 'It is slimmer outside, but its thin wall leaves room for 222 mm².'
-      'Intermediate metal conduit': 'It takes 248 mm², the most of these raceways.'
+      'Schedule 40 PVC conduit': 'A lower schedule number means a thinner wall, and so more room.'
     source: 'PEC 2017, Chapter 10'
 
   - id: 604

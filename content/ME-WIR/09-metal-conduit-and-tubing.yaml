@@ -100,20 +100,6 @@ problems:
       'A fresh film of thread-cutting oil': 'Oil washes away and gives no lasting protection.'
     source: 'Based on NEC Article 300'
 
-  - id: 908
-    stem: >-
-      Galvanized EMT is tied to the steel bars of an upper floor before the slab
-      is poured. Which rating must its couplings have?
-    answer: 'Concrete-tight'
-    explain: |
-      Wet cement paste seeps through a loose joint, most of all when the pour is vibrated.
-      It hardens inside and blocks a raceway that can no longer be replaced.
-    wrong:
-      'Explosionproof': 'That is for places with flammable gas or vapor.'
-      'Sunlight-resistant': 'No sunlight reaches a fitting inside a slab.'
-      'Dust-tight': 'That rating is tested with dry dust, not with wet cement paste.'
-    source: 'Based on NEC Article 358'
-
   - id: 909
     stem: >-
       A conduit run between two boxes needs six 90° bends. What does the PEC

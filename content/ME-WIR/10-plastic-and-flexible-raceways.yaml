@@ -30,14 +30,14 @@ problems:
 
   - id: 1003
     stem: 'Which of these uses of rigid PVC conduit is not allowed?'
-    answer: 'As a post that holds up a garden light'
+    answer: 'Holding up a small garden light'
     explain: |
       PVC protects wires, but it bends under a steady load and can crack when knocked.
-      It must not support a luminaire or other equipment, which needs its own firm mounting.
+      It must not support a light fixture, which needs its own firm mounting.
     wrong:
-      'As a run cast inside a concrete floor slab': 'PVC may be encased in concrete, which does not harm it.'
-      'As a run buried directly under a front lawn': 'PVC may be buried without concrete if it has enough cover.'
-      'As an exposed run high on a laundry wall': 'PVC suits wet places, and exposed work where it will not be struck.'
+      'Holding up a PVC conduit body of its size': 'PVC may support a plastic conduit body of its own size that holds no device or light.'
+      'Running under a lawn with no concrete': 'PVC may be buried without concrete if it has enough cover.'
+      'Running high on a laundry wall': 'PVC suits wet places, and exposed work where it will not be struck.'
     source: 'Based on NEC Article 352'
 
   - id: 1004
@@ -85,13 +85,13 @@ problems:
 
   - id: 1007
     stem: 'Where may flexible metal conduit (FMC) with no outer jacket be installed?'
-    answer: 'Above a dry office ceiling'
+    answer: 'Hidden above an office ceiling'
     explain: |
       FMC is a wound metal strip with open seams, so liquids and fumes pass into it.
       It is for places that are not wet or corrosive, and where it will not be struck.
     wrong:
       'Inside a poured concrete slab': 'Wet concrete would enter through the seams.'
-      'In a storage battery room': 'Acid fumes attack the thin metal strip.'
+      'Exposed in a dry storage battery room': 'FMC is not allowed there even if the room is dry. Acid fumes attack the thin metal strip.'
       'Under the soil of a garden': 'Ground water would fill it and rust it.'
     source: 'Based on NEC Article 348'
 

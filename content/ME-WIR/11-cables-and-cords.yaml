@@ -4,12 +4,12 @@ problems:
     stem: >-
       You are wiring a house with ordinary nonmetallic-sheathed cable, Type NM.
       Where may it be run?
-    answer: 'Inside a dry wooden partition'
+    answer: 'Inside a wooden bedroom partition'
     explain: |
       The light plastic sheath of Type NM is made for places that are normally dry.
       It may be exposed or concealed there, but it may not be embedded in masonry or used where it is damp.
     wrong:
-      'Inside a poured concrete beam': 'NM cable may not be embedded in concrete.'
+      'Plastered into a dry block wall': 'Type NM may not be embedded in masonry or plaster, even in a dry wall.'
       'Along an open garden wall': 'Rain makes this a wet location.'
       'In a conduit under the yard': 'The inside of a buried conduit is a wet location.'
     source: 'Based on NEC Article 334'

@@ -44,20 +44,6 @@ problems:
       'Type SE': 'This service cable is for use above ground. The buried kind is Type USE.'
     source: 'Based on NEC Article 340'
 
-  - id: 1204
-    stem: >-
-      You have laid a direct-burial cable in a trench. Which material should go
-      around it first?
-    answer: 'Clean, fine sand'
-    explain: |
-      Backfill presses on a cable for its whole life, and more so when it is tamped.
-      The first layer must have nothing sharp, heavy or corrosive in it.
-    wrong:
-      'Coarse crushed rock': 'It drains well, but its sharp edges cut the jacket.'
-      'Boiler cinders': 'Cinders are sharp, and corrosive when wet.'
-      'Broken concrete': 'Heavy, angular pieces can crush the cable.'
-    source: 'Based on NEC Article 300'
-
   - id: 1205
     stem: >-
       You are backfilling the trench of a directly buried service cable. Where
@@ -117,17 +103,16 @@ problems:
 
   - id: 1209
     stem: >-
-      A shovel has cut a direct-burial cable. The circuit is locked out and
-      tested dead. Which repair may be covered with soil again, with no access
-      left to it?
-    answer: 'A splice kit listed for underground use'
+      Each of these splices uses connectors listed for its location. Which one
+      is allowed without a box?
+    answer: 'In UF cable buried directly in a lawn'
     explain: |
-      A direct-burial cable may be spliced in the ground without a box.
-      The splice must be made and tested for burial, because any water that gets in corrodes it and leaks current.
+      Most splices need a box, but a direct-burial cable may be spliced in the ground without one.
+      The splice must be listed for burial, because any water that gets in corrodes it and leaks current.
     wrong:
-      'Twist-on connectors in a rainproof box': 'A rainproof box fills with ground water, and a box must stay accessible.'
-      'A soldered joint wrapped in vinyl tape': 'Ordinary tape lets water creep in along the wire.'
-      'Indoor crimps inside a PVC sleeve': 'The sleeve fills with water, and indoor crimps are not sealed.'
+      'In THW wires inside a buried conduit': 'No splice may be inside a conduit, even a waterproof splice.'
+      'In MC cable above a lift-out ceiling': 'Easy access is not enough. A box must enclose the splice and join the armor.'
+      'In AC cable on a dry bedroom wall': 'The wires lose their armor at a splice, so they need a box even in a dry room.'
     source: 'Based on NEC Articles 110 and 300'
 
   - stem: >-

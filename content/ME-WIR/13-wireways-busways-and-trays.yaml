@@ -100,20 +100,6 @@ problems:
       'Join them to the metal duct': 'That would make a dead short when the power returns.'
     source: 'Based on NEC Article 390'
 
-  - id: 1308
-    stem: >-
-      A surface metal raceway with a snap-on cover feeds outlets in a dry
-      office. Which of these is allowed?
-    answer: 'Passing one unbroken length through a dry wall'
-    explain: |
-      A surface raceway is a light channel that must stay dry and open to inspection.
-      It may cross a dry wall in one piece, if its wires can be reached on both sides.
-    wrong:
-      'Plastering over a length so that it is hidden': 'A surface raceway may not be concealed in a wall finish.'
-      'Continuing the run along an open outside wall': 'Its snap-on cover does not keep out rain.'
-      'Continuing the run up inside the elevator shaft': 'Surface metal raceway is not allowed in hoistways.'
-    source: 'Based on NEC Article 386'
-
   - stem: >-
       A square wireway will hold {n1} wires of {s1} THHN ({a1} each overall) and
       {n2} wires of {s2} THHN ({a2} each overall). Assume that they may fill 20%

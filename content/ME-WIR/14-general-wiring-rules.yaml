@@ -56,32 +56,18 @@ problems:
       'Strap it to another well-fixed cable': 'One cable may not be used to hold up another.'
     source: 'Based on NEC Article 300'
 
-  - id: 1405
-    stem: >-
-      A steel conduit passes through an oversized hole in a fire-rated wall.
-      What must be done with the gap around it?
-    answer: 'Close it with a tested firestop system'
-    explain: |
-      Flame and smoke pass through even a small gap.
-      The opening must be sealed by an approved method that gives the wall back its fire rating.
-    wrong:
-      'Fill it with ordinary expanding foam': 'Ordinary foam burns away quickly and gives off smoke.'
-      'Cover it with a trim ring on each side': 'A trim ring hides the gap but does not stop hot gas.'
-      'Leave it open so the conduit can expand': 'An open gap defeats the fire rating of the wall.'
-    source: 'Based on NEC Article 300'
-
   - id: 1406
     stem: >-
-      The shortest route to a roof fan is inside the grease exhaust duct of a
-      restaurant kitchen. Which wiring method may be run in this duct?
-    answer: 'No wiring of any type'
+      You are wiring a restaurant with rigid steel conduit. Which of these runs
+      is not allowed?
+    answer: 'In the range hood exhaust duct, to its fan'
     explain: |
-      Grease, dust and flammable vapor in an exhaust duct can be lit by one spark.
-      Wiring would also collect deposits and hinder cleaning, so it must take another route.
+      Grease collects in a cooking exhaust duct and can catch fire. Wiring there would also hinder cleaning.
+      No wiring method of any type may be run inside such a duct, so the fan must be fed by another route.
     wrong:
-      'Threaded rigid conduit': 'Even rigid conduit is barred from a duct that removes cooking vapor.'
-      'Mineral-insulated cable': 'MI cable resists fire, but it is not allowed in this duct either.'
-      'Plenum-rated power cable': 'That rating is for spaces that carry room air, not grease.'
+      'In a supply air duct, to its damper motor': 'Metal conduit may enter an air duct to feed equipment that acts directly on that air.'
+      'In a return-air ceiling space, to the lights': 'Metal conduit is allowed in a ceiling space that carries room air.'
+      'In the walk-in cold room, to its cooling fan': 'That is allowed. The conduit is sealed inside to keep warm, moist air out.'
     source: 'Based on NEC Article 300'
 
   - id: 1407
