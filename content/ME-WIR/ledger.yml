@@ -27,7 +27,7 @@ problems:
   ME-WIR-0307: { state: passed, fingerprint: 6fb866b9c3d4, first: agreed, ids: [ 307, 308, 309 ] }
   ME-WIR-0310: { state: passed, fingerprint: 05dfcdf08ad4, first: agreed, ids: [ 310, 311, 312 ] }
   ME-WIR-0313: { state: passed, fingerprint: 73619527f50c, first: agreed, ids: [ 313, 314, 315 ] }
-  ME-WIR-0316: { state: disputed, fingerprint: f8a3c9687e25, first: agreed, ids: [], caught: "The source cites the Code, but the key is physics that the Code does not state" }
+  ME-WIR-0316: { state: passed, fingerprint: 5ae7b497e50a, first: agreed, ids: [ 316 ], caught: "The source cites the Code, but the key is physics that the Code does not state" }
   ME-WIR-0317: { state: passed, fingerprint: c7c147e53c13, first: agreed, ids: [ 317 ] }
   ME-WIR-0401: { state: passed, fingerprint: 9baa007d6d8c, first: agreed, ids: [ 401 ] }
   ME-WIR-0402: { state: passed, fingerprint: 7e6b5cb4a2a1, first: agreed, ids: [ 402, 403, 404 ] }
@@ -39,15 +39,15 @@ problems:
   ME-WIR-0416: { state: passed, fingerprint: 5ddf847300e9, first: agreed, ids: [ 416 ] }
   ME-WIR-0417: { state: passed, fingerprint: e332c6351367, first: agreed, ids: [ 417 ] }
   ME-WIR-0501: { state: passed, fingerprint: 0421952c694c, first: agreed, ids: [ 501 ] }
-  ME-WIR-0502: { state: disputed, fingerprint: 182d732ff08b, first: agreed, ids: [], caught: The key is the only choice that starts with "Both"; "any mismatch overloads" is too broad }
+  ME-WIR-0502: { state: passed, fingerprint: c0c32b304e49, first: agreed, ids: [ 502 ], caught: The key is the only choice that starts with "Both"; "any mismatch overloads" is too broad }
   ME-WIR-0503: { state: passed, fingerprint: dd52d988c63f, first: agreed, ids: [ 503 ] }
   ME-WIR-0504: { state: passed, fingerprint: 1046154bef6f, first: agreed, ids: [ 504 ] }
-  ME-WIR-0505: { state: disputed, fingerprint: c807069a1f9e, first: agreed, ids: [], caught: "The source cites the Code, but the key is physics that the Code does not state" }
+  ME-WIR-0505: { state: passed, fingerprint: 60c5304e56a2, first: agreed, ids: [ 505 ], caught: "The source cites the Code, but the key is physics that the Code does not state" }
   ME-WIR-0506: { state: passed, fingerprint: ce1820e0f481, first: agreed, ids: [ 506, 507, 508 ] }
   ME-WIR-0509: { state: passed, fingerprint: edc6e12ae861, first: agreed, ids: [ 509, 510, 511 ] }
-  ME-WIR-0601: { state: disputed, fingerprint: ce0ec4348514, first: agreed, ids: [], caught: "The stem does not ask for the most, so 25% can be defended, and its note calls it allowed" }
-  ME-WIR-0602: { state: disputed, fingerprint: 2b993f1965bf, first: agreed, ids: [], caught: "The key gives insulation to all four wires, but one is bare" }
-  ME-WIR-0603: { state: disputed, fingerprint: 25517db7a620, first: agreed, ids: [], caught: The key is the only plastic raceway and the only choice that echoes the stem }
+  ME-WIR-0601: { state: passed, fingerprint: 32fb98b4d3da, first: agreed, ids: [ 601 ], caught: "The stem does not ask for the most, so 25% can be defended, and its note calls it allowed" }
+  ME-WIR-0602: { state: passed, fingerprint: 1f853308b79c, first: agreed, ids: [ 602 ], caught: "The key gives insulation to all four wires, but one is bare" }
+  ME-WIR-0603: { state: passed, fingerprint: a1ce682e5178, first: agreed, ids: [ 603 ], caught: The key is the only plastic raceway and the only choice that echoes the stem }
   ME-WIR-0604: { state: passed, fingerprint: c97e41269d7c, first: agreed, ids: [ 604 ] }
   ME-WIR-0610: { state: passed, fingerprint: 5d320d9ad5b4, first: agreed, ids: [ 610, 611, 612 ] }
   ME-WIR-0613: { state: passed, fingerprint: e102431fdf0d, first: agreed, ids: [ 613, 614, 615 ] }
@@ -85,15 +85,15 @@ problems:
   ME-WIR-0923: { state: passed, fingerprint: 6647945780d1, first: agreed, ids: [ 923, 924, 925 ] }
   ME-WIR-1001: { state: passed, fingerprint: 8f18d9f557bf, first: agreed, ids: [ 1001 ] }
   ME-WIR-1002: { state: passed, fingerprint: a514b764e345, first: agreed, ids: [ 1002 ] }
-  ME-WIR-1003: { state: disputed, fingerprint: f3990af3c07c, first: agreed, ids: [], caught: The key is the only choice that is not "a run" }
+  ME-WIR-1003: { state: passed, fingerprint: d5cae5096da5, first: agreed, ids: [ 1003 ], caught: The key is the only choice that is not "a run" }
   ME-WIR-1004: { state: passed, fingerprint: e2c45dbd6573, first: agreed, ids: [ 1004 ] }
   ME-WIR-1005: { state: passed, fingerprint: 03a04038bfeb, first: agreed, ids: [ 1005 ] }
   ME-WIR-1006: { state: passed, fingerprint: 6e5ceb9b5d9e, first: agreed, ids: [ 1006 ] }
-  ME-WIR-1007: { state: disputed, fingerprint: a0b4a15ed90e, first: agreed, ids: [], caught: The key is the only place called dry }
+  ME-WIR-1007: { state: passed, fingerprint: 1dc8773ee142, first: agreed, ids: [ 1007 ], caught: The key is the only place called dry }
   ME-WIR-1008: { state: passed, fingerprint: d8aab6dd9db2, first: agreed, ids: [ 1008 ] }
   ME-WIR-1009: { state: passed, fingerprint: 0df62f560c4a, first: agreed, ids: [ 1009 ] }
   ME-WIR-1010: { state: passed, fingerprint: d63b8a872e9c, first: agreed, ids: [ 1010, 1011, 1012 ] }
-  ME-WIR-1101: { state: disputed, fingerprint: 794ea304e1b8, first: agreed, ids: [], caught: The key is the only place called dry }
+  ME-WIR-1101: { state: passed, fingerprint: 315a51fcdc18, first: agreed, ids: [ 1101 ], caught: The key is the only place called dry }
   ME-WIR-1102: { state: passed, fingerprint: 3a3d11bc32d7, first: agreed, ids: [ 1102 ] }
   ME-WIR-1103: { state: passed, fingerprint: 04809fbcbf25, first: agreed, ids: [ 1103 ] }
   ME-WIR-1104: { state: passed, fingerprint: 608d5b4a67bc, first: agreed, ids: [ 1104 ] }
@@ -116,7 +116,7 @@ problems:
   ME-WIR-1206: { state: passed, fingerprint: 4da62fba9626, first: agreed, ids: [ 1206 ] }
   ME-WIR-1207: { state: passed, fingerprint: 57ca2496a748, first: agreed, ids: [ 1207 ] }
   ME-WIR-1208: { state: passed, fingerprint: 0fe3504fdcee, first: agreed, ids: [ 1208 ] }
-  ME-WIR-1209: { state: disputed, fingerprint: ae8b63e52483, first: agreed, ids: [], caught: The key says it is listed for the very use that the stem asks about }
+  ME-WIR-1209: { state: passed, fingerprint: 6ae16d78865d, first: agreed, ids: [ 1209 ], caught: The key says it is listed for the very use that the stem asks about }
   ME-WIR-1210: { state: passed, fingerprint: 6dc80696f56b, first: agreed, ids: [ 1210, 1211, 1212 ] }
   ME-WIR-1301: { state: passed, fingerprint: 27e0ca0a588e, first: agreed, ids: [ 1301 ] }
   ME-WIR-1302: { state: passed, fingerprint: afe9dc1cbf85, first: agreed, ids: [ 1302 ] }
@@ -133,7 +133,7 @@ problems:
   ME-WIR-1403: { state: passed, fingerprint: fb7d10efac9e, first: agreed, ids: [ 1403 ] }
   ME-WIR-1404: { state: passed, fingerprint: 6b5ee518cb27, first: agreed, ids: [ 1404 ] }
   ME-WIR-1405: { state: disputed, fingerprint: 0c27af1d9023, first: agreed, ids: [], caught: The key is the only tested product and the only choice that echoes the stem }
-  ME-WIR-1406: { state: disputed, fingerprint: 0dc187bed096, first: agreed, ids: [], caught: "The stem asks for a wiring method, and the key is the only choice that is not one" }
+  ME-WIR-1406: { state: passed, fingerprint: 12522af3d7a0, first: agreed, ids: [ 1406 ], caught: "The stem asks for a wiring method, and the key is the only choice that is not one" }
   ME-WIR-1407: { state: passed, fingerprint: c053de1fdf03, first: agreed, ids: [ 1407 ] }
   ME-WIR-1408: { state: passed, fingerprint: d498682de353, first: agreed, ids: [ 1408 ] }
   ME-WIR-1409: { state: passed, fingerprint: 5402db48b93d, first: agreed, ids: [ 1409 ] }
