@@ -118,7 +118,7 @@ problems:
       The rms values are V~m~ for the square, V~m~/√2 for the sine and V~m~/√3 for the triangle.
     wrong:
       'Square, triangular, sine': 'A sine bulges above the triangle of the same peak, so it heats more.'
-      'Sine, square, triangular': 'The square wave is at its peak all the time, so nothing of that peak heats more.'
+      'Sine, square, triangular': 'The square wave is at its peak all the time, so it heats more than the sine does.'
       'Triangular, sine, square': 'That is the order of their crest factors; a high crest factor means a low rms value.'
 
   - id: 217

@@ -181,13 +181,14 @@ problems:
 
   - id: 424
     stem: >-
-      Two parallel branches on a sinusoidal supply each carry 10 A. A sound
-      ammeter in the common line also reads 10 A. How far apart in phase are the
-      branch currents?
+      Two parallel branches on a sinusoidal supply each carry 10 A. The current
+      in their common line is also 10 A. How far apart in phase are the branch
+      currents?
     answer: '120°'
     explain: |
       Two equal phasors I that are θ apart add to 2I cos(θ/2).
-      The sum equals I when cos(θ/2) = 0.5, which needs one lagging and one leading branch.
+      The sum equals I when cos(θ/2) = 0.5, so θ/2 = 60° and θ = 120°.
+      With passive branches, one current must lag the voltage and the other must lead it.
     wrong:
       '60°': 'That is the inside angle of the phasor triangle; currents 60° apart add to 17.3 A.'
       '90°': 'Equal currents in quadrature add to 14.1 A.'

@@ -176,19 +176,6 @@ problems:
       abs(E * X / (R3 + X) - Va): 'That treats the capacitor as a resistor in its divider.'
       abs(Vb): 'That is the voltage from b to the bottom rail, not from b to a.'
 
-  - id: 525
-    stem: >-
-      A linear RLC network contains one 60 Hz source and one 400 Hz source. How
-      is the steady-state current in a branch found?
-    answer: 'Use each source’s own reactances, then add the time functions'
-    explain: |
-      Reactances depend on frequency, so each source needs its own phasor circuit, with the other source turned off.
-      Superposition then applies to the instantaneous currents.
-    wrong:
-      'Use each source’s own reactances, then add the phasors': 'Phasors of different frequencies have no fixed angle between them.'
-      'Use the mean reactances, then add the time functions': 'Each source sees the reactances at its own frequency, not an average.'
-      'Use the mean reactances, then add the phasors': 'No single phasor circuit can represent two frequencies.'
-
   - id: 526
     stem: >-
       A source of 100∠0° V in series with an impedance of j20 Ω is converted to

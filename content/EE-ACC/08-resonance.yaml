@@ -122,7 +122,7 @@ problems:
       C~max~/C~min~ = ({C2} + {Cs}) / ({C1} + {Cs}) = {r}
       f~max~ = f~min~√(C~max~/C~min~) = {f1} × √{r} = {answer}
     wrong:
-      f1 * sqrt(C2 / C1): 'That leaves out the stray capacitance, which narrows the range.'
+      f1 * sqrt(C2 / C1): 'That leaves out the stray capacitance, so the range comes out too wide.'
       f1 * r: 'That uses the capacitance ratio without taking its square root.'
       f1 * C2 / C1: 'That leaves out both the stray capacitance and the square root.'
 
@@ -184,7 +184,7 @@ problems:
     wrong:
       'A series LC pair in series with the load': 'That passes the tuned frequency and opposes the others.'
       'A parallel LC pair across the load': 'That diverts the other frequencies and leaves the tuned one at the load.'
-      'L in series with the load and C across it': 'That is a low-pass filter, which stops all the high frequencies.'
+      'L in series with the load, C across the load': 'That is a low-pass filter, which does not pass frequencies well above the tuned one.'
 
   - id: 831
     stem: >-

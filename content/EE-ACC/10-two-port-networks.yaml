@@ -181,13 +181,13 @@ problems:
 
   - id: 1024
     stem: >-
-      The parameter y~12~ of a two-port is to be measured directly. Which test
-      gives it?
+      The parameter y~12~ of a two-port that is not reciprocal is to be
+      measured. Which test gives it?
     answer: 'Short port 1, drive port 2 and find I~1~/V~2~'
     explain: |
       The defining equation is I~1~ = y~11~V~1~ + y~12~V~2~.
       Making V~1~ zero removes the first term, which is why these are called short-circuit parameters.
     wrong:
-      'Short port 2, drive port 1 and find I~2~/V~1~': 'That gives y~21~, the forward transfer admittance.'
+      'Short port 2, drive port 1 and find I~2~/V~1~': 'That gives y~21~, which equals y~12~ only in a reciprocal network.'
       'Open port 1, drive port 2 and find I~2~/V~1~': 'That gives 1/z~12~, which is not the same as y~12~.'
       'Open port 2, drive port 1 and find I~1~/V~2~': 'That gives the transmission parameter C.'

@@ -106,9 +106,10 @@ problems:
       abs(I1 + I2 / sqrt(3)): 'That uses the size of the delta phase current in place of its line current.'
 
   - stem: >-
-      A balanced three-phase heater has three terminals. With it isolated, an
-      ohmmeter reads {R} between any two. Neglecting any change with temperature,
-      what line current will it draw at {V} line to line?
+      A balanced three-phase heater has three terminals. After it is
+      disconnected, locked out and tested for absence of voltage, an ohmmeter
+      reads {R} between any two terminals. Neglecting any change with
+      temperature, what line current will it draw at {V} line to line?
     cases:
       1116: { R: 18 Ω, V: 400 V }
       1117: { R: 7 Ω, V: 230 V }

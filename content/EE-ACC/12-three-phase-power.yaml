@@ -177,7 +177,8 @@ problems:
   - id: 1224
     stem: >-
       In the balanced three-phase formula P = √3V~L~I~L~ cos θ, between which two
-      quantities is θ measured, whether the load is in wye or in delta?
+      quantities is θ measured, whether the load is in wye or in delta? Phase
+      values are those of one branch of the load, and line voltage is line to line.
     answer: 'Phase voltage and phase current'
     explain: |
       The formula is 3V~ph~I~ph~ cos θ rewritten with the magnitudes of the line quantities.

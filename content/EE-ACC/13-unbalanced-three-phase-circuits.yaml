@@ -87,7 +87,7 @@ problems:
       V~sn~ = |I| / G = |{I}| / {G} = {answer}
     wrong:
       sqrt(3) * abs(I) / G: 'That drives each branch with the line voltage instead of the line-to-neutral voltage.'
-      abs(I) * (Ra + Rb + Rc) / 3: 'That multiplies the would-be neutral current by the average resistance, not by the three in parallel.'
+      V * abs(Ra + conj(a) * Rb + a * Rc) / (Ra + Rb + Rc): 'That weights each phase voltage by its resistance instead of its conductance.'
       abs(I) / G / sqrt(3): 'That divides {V} by √3, but it is already the line-to-neutral voltage.'
 
   - stem: >-

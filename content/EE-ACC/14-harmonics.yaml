@@ -195,14 +195,15 @@ problems:
 
   - id: 1427
     stem: >-
-      After plain power factor capacitors are added to a transformer-fed bus that
-      serves many rectifiers, the voltage distortion rises sharply. What is the
+      A bus that serves many rectifiers is fed through a transformer from an
+      undistorted source. After plain power factor capacitors are added, its
+      voltage distortion rises sharply. As seen from the rectifiers, what is the
       likely cause?
-    answer: 'Parallel resonance with the supply inductance'
+    answer: 'Parallel resonance near a higher harmonic'
     explain: |
       Rectifiers inject harmonic currents into the bus, where the capacitors and the supply inductance lie in parallel.
       If that pair resonates near one of the harmonics, its high impedance turns a modest current into a large voltage.
     wrong:
-      'Harmonics generated inside the capacitors': 'A capacitor is linear: it can magnify harmonics but does not create them.'
-      'Capacitor reactance rising with frequency': 'Capacitive reactance falls as the frequency rises.'
-      'Direct current flowing through the capacitors': 'A capacitor blocks steady direct current.'
+      'Series resonance near a higher harmonic': 'That would give the harmonic current a low impedance and reduce its voltage, as a tuned filter does.'
+      'Parallel resonance near the fundamental': 'At the fundamental, the reactance of the capacitors is many times that of the supply, so they resonate well above it.'
+      'Series resonance near the fundamental': 'The rectifiers see the capacitors and the supply in parallel, and distortion comes from the higher harmonics.'
