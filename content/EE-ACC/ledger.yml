@@ -15,7 +15,7 @@ problems:
   EE-ACC-0207: { state: passed, fingerprint: 9d0373b87808, first: agreed, ids: [ 207, 208, 209 ] }
   EE-ACC-0210: { state: passed, fingerprint: 8d190ed0e7d1, first: agreed, ids: [ 210, 211, 212 ] }
   EE-ACC-0213: { state: passed, fingerprint: 95789ab6f454, first: agreed, ids: [ 213, 214, 215 ] }
-  EE-ACC-0216: { state: disputed, fingerprint: 6f1f1692b85d, first: agreed, ids: [], caught: 'Garbled note: "nothing of that peak heats more"' }
+  EE-ACC-0216: { state: passed, fingerprint: 37773f26bfa0, first: agreed, ids: [ 216 ], caught: 'Garbled note: "nothing of that peak heats more"' }
   EE-ACC-0217: { state: passed, fingerprint: 259d6c4e66f0, first: agreed, ids: [ 217 ] }
   EE-ACC-0218: { state: passed, fingerprint: 2d29801afca1, first: agreed, ids: [ 218 ] }
   EE-ACC-0301: { state: passed, fingerprint: 55a9d21cf69c, first: agreed, ids: [ 301, 302, 303, 304 ] }
@@ -38,7 +38,7 @@ problems:
   EE-ACC-0419: { state: passed, fingerprint: 13f21232d907, first: agreed, ids: [ 419, 420, 421 ] }
   EE-ACC-0422: { state: passed, fingerprint: da73396d1aa0, first: agreed, ids: [ 422 ] }
   EE-ACC-0423: { state: passed, fingerprint: 223ad54faad9, first: agreed, ids: [ 423 ] }
-  EE-ACC-0424: { state: disputed, fingerprint: 76232aa6f8b9, first: agreed, ids: [], caught: 'The working never reaches 120°, and "a sound ammeter" misreads' }
+  EE-ACC-0424: { state: passed, fingerprint: 1bd7a0e712d1, first: agreed, ids: [ 424 ], caught: 'The working never reaches 120°, and "a sound ammeter" misreads' }
   EE-ACC-0501: { state: passed, fingerprint: 3a202094976d, first: agreed, ids: [ 501, 502, 503 ] }
   EE-ACC-0504: { state: passed, fingerprint: 40bdb939a02b, first: agreed, ids: [ 504, 505, 506 ] }
   EE-ACC-0507: { state: passed, fingerprint: f22df3ea3620, first: agreed, ids: [ 507, 508, 509 ] }
@@ -73,11 +73,11 @@ problems:
   EE-ACC-0807: { state: passed, fingerprint: 8165a8029b19, first: agreed, ids: [ 807, 808, 809 ] }
   EE-ACC-0810: { state: passed, fingerprint: 93739b8c80fb, first: agreed, ids: [ 810, 811, 812 ] }
   EE-ACC-0813: { state: passed, fingerprint: c3e34ef96df8, first: agreed, ids: [ 813, 814, 815 ] }
-  EE-ACC-0816: { state: disputed, fingerprint: cd86f4879e64, first: agreed, ids: [], caught: A note reads as though leaving out the stray capacitance narrows the range; it widens it }
+  EE-ACC-0816: { state: passed, fingerprint: 702b6e1a4b19, first: agreed, ids: [ 816, 817, 818 ], caught: A note reads as though leaving out the stray capacitance narrows the range; it widens it }
   EE-ACC-0819: { state: passed, fingerprint: 6f1c4c06d61c, first: agreed, ids: [ 819, 820, 821 ] }
   EE-ACC-0828: { state: passed, fingerprint: 0e5bd302ac32, first: agreed, ids: [ 828 ] }
   EE-ACC-0829: { state: passed, fingerprint: ef2b40e56ec2, first: agreed, ids: [ 829 ] }
-  EE-ACC-0830: { state: disputed, fingerprint: 9cc891c86fcb, first: agreed, ids: [], caught: "Second defensible choice: \"C across it\" can mean across L, which is the key's circuit" }
+  EE-ACC-0830: { state: passed, fingerprint: 2b3d24eee446, first: agreed, ids: [ 830 ], caught: "Second defensible choice: \"C across it\" can mean across L, which is the key's circuit" }
   EE-ACC-0831: { state: passed, fingerprint: 03e2368fb153, first: agreed, ids: [ 831 ] }
   EE-ACC-0901: { state: passed, fingerprint: 03b5c6b0243b, first: agreed, ids: [ 901, 902, 903 ] }
   EE-ACC-0904: { state: passed, fingerprint: b412dbb05028, first: agreed, ids: [ 904, 905, 906 ] }
@@ -97,13 +97,13 @@ problems:
   EE-ACC-1019: { state: passed, fingerprint: b211a69f3598, first: agreed, ids: [ 1019, 1020, 1021 ] }
   EE-ACC-1022: { state: passed, fingerprint: b035eb435414, first: agreed, ids: [ 1022 ] }
   EE-ACC-1023: { state: passed, fingerprint: f5761fa9f2bf, first: agreed, ids: [ 1023 ] }
-  EE-ACC-1024: { state: disputed, fingerprint: 949b98f21787, first: agreed, ids: [], caught: "Second defensible choice: in a reciprocal network the y21 test also gives y12" }
+  EE-ACC-1024: { state: passed, fingerprint: 287f2f32f8de, first: agreed, ids: [ 1024 ], caught: "Second defensible choice: in a reciprocal network the y21 test also gives y12" }
   EE-ACC-1101: { state: passed, fingerprint: e28cd073a74e, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-ACC-1104: { state: passed, fingerprint: cb4f9ea583b7, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-ACC-1107: { state: passed, fingerprint: 1c23038190a1, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-ACC-1110: { state: passed, fingerprint: 834c3b4fbe34, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-ACC-1113: { state: passed, fingerprint: 8aaa0165e8d2, first: agreed, ids: [ 1113, 1114, 1115 ] }
-  EE-ACC-1116: { state: disputed, fingerprint: b0d6fdca9ae8, first: agreed, ids: [], caught: Isolation for the ohmmeter test has no lockout or test for voltage }
+  EE-ACC-1116: { state: passed, fingerprint: 84d82edb8fc4, first: agreed, ids: [ 1116, 1117, 1118 ], caught: Isolation for the ohmmeter test has no lockout or test for voltage }
   EE-ACC-1119: { state: passed, fingerprint: 0e64bebe346a, first: agreed, ids: [ 1119 ] }
   EE-ACC-1120: { state: passed, fingerprint: ff597c869020, first: agreed, ids: [ 1120 ] }
   EE-ACC-1121: { state: passed, fingerprint: c16fd1e67bbd, first: agreed, ids: [ 1121 ] }
@@ -117,11 +117,11 @@ problems:
   EE-ACC-1219: { state: passed, fingerprint: 42ffd76632c2, first: agreed, ids: [ 1219, 1220, 1221 ] }
   EE-ACC-1222: { state: passed, fingerprint: 4a2027e28052, first: agreed, ids: [ 1222 ] }
   EE-ACC-1223: { state: passed, fingerprint: 986aa1379eb7, first: agreed, ids: [ 1223 ] }
-  EE-ACC-1224: { state: disputed, fingerprint: c37976b6c83b, first: agreed, ids: [], caught: "Second defensible choice: with phase voltage read as line to neutral, it is θ from the line current in either connection" }
+  EE-ACC-1224: { state: passed, fingerprint: 09d27ff785b7, first: agreed, ids: [ 1224 ], caught: "Second defensible choice: with phase voltage read as line to neutral, it is θ from the line current in either connection" }
   EE-ACC-1301: { state: passed, fingerprint: 5577f7904609, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-ACC-1304: { state: passed, fingerprint: fd477ae16fc0, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-ACC-1307: { state: passed, fingerprint: b16703d85a90, first: agreed, ids: [ 1307, 1308, 1309 ] }
-  EE-ACC-1310: { state: disputed, fingerprint: 345c7fa74883, first: agreed, ids: [], caught: One wrong choice is an invented mistake and can exceed the line voltage }
+  EE-ACC-1310: { state: passed, fingerprint: b7b53b36598a, first: agreed, ids: [ 1310, 1311, 1312 ], caught: One wrong choice is an invented mistake and can exceed the line voltage }
   EE-ACC-1313: { state: passed, fingerprint: b35e0cd1332a, first: agreed, ids: [ 1313, 1314, 1315 ] }
   EE-ACC-1316: { state: passed, fingerprint: dff72ef33680, first: agreed, ids: [ 1316, 1317, 1318 ] }
   EE-ACC-1319: { state: passed, fingerprint: 51f04f6add51, first: agreed, ids: [ 1319, 1320, 1321 ] }
@@ -139,4 +139,4 @@ problems:
   EE-ACC-1422: { state: passed, fingerprint: 2f46e5c88cef, first: agreed, ids: [ 1422, 1423, 1424 ] }
   EE-ACC-1425: { state: passed, fingerprint: 67c236d4e4c8, first: agreed, ids: [ 1425 ] }
   EE-ACC-1426: { state: passed, fingerprint: 0625edc9ef53, first: agreed, ids: [ 1426 ] }
-  EE-ACC-1427: { state: disputed, fingerprint: 80d1daff3884, first: agreed, ids: [], caught: The key stands out among three plainly false statements about capacitors }
+  EE-ACC-1427: { state: passed, fingerprint: e79ade871b73, first: agreed, ids: [ 1427 ], caught: The key stands out among three plainly false statements about capacitors }
