@@ -95,13 +95,13 @@ problems:
       A controlled switch is to energize a demagnetized single-phase transformer
       with the least inrush current. At what point of the voltage wave should it
       close?
-    answer: 'At either crest of the wave'
+    answer: 'At a crest of the wave'
     explain: |
       The steady flux lags the voltage by 90°, so it passes through zero when the voltage is greatest.
       Closing then matches the zero flux already in the core, and no offset drives it into saturation.
     wrong:
-      'At a rising zero crossing': 'The flux then builds for a whole half cycle and reaches twice its normal peak.'
-      'At a falling zero crossing': 'That also doubles the peak flux, in the negative direction.'
+      'At a zero crossing': 'The flux then builds for a whole half cycle and reaches twice its normal peak.'
+      'At 30° past a crest': 'The steady flux is at half its peak by then, so starting from zero leaves that much offset.'
       'At 45° past a zero crossing': 'That leaves an offset of about 71% of the normal peak flux.'
 
   - id: 214

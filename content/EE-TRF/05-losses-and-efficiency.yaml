@@ -117,7 +117,7 @@ problems:
       P~core~ = L~1~ − P~cu~ = {L1} − {Pc} = {answer}
     wrong:
       Pc: 'That is the full-load copper loss.'
-      L1 / 2: 'That splits the full-load loss equally, which holds just at maximum efficiency.'
+      L1 / 2: 'That splits the full-load loss equally, which is right only if the efficiency peaks at full load.'
       L2: 'That is the whole loss at half load, copper loss included.'
 
   - stem: >-

@@ -93,7 +93,7 @@ problems:
       have between A and the center tap M?
     figure: scott-connection
     cases:
-      613: { V1: 4160 V, V2: 260 V, N2: 42 turns }
+      613: { V1: 4160 V, V2: 240 V, N2: 39 turns }
       614: { V1: 2400 V, V2: 120 V, N2: 26 turns }
       615: { V1: 13200 V, V2: 240 V, N2: 32 turns }
     work:
@@ -160,15 +160,15 @@ problems:
 
   - id: 621
     stem: >-
-      Three 240 V secondaries are being connected in delta. Before the last
-      corner is closed, a voltmeter across the gap reads 480 V. What does this
-      show?
+      A delta-delta bank with three 240 V secondaries is energized for a test,
+      with the last corner of the secondary delta left open. A voltmeter across
+      the gap reads 480 V. What does this show?
     answer: 'One of the secondaries is reversed'
     explain: |
-      Three equal voltages 120° apart sum to zero, so a correct delta shows almost nothing across the gap.
+      Three equal voltages 120° apart sum to zero, so a correct delta-delta bank shows almost nothing across the gap.
       Turning one phasor around changes the sum by twice its length. Closing that corner would be a short circuit.
     wrong:
-      'The delta is correct and may be closed': 'A correct delta reads near zero across the gap.'
+      'The delta is correct and may be closed': 'Correctly connected, this bank would read near zero across the gap.'
       'The supply phase sequence is reversed': 'A balanced set sums to zero in either sequence.'
       'One secondary is producing no voltage': 'The other two would then sum to 240 V.'
 

@@ -103,7 +103,7 @@ problems:
     wrong:
       'A wye-wye unit': 'Its secondary is also a wye, but its voltages would be at least 30° out of phase.'
       'A delta-delta unit': 'Its primary is also a delta, but it has no 30° shift.'
-      'An open-delta bank': 'It has the displacement of a delta-delta bank, 0° or 180°.'
+      'A V-V bank': 'With an open delta on both sides, it has the displacement of a delta-delta bank, 0° or 180°.'
 
   - id: 714
     stem: >-
@@ -114,6 +114,6 @@ problems:
       The difference in ratio puts an in-phase voltage around a loop that is almost all leakage reactance.
       The resulting current lags by nearly 90°, heating both units without serving any load.
     wrong:
-      'Real power circulates between the two units': 'In a reactive loop that takes a difference in phase angle, not in magnitude.'
+      'Real power circulates between the two units': 'Driving real power around a reactive loop takes a difference in phase angle, not in magnitude.'
       'The two secondaries drift out of synchronism': 'Both are fed at one frequency, and taps change just the magnitude.'
       'Zero-sequence current flows in their neutrals': 'The mismatch is the same in all three phases, so the currents stay balanced.'

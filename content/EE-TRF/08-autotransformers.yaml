@@ -74,7 +74,7 @@ problems:
     close: true
     cases:
       810: { S: 10 kVA, VH: 480 V, VL: 120 V, eff: 96.5% }
-      811: { S: 5 kVA, VH: 360 V, VL: 120 V, eff: 95.6% }
+      811: { S: 3 kVA, VH: 480 V, VL: 120 V, eff: 95.6% }
       812: { S: 25 kVA, VH: 2400 V, VL: 480 V, eff: 97.2% }
     work:
       Vo: VH + VL | V
@@ -114,7 +114,7 @@ problems:
     wrong:
       1 / z: 'That keeps the percent impedance of the two-winding connection.'
       Vo / (z * VH): 'That scales the impedance by the share of the common winding instead of the series winding.'
-      (Vo / VL)^2 / z: 'That scales the percent impedance by the square of the voltage ratio, as if it were in ohms.'
+      (Vo / VL)^2 / z: 'That squares the factor {VL} / {Vo}, but the percent impedance takes it just once.'
 
   - id: 816
     stem: >-
@@ -127,7 +127,7 @@ problems:
       This lack of isolation is why autotransformers are avoided for large ratios.
     wrong:
       'About 360 V': 'That is the normal voltage of the series section, which depends on the common section being whole.'
-      'About 120 V': 'The ratio holds only while both sections carry balancing ampere-turns.'
+      'About 120 V': 'That is the normal output, which needs an unbroken winding across the supply to divide the voltage.'
       'Nearly zero': 'That follows an open secondary in a two-winding transformer, but here a metallic path remains.'
 
   - id: 817

@@ -60,7 +60,7 @@ problems:
       I = S / (√3 V) = {S} / (√3 × {V}) = {I}
       t = t~k~(I~k~ / I)² = {tk} × ({Ik} / {I})² = {answer}
     wrong:
-      tk * Ik / I: 'That holds It constant instead of I²t.'
+      tk * Ik / I: 'That scales the time by the current ratio instead of its square.'
       tk * (Ik * V / S)^2: 'That omits √3 in finding the fault current.'
       tk * (I / Ik)^2: 'That inverts the ratio, but a smaller current can be carried longer.'
 

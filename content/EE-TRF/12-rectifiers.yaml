@@ -18,12 +18,12 @@ problems:
     wrong:
       sqrt(2) * V / R: 'That uses the peak line voltage instead of the average output.'
       Vd / (2 * R): 'That uses 0.675V~L~, the output of a three-diode half-wave rectifier.'
-      sqrt(3) * Vd / R: 'That puts the line voltage into 2.34V, the formula for the phase voltage.'
+      sqrt(3) * Vd / R: 'That multiplies the line voltage by 2.34, the factor that goes with the phase voltage.'
 
   - stem: >-
-      One SCR feeds a {R} heater from a {V} rms supply, giving the load voltage
-      shown. If the firing angle α is {a}, what does a DC ammeter in series with
-      the heater read?
+      One SCR feeds a heater of {R} from a {V} rms supply, giving the load
+      voltage shown. If the firing angle α is {a}, what does a DC ammeter in
+      series with the heater read?
     figure: scr-load-voltage
     cases:
       1204: { R: 12 Ω, V: 230 V, a: 50° }
@@ -116,7 +116,7 @@ problems:
 
   - stem: >-
       A single-phase semiconverter with a freewheeling diode is fed at {V} rms
-      and fired at {a}. Its load is a {R} field winding whose current is
+      and fired at {a}. Its load is a field winding of {R} whose current is
       ripple-free. What is the average current in the freewheeling diode?
     cases:
       1216: { V: 230 V, a: 70°, R: 11 Ω }

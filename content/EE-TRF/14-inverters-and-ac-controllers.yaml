@@ -91,9 +91,9 @@ problems:
       P * k / 2: 'That is for one SCR, but a triac conducts in both half cycles.'
 
   - stem: >-
-      An integral-cycle controller connects a {R} furnace element to a {V} supply
-      for {n} cycles, then blocks for {m} cycles. Over the whole pattern, what
-      apparent power does the supply deliver?
+      An integral-cycle controller connects a furnace element of {R} to a {V}
+      supply for {n} cycles, then blocks for {m} cycles. Over the whole pattern,
+      what apparent power does the supply deliver?
     cases:
       1413: { R: 8 Ω, V: 230 V, n: 9, m: 16 }
       1414: { R: 22 Ω, V: 400 V, n: 21, m: 9 }
