@@ -15,7 +15,7 @@ problems:
   EE-TRF-0204: { state: passed, fingerprint: 37e764e24863, first: agreed, ids: [ 204, 205, 206 ] }
   EE-TRF-0207: { state: passed, fingerprint: 73318725943c, first: agreed, ids: [ 207, 208, 209 ] }
   EE-TRF-0210: { state: passed, fingerprint: b3163256f554, first: agreed, ids: [ 210, 211, 212 ] }
-  EE-TRF-0213: { state: disputed, fingerprint: dd2d63690df7, first: agreed, ids: [], caught: 'Two wrong choices are equivalent, only the key says "either", and one note leans on another with "also"' }
+  EE-TRF-0213: { state: passed, fingerprint: d482f647d35d, first: agreed, ids: [ 213 ], caught: 'Two wrong choices are equivalent, only the key says "either", and one note leans on another with "also"' }
   EE-TRF-0214: { state: passed, fingerprint: 8a1c9c4bead6, first: agreed, ids: [ 214 ] }
   EE-TRF-0301: { state: passed, fingerprint: 827916457f5a, first: agreed, ids: [ 301, 302, 303 ] }
   EE-TRF-0304: { state: passed, fingerprint: fb8a3f4767fe, first: agreed, ids: [ 304, 305, 306 ] }
@@ -39,7 +39,7 @@ problems:
   EE-TRF-0504: { state: passed, fingerprint: ea654cc17d57, first: agreed, ids: [ 504, 505, 506 ] }
   EE-TRF-0507: { state: passed, fingerprint: 41f8c3c6c799, first: agreed, ids: [ 507, 508, 509 ] }
   EE-TRF-0510: { state: passed, fingerprint: 278e064f3d6b, first: agreed, ids: [ 510, 511, 512 ] }
-  EE-TRF-0513: { state: disputed, fingerprint: 5a1ec3d65520, first: agreed, ids: [], caught: The note implies that core loss is half the full-load loss at maximum efficiency; that needs the maximum to fall at full load }
+  EE-TRF-0513: { state: passed, fingerprint: a6eef1724c3f, first: agreed, ids: [ 513, 514, 515 ], caught: The note implies that core loss is half the full-load loss at maximum efficiency; that needs the maximum to fall at full load }
   EE-TRF-0516: { state: passed, fingerprint: d5c01a242b75, first: agreed, ids: [ 516, 517, 518 ] }
   EE-TRF-0519: { state: passed, fingerprint: 70c933c1ac54, first: agreed, ids: [ 519 ] }
   EE-TRF-0520: { state: passed, fingerprint: b352fe2f0200, first: agreed, ids: [ 520 ] }
@@ -47,24 +47,24 @@ problems:
   EE-TRF-0604: { state: passed, fingerprint: 8338d70b916c, first: agreed, ids: [ 604, 605, 606 ] }
   EE-TRF-0607: { state: passed, fingerprint: 7fdfffd10295, first: agreed, ids: [ 607, 608, 609 ] }
   EE-TRF-0610: { state: passed, fingerprint: 32dd7b606cf5, first: agreed, ids: [ 610, 611, 612 ] }
-  EE-TRF-0613: { state: disputed, fingerprint: 5da0be1bcd55, first: agreed, ids: [], caught: 260 V is not a two-phase system voltage }
+  EE-TRF-0613: { state: passed, fingerprint: 947db6612b0c, first: agreed, ids: [ 613, 614, 615 ], caught: 260 V is not a two-phase system voltage }
   EE-TRF-0616: { state: passed, fingerprint: 4dc67e782e79, first: agreed, ids: [ 616, 617, 618 ] }
   EE-TRF-0619: { state: passed, fingerprint: c1c9df96dccc, first: agreed, ids: [ 619 ] }
   EE-TRF-0620: { state: passed, fingerprint: 78691820f051, first: agreed, ids: [ 620 ] }
-  EE-TRF-0621: { state: disputed, fingerprint: 62762752f90b, first: agreed, ids: [], caught: "A correct delta need not read near zero: an ungrounded wye primary puts third-harmonic voltage across the gap" }
+  EE-TRF-0621: { state: passed, fingerprint: ba8a8146a098, first: agreed, ids: [ 621 ], caught: "A correct delta need not read near zero: an ungrounded wye primary puts third-harmonic voltage across the gap" }
   EE-TRF-0622: { state: passed, fingerprint: 20a1fc78c142, first: agreed, ids: [ 622 ] }
   EE-TRF-0701: { state: passed, fingerprint: a8c2abfd604d, first: agreed, ids: [ 701, 702, 703 ] }
   EE-TRF-0704: { state: passed, fingerprint: c14cdeabab2a, first: agreed, ids: [ 704, 705, 706 ] }
   EE-TRF-0707: { state: passed, fingerprint: e2cb174a9cf3, first: agreed, ids: [ 707, 708, 709 ] }
   EE-TRF-0710: { state: passed, fingerprint: 8c1691b90e45, first: agreed, ids: [ 710, 711, 712 ] }
-  EE-TRF-0713: { state: disputed, fingerprint: b7c561a7cb19, first: agreed, ids: [], caught: "An open-delta bank can be defended, since with an open-wye primary it has the 30° shift" }
-  EE-TRF-0714: { state: disputed, fingerprint: cf4b156046cf, first: agreed, ids: [], caught: The note on real power reads as a sentence fragment }
+  EE-TRF-0713: { state: passed, fingerprint: ba97f4ab4c3b, first: agreed, ids: [ 713 ], caught: "An open-delta bank can be defended, since with an open-wye primary it has the 30° shift" }
+  EE-TRF-0714: { state: passed, fingerprint: d8ba5ed3130b, first: agreed, ids: [ 714 ], caught: The note on real power reads as a sentence fragment }
   EE-TRF-0801: { state: passed, fingerprint: 0384178f3851, first: agreed, ids: [ 801, 802, 803 ] }
   EE-TRF-0804: { state: passed, fingerprint: b1748e3bb449, first: agreed, ids: [ 804, 805, 806 ] }
   EE-TRF-0807: { state: passed, fingerprint: 2b112d0db2c3, first: agreed, ids: [ 807, 808, 809 ] }
-  EE-TRF-0810: { state: disputed, fingerprint: 90cead335432, first: agreed, ids: [], caught: A 360 V to 120 V transformer is not met in practice }
-  EE-TRF-0813: { state: disputed, fingerprint: 58039b9635b9, first: agreed, ids: [], caught: "The note says the voltage ratio is squared, but neither connection's ratio gives its number" }
-  EE-TRF-0816: { state: disputed, fingerprint: e10f8fa8af11, first: agreed, ids: [], caught: "False note: the ratio holds at no load too, with no balancing ampere-turns" }
+  EE-TRF-0810: { state: passed, fingerprint: 78617fd82da1, first: agreed, ids: [ 810, 811, 812 ], caught: A 360 V to 120 V transformer is not met in practice }
+  EE-TRF-0813: { state: passed, fingerprint: 1b5f21b9cdcb, first: agreed, ids: [ 813, 814, 815 ], caught: "The note says the voltage ratio is squared, but neither connection's ratio gives its number" }
+  EE-TRF-0816: { state: passed, fingerprint: 4a276a8abf62, first: agreed, ids: [ 816 ], caught: "False note: the ratio holds at no load too, with no balancing ampere-turns" }
   EE-TRF-0817: { state: passed, fingerprint: de42bed6956d, first: agreed, ids: [ 817 ] }
   EE-TRF-0901: { state: passed, fingerprint: 3a92c0aef5a6, first: agreed, ids: [ 901, 902, 903 ] }
   EE-TRF-0904: { state: passed, fingerprint: 92b2dd6d7abe, first: agreed, ids: [ 904, 905, 906 ] }
@@ -77,7 +77,7 @@ problems:
   EE-TRF-0915: { state: passed, fingerprint: 887d30f8f12e, first: agreed, ids: [ 915 ] }
   EE-TRF-1001: { state: passed, fingerprint: 203b3de8ce64, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-TRF-1004: { state: passed, fingerprint: f01a208610ee, first: agreed, ids: [ 1004, 1005, 1006 ] }
-  EE-TRF-1007: { state: disputed, fingerprint: c544f0a8efb3, first: agreed, ids: [], caught: 'Garbled note: "holds It constant"' }
+  EE-TRF-1007: { state: passed, fingerprint: 237dd6d64237, first: agreed, ids: [ 1007, 1008, 1009 ], caught: 'Garbled note: "holds It constant"' }
   EE-TRF-1010: { state: passed, fingerprint: f3cf14341a4b, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-TRF-1013: { state: passed, fingerprint: a270343422a3, first: agreed, ids: [ 1013 ] }
   EE-TRF-1014: { state: passed, fingerprint: f776d0c8f2e1, first: agreed, ids: [ 1014 ] }
@@ -94,12 +94,12 @@ problems:
   EE-TRF-1120: { state: passed, fingerprint: 38fe3416994d, first: agreed, ids: [ 1120 ] }
   EE-TRF-1121: { state: passed, fingerprint: 2a778850df93, first: agreed, ids: [ 1121 ] }
   EE-TRF-1122: { state: passed, fingerprint: 3972215574c4, first: agreed, ids: [ 1122 ] }
-  EE-TRF-1201: { state: disputed, fingerprint: edc7fa9e9c94, first: agreed, ids: [], caught: 'In the note, "2.34V" reads as 2.34 volts and is called the formula for the phase voltage' }
-  EE-TRF-1204: { state: disputed, fingerprint: 2e5c12a85de2, first: agreed, ids: [], caught: 'Garbled stem in one case: "a 8 Ω heater"' }
+  EE-TRF-1201: { state: passed, fingerprint: ec2618b6debd, first: agreed, ids: [ 1201, 1202, 1203 ], caught: 'In the note, "2.34V" reads as 2.34 volts and is called the formula for the phase voltage' }
+  EE-TRF-1204: { state: passed, fingerprint: d920fce59ad3, first: agreed, ids: [ 1204, 1205, 1206 ], caught: 'Garbled stem in one case: "a 8 Ω heater"' }
   EE-TRF-1207: { state: passed, fingerprint: 2de61e63cda9, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-TRF-1210: { state: passed, fingerprint: 197769c47cb3, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-TRF-1213: { state: passed, fingerprint: c3eae42103b6, first: agreed, ids: [ 1213, 1214, 1215 ] }
-  EE-TRF-1216: { state: disputed, fingerprint: 50c150d9e6b0, first: agreed, ids: [], caught: 'Garbled stem in one case: "a 11 Ω field winding"' }
+  EE-TRF-1216: { state: passed, fingerprint: 1acf91b65018, first: agreed, ids: [ 1216, 1217, 1218 ], caught: 'Garbled stem in one case: "a 11 Ω field winding"' }
   EE-TRF-1219: { state: passed, fingerprint: 9dd2db52ea3c, first: agreed, ids: [ 1219 ] }
   EE-TRF-1220: { state: passed, fingerprint: 6a884cf8d379, first: agreed, ids: [ 1220 ] }
   EE-TRF-1221: { state: passed, fingerprint: 83068f044fac, first: agreed, ids: [ 1221 ] }
@@ -115,7 +115,7 @@ problems:
   EE-TRF-1404: { state: passed, fingerprint: fb42b8383c83, first: agreed, ids: [ 1404, 1405, 1406 ] }
   EE-TRF-1407: { state: passed, fingerprint: 5d1aca31fd76, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-TRF-1410: { state: passed, fingerprint: 476b8a7c6897, first: agreed, ids: [ 1410, 1411, 1412 ] }
-  EE-TRF-1413: { state: disputed, fingerprint: b21bfe8f87ee, first: agreed, ids: [], caught: 'Garbled stem in one case: "a 8 Ω furnace element"' }
+  EE-TRF-1413: { state: passed, fingerprint: b72c5af3bb6a, first: agreed, ids: [ 1413, 1414, 1415 ], caught: 'Garbled stem in one case: "a 8 Ω furnace element"' }
   EE-TRF-1416: { state: passed, fingerprint: d1f4ef7a0028, first: agreed, ids: [ 1416 ] }
   EE-TRF-1417: { state: passed, fingerprint: 4a641eeaa671, first: agreed, ids: [ 1417 ] }
   EE-TRF-1418: { state: passed, fingerprint: f414b469f9cf, first: agreed, ids: [ 1418 ] }
