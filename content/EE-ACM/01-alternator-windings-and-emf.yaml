@@ -116,6 +116,7 @@ problems:
       The phase emf of a wye-connected alternator has a fundamental of {E1}, a
       third harmonic of {E3} and a fifth harmonic of {E5}, all rms. What is the
       rms line voltage on open circuit?
+    close: true
     cases:
       116: { E1: 237 V, E3: 54 V, E5: 21 V }
       117: { E1: 265 V, E3: 62 V, E5: 28 V }
@@ -130,7 +131,7 @@ problems:
     wrong:
       sqrt(3) * sqrt(E1^2 + E3^2 + E5^2): 'That keeps the third harmonic, which does not appear between lines.'
       sqrt(3) * (E1 + E5): 'That adds rms values of different frequencies arithmetically.'
-      sqrt(3) * (E1 + E3 + E5): 'That keeps the third harmonic and also adds the rms values arithmetically.'
+      sqrt(3) * E1: 'That drops the fifth harmonic too, but only the third and its multiples cancel between lines.'
 
   - id: 119
     stem: >-

@@ -122,8 +122,9 @@ problems:
 
   - id: 517
     stem: >-
-      A synchronous motor with no damper winding is at rest with its field
-      excited. Why does it fail to start when switched onto a 60 Hz supply?
+      A three-phase synchronous motor with no damper winding is at rest with its
+      field excited. Why does it fail to start when switched onto a balanced
+      60 Hz supply?
     answer: 'Its torque reverses each half cycle and averages zero'
     explain: |
       The stator field reaches full speed at once and sweeps past the rotor poles, pulling them first one way and then the other.
@@ -150,14 +151,14 @@ problems:
     stem: >-
       A synchronous motor on a balanced, sinusoidal supply has pulled into step.
       When do its damper bars again carry appreciable current?
-    answer: 'While the rotor swings after a sudden load change'
+    answer: 'While it hunts about its mean torque angle'
     explain: |
       The bars have an emf only when the rotor moves relative to the rotating field.
       During hunting, the induced currents oppose that relative motion and damp out the swing.
     wrong:
-      'While the motor carries a steady full load': 'At a steady torque angle the bars turn with the field and cut no flux.'
-      'While the field is held steadily overexcited': 'A stronger steady field is still at rest relative to the bars.'
-      'While the motor idles steadily at a lagging power factor': 'Power factor does not matter; with no relative motion nothing is induced.'
+      'While it holds a large, constant torque angle': 'At a steady torque angle the bars turn with the field and cut no flux.'
+      'While it runs overexcited as a condenser': 'A stronger steady field is still at rest relative to the bars.'
+      'While it idles at a lagging power factor': 'Power factor does not matter; with no relative motion nothing is induced.'
 
   - id: 520
     stem: >-

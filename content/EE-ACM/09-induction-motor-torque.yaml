@@ -50,7 +50,7 @@ problems:
       at starting?
     cases:
       907: { R1: 0.25 Ω, X1: 0.68 Ω, R2: 0.18 Ω, X2: 0.55 Ω }
-      908: { R1: 0.1 Ω, X1: 0.32 Ω, R2: 0.12 Ω, X2: 0.36 Ω }
+      908: { R1: 0.17 Ω, X1: 0.32 Ω, R2: 0.12 Ω, X2: 0.36 Ω }
       909: { R1: 0.55 Ω, X1: 1.1 Ω, R2: 0.35 Ω, X2: 0.9 Ω }
     work:
       Z: hypot(R1, X1 + X2) | Ω | 5sf
@@ -62,7 +62,7 @@ problems:
     wrong:
       X2 - R2: 'That matches the rotor reactance alone and ignores the stator impedance.'
       Z: 'That is the whole rotor-circuit resistance, including the {R2} already there.'
-      X1 + X2 - R1 - R2: 'That makes total resistance equal total reactance, which maximizes input power instead of torque.'
+      X1 + X2 - R2: 'That matches the two reactances but leaves out the stator resistance.'
 
   - stem: >-
       At its rated {V}, a squirrel-cage motor has a starting torque of {Ts} of
@@ -128,7 +128,7 @@ problems:
     wrong:
       Is / If * s: 'That does not square the current ratio.'
       Is / If: 'That makes torque proportional to current, ignoring the poor rotor power factor at standstill.'
-      (Is / If)^2 * s / 3: 'That includes the factor of 1/3 for a wye-delta starter, but this start is at full voltage.'
+      (Is / If)^2 * (Ns - N) / N: 'That finds the slip by dividing by the rotor speed instead of the synchronous speed.'
 
   - stem: >-
       At rated voltage, an induction motor has a starting torque of {Ts} and a

@@ -128,7 +128,7 @@ problems:
     wrong:
       J * w / Tm: 'That uses the whole motor torque for acceleration.'
       J * w / (Tm + TL): 'That adds the load torque, which opposes the motor.'
-      J * w / (2 * Ta): 'That divides the stored energy by the final accelerating power, which is twice the average.'
+      J * (w * 60 / (2 * pi)) / Ta: 'That uses the speed in rpm instead of rad/s.'
 
   - id: 1119
     stem: >-
@@ -146,7 +146,7 @@ problems:
   - id: 1120
     stem: >-
       A four-pole, 60 Hz squirrel-cage motor starts under load but settles at
-      about 250 rpm and will not accelerate further. What is the likely cause?
+      about 260 rpm and will not accelerate further. What is the likely cause?
     answer: 'A seventh space harmonic in the air-gap field'
     explain: |
       The seventh harmonic field turns forward at 1800 / 7 = 257 rpm.

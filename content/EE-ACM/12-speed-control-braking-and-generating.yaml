@@ -147,8 +147,8 @@ problems:
       Synchronous speed is 120f/p, and a squirrel cage adapts to any number of poles.
     wrong:
       'Half the poles and twice the speed': 'The like poles do not merge; new opposite poles appear between them.'
-      'The same poles and reversed rotation': 'Direction depends on the phase sequence, and the pole count does change.'
-      'The same poles and twice the slip': 'Slip depends on the load; this reconnection changes the synchronous speed.'
+      'Twice the poles and twice the speed': 'The poles do double, but synchronous speed varies inversely with their number.'
+      'Half the poles and half the speed': 'The poles double instead of halving, and fewer poles would give a higher speed.'
 
   - id: 1220
     stem: >-

@@ -112,7 +112,7 @@ problems:
     answer: 'It stays constant all the way up'
     explain: |
       The magnetization of the hard-steel rotor lags the rotating field by an angle that depends on the material, not on the speed.
-      The motor can therefore pull into step any load that it can start.
+      The motor can therefore pull even a large inertia into step, provided that the load torque stays below this constant torque.
     wrong:
       'It falls in proportion to the slip': 'That is how eddy-current torque behaves.'
       'It rises to a peak, then falls': 'That is the curve of a squirrel-cage motor.'
@@ -134,14 +134,14 @@ problems:
     stem: >-
       The brushes of a plain repulsion motor are shorted together. How is its
       direction of rotation reversed?
-    answer: 'By shifting the brushes across the field axis'
+    answer: 'By shifting the brushes to the other side of the field axis'
     explain: |
       The stator induces the armature current, and the brush position decides where the armature poles form.
       Moving the brushes to the other side of the field axis makes the repulsion act the other way.
     wrong:
       'By interchanging the two leads of the stator winding': 'The stator flux and the induced armature current both reverse, so the torque does not.'
-      'By interchanging the connections to the brushes': 'The brushes are joined to each other, so exchanging their leads changes nothing.'
-      'By setting the brushes exactly on the field axis': 'There the armature current is large but the torque is zero.'
+      'By interchanging the two leads connected to the brushes': 'The brushes are joined to each other, so exchanging their leads changes nothing.'
+      'By setting the brushes exactly in line with the field axis': 'There the armature current is large but the torque is zero.'
 
   - id: 1419
     stem: >-
