@@ -7,7 +7,7 @@ problems:
   EE-ACM-0107: { state: passed, fingerprint: 7488e7b59f36, first: agreed, ids: [ 107, 108, 109 ] }
   EE-ACM-0110: { state: passed, fingerprint: 9ef233762ee4, first: agreed, ids: [ 110, 111, 112 ] }
   EE-ACM-0113: { state: passed, fingerprint: 327c326dadad, first: agreed, ids: [ 113, 114, 115 ] }
-  EE-ACM-0116: { state: disputed, fingerprint: 4d31eb00d996, first: agreed, ids: [], caught: "Dropping the fifth harmonic too lands within 0.7% of the key, and no choice catches it" }
+  EE-ACM-0116: { state: passed, fingerprint: b03c33eb2da3, first: agreed, ids: [ 116, 117, 118 ], caught: "Dropping the fifth harmonic too lands within 0.7% of the key, and no choice catches it" }
   EE-ACM-0119: { state: passed, fingerprint: 94ef06023268, first: agreed, ids: [ 119 ] }
   EE-ACM-0120: { state: passed, fingerprint: d6a597560d25, first: agreed, ids: [ 120 ] }
   EE-ACM-0121: { state: passed, fingerprint: ebf27e275107, first: agreed, ids: [ 121 ] }
@@ -50,9 +50,9 @@ problems:
   EE-ACM-0508: { state: passed, fingerprint: 4bb73cc6efe3, first: agreed, ids: [ 508, 509, 510 ] }
   EE-ACM-0511: { state: passed, fingerprint: 42a1aa946bbe, first: agreed, ids: [ 511, 512, 513 ] }
   EE-ACM-0514: { state: passed, fingerprint: e156f78b3dc8, first: agreed, ids: [ 514, 515, 516 ] }
-  EE-ACM-0517: { state: disputed, fingerprint: 9434e4c670d7, first: agreed, ids: [], caught: "The stem did not say three-phase, so the pulsating stator field could be defended" }
+  EE-ACM-0517: { state: passed, fingerprint: 6b1f1ebba71d, first: agreed, ids: [ 517 ], caught: "The stem did not say three-phase, so the pulsating stator field could be defended" }
   EE-ACM-0518: { state: passed, fingerprint: 3f19f32d42ca, first: agreed, ids: [ 518 ] }
-  EE-ACM-0519: { state: disputed, fingerprint: d2b452a7be28, first: agreed, ids: [], caught: "All three wrong choices said steady, so the key stood out" }
+  EE-ACM-0519: { state: passed, fingerprint: e2afcae91662, first: agreed, ids: [ 519 ], caught: "All three wrong choices said steady, so the key stood out" }
   EE-ACM-0520: { state: passed, fingerprint: 23949b65fcf0, first: agreed, ids: [ 520 ] }
   EE-ACM-0521: { state: passed, fingerprint: ec38e67357da, first: agreed, ids: [ 521 ] }
   EE-ACM-0601: { state: passed, fingerprint: 6356a562ba88, first: agreed, ids: [ 601, 602, 603 ] }
@@ -83,10 +83,10 @@ problems:
   EE-ACM-0821: { state: passed, fingerprint: 7cc770f53658, first: agreed, ids: [ 821 ] }
   EE-ACM-0901: { state: passed, fingerprint: 0a874d341928, first: agreed, ids: [ 901, 902, 903 ] }
   EE-ACM-0904: { state: passed, fingerprint: b8d6440a167f, first: agreed, ids: [ 904, 905, 906 ] }
-  EE-ACM-0907: { state: disputed, fingerprint: 92be1b90d75b, first: agreed, ids: [], caught: "Skipping the stator resistance gave 0.56 against a key of 0.57, and no choice caught it" }
+  EE-ACM-0907: { state: passed, fingerprint: 12fa255ab460, first: agreed, ids: [ 907, 908, 909 ], caught: "Skipping the stator resistance gave 0.56 against a key of 0.57, and no choice caught it" }
   EE-ACM-0910: { state: passed, fingerprint: 6c8919a66db1, first: agreed, ids: [ 910, 911, 912 ] }
   EE-ACM-0913: { state: passed, fingerprint: 5d42d4486d41, first: agreed, ids: [ 913, 914, 915 ] }
-  EE-ACM-0916: { state: disputed, fingerprint: 7ec5fff0f777, first: agreed, ids: [], caught: "The key was the only plausible torque, and the wye-delta mistake had no basis in the stem" }
+  EE-ACM-0916: { state: passed, fingerprint: adab08c8cf11, first: agreed, ids: [ 916, 917, 918 ], caught: "The key was the only plausible torque, and the wye-delta mistake had no basis in the stem" }
   EE-ACM-0919: { state: passed, fingerprint: 77daf4e56a59, first: agreed, ids: [ 919, 920, 921 ] }
   EE-ACM-0922: { state: passed, fingerprint: 44a38caeaa26, first: agreed, ids: [ 922 ] }
   EE-ACM-0923: { state: passed, fingerprint: 048f53b6be5f, first: agreed, ids: [ 923 ] }
@@ -106,9 +106,9 @@ problems:
   EE-ACM-1107: { state: passed, fingerprint: 4b63d7ce7bd5, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-ACM-1110: { state: passed, fingerprint: 74a3b525b687, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-ACM-1113: { state: passed, fingerprint: 50e304973fc3, first: agreed, ids: [ 1113, 1114, 1115 ] }
-  EE-ACM-1116: { state: disputed, fingerprint: c129111c67b3, first: agreed, ids: [], caught: The stored-energy note told of a mistake that nobody makes }
+  EE-ACM-1116: { state: passed, fingerprint: 2783a7cebda2, first: agreed, ids: [ 1116, 1117, 1118 ], caught: The stored-energy note told of a mistake that nobody makes }
   EE-ACM-1119: { state: passed, fingerprint: 2ba688c7b740, first: agreed, ids: [ 1119 ] }
-  EE-ACM-1120: { state: disputed, fingerprint: d22dc0c531bd, first: agreed, ids: [], caught: "The stem's 250 rpm lay below 257 rpm, but the explanation puts the dip above it" }
+  EE-ACM-1120: { state: passed, fingerprint: 3651c890e287, first: agreed, ids: [ 1120 ], caught: "The stem's 250 rpm lay below 257 rpm, but the explanation puts the dip above it" }
   EE-ACM-1121: { state: passed, fingerprint: aaa4a217ce83, first: agreed, ids: [ 1121 ] }
   EE-ACM-1122: { state: passed, fingerprint: 3809793cf439, first: agreed, ids: [ 1122 ] }
   EE-ACM-1201: { state: passed, fingerprint: c61965008a31, first: agreed, ids: [ 1201, 1202, 1203 ] }
@@ -117,7 +117,7 @@ problems:
   EE-ACM-1210: { state: passed, fingerprint: 0931409f6c5f, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-ACM-1213: { state: passed, fingerprint: 790c0160778a, first: agreed, ids: [ 1213, 1214, 1215 ] }
   EE-ACM-1216: { state: passed, fingerprint: fcd56c97a0e7, first: agreed, ids: [ 1216, 1217, 1218 ] }
-  EE-ACM-1219: { state: disputed, fingerprint: c85214a3a34e, first: agreed, ids: [], caught: "A note implied that the reconnection keeps the direction, but it reverses the field unless two lines are swapped" }
+  EE-ACM-1219: { state: passed, fingerprint: 8347610feecc, first: agreed, ids: [ 1219 ], caught: "A note implied that the reconnection keeps the direction, but it reverses the field unless two lines are swapped" }
   EE-ACM-1220: { state: passed, fingerprint: 8dc3d43335f1, first: agreed, ids: [ 1220 ] }
   EE-ACM-1221: { state: passed, fingerprint: 25c2908dcca5, first: agreed, ids: [ 1221 ] }
   EE-ACM-1222: { state: passed, fingerprint: fd6b05bd366e, first: agreed, ids: [ 1222 ] }
@@ -136,7 +136,7 @@ problems:
   EE-ACM-1407: { state: passed, fingerprint: cfaaf0385caa, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-ACM-1410: { state: passed, fingerprint: a0be75181c70, first: agreed, ids: [ 1410, 1411, 1412 ] }
   EE-ACM-1413: { state: passed, fingerprint: 117b7591c7b4, first: agreed, ids: [ 1413, 1414, 1415 ] }
-  EE-ACM-1416: { state: disputed, fingerprint: d36646c58997, first: agreed, ids: [], caught: "Pulling in any load that it can start is too broad: it fails for a load whose torque rises with speed" }
+  EE-ACM-1416: { state: passed, fingerprint: 5111b79eff0d, first: agreed, ids: [ 1416 ], caught: "Pulling in any load that it can start is too broad: it fails for a load whose torque rises with speed" }
   EE-ACM-1417: { state: passed, fingerprint: ee3673ccdfa5, first: agreed, ids: [ 1417 ] }
-  EE-ACM-1418: { state: disputed, fingerprint: 63ee11ecf4b5, first: agreed, ids: [], caught: "Across the field axis can be read as at right angles to it, where the torque is zero" }
+  EE-ACM-1418: { state: passed, fingerprint: 926b76269b95, first: agreed, ids: [ 1418 ], caught: "Across the field axis can be read as at right angles to it, where the torque is zero" }
   EE-ACM-1419: { state: passed, fingerprint: 191dd1f2109c, first: agreed, ids: [ 1419 ] }
