@@ -174,6 +174,11 @@ test.each([
       ),
     },
   ],
+  [
+    'font-coverage',
+    'a skill name that the interface font lacks',
+    { 'EE-CIR/a.yaml': skillFile(written()).replace('"Power"', '"Power ∠"') },
+  ],
   ['shape', 'broken YAML', { 'EE-CIR/a.yaml': 'skill: [' }],
   [
     'encoding',

@@ -13,7 +13,8 @@ export function readText(file: string): string {
       .decode(bytes)
       .normalize('NFC') // Also turns the ohm sign into a Greek omega.
       .replaceAll(MICRO_SIGN, GREEK_MU)
-      .replace(/[ \t]*\r?\n/g, '\n');
+      .replaceAll('\u00a0', ' ')
+      .replace(/[ \t]*(\r\n?|\n)/g, '\n');
   } catch {
     throw new Refusal('encoding', 'This is not UTF-8 text. Save it as UTF-8.');
   }

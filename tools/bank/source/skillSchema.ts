@@ -46,10 +46,13 @@ export const calculationSchema = z.strictObject({
     .refine(sizeWithin(3, 6), 'list three to six mistakes'),
 });
 
-export const skillSchema = z.strictObject({
-  skill: prose,
-  problems: z.array(z.record(z.string(), z.unknown())).min(1),
-});
+export const skillSchema = z.strictObject(
+  {
+    skill: prose,
+    problems: z.array(z.record(z.string(), z.unknown())).min(1),
+  },
+  'a skill file holds "skill:" and "problems:", and nothing else',
+);
 
 export type Written = z.infer<typeof writtenSchema>;
 export type Calculation = z.infer<typeof calculationSchema>;
