@@ -18,7 +18,7 @@ export function SkillRow({
 }: SkillRowProps): ReactElement {
   return (
     <Touchable onPress={onQuiz}>
-      <Row>
+      <Row spread>
         <Captioned title={skill} caption={caption} />
         <Tag label="Quiz" icon="play" color="primary" />
       </Row>

@@ -42,7 +42,7 @@ export function AttemptRow({
             nativeEvent.actionName === 'delete' && onDelete()
           }
         >
-          <Row>
+          <Row spread>
             <Captioned
               title={subjectOf(attempt, catalog)}
               caption={`${examNameOf(attempt, catalog)} · ${MODE_NAMES[attempt.mode]}\n${date}`}

@@ -33,7 +33,7 @@ export function TopicRow({
       stripe={bandColor(accuracy)}
       onPress={onPress}
     >
-      <Row>
+      <Row spread>
         <Captioned
           title={topic.name}
           caption={questionCount(topic.questionCount)}
