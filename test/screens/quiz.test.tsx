@@ -151,5 +151,7 @@ test('bank text shows its scripts, and markup of other kinds stays text', async 
     }),
   });
   await start('ME-FEW');
-  expect(screen.getByText('Is <b>R₁</b> & 10⁻³ *or* XL?')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Is <b>R₁</b> & 10⁻³ *or* X\u2060L?'),
+  ).toBeOnTheScreen();
 });

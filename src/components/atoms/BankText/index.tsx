@@ -1,43 +1,31 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { parseMarkup } from '../../../domain/markup';
+import { parseMarkup, spokenText } from '../../../domain/markup';
 import { Text, type TextProps } from '../Text';
-import { inUnicode } from './scripts';
+import { inUnicode } from './inUnicode';
+import { Script } from './Script';
 
 interface BankTextProps extends Pick<TextProps, 'color' | 'numberOfLines'> {
   text: string;
   small?: boolean;
 }
 
-const styles = StyleSheet.create({
-  script: { fontSize: 11.5, lineHeight: 14 },
-  sub: { transform: [{ translateY: 2 }] },
-  sup: { transform: [{ translateY: -6 }] },
-});
-
-/**
- * Text from the bank, with its subscripts and exponents. Nested text takes no
- * baseline shift on phones, so what Unicode cannot shift goes in an inline view.
- */
+/** Text from the bank, with its subscripts and exponents drawn and spoken. */
 export const BankText = memo(function MarkedUpText({
   text,
   small,
   ...props
 }: BankTextProps): ReactElement {
-  const variant = small ? 'bankSmall' : 'bank';
+  const spans = parseMarkup(text);
   return (
-    <Text {...props} variant={variant}>
-      {parseMarkup(text).map(
+    <Text
+      {...props}
+      variant={small ? 'bankSmall' : 'bank'}
+      aria-label={spans.length > 1 ? spokenText(text) : undefined}
+    >
+      {spans.map(
         (span, index) =>
           inUnicode(span) ?? (
-            <View
-              key={index}
-              style={span.shift === 'sub' ? styles.sub : styles.sup}
-            >
-              <Text variant={variant} color={props.color} style={styles.script}>
-                {span.text}
-              </Text>
-            </View>
+            <Script key={index} span={span} color={props.color} />
           ),
       )}
     </Text>
