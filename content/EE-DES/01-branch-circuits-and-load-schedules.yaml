@@ -83,7 +83,7 @@ problems:
       that is {h} of the fundamental. What current flows in the neutral?
     cases:
       110: { I: 83 A, h: 45% }
-      111: { I: 124 A, h: 62% }
+      111: { I: 126 A, h: 62% }
       112: { I: 67 A, h: 38% }
     work:
       r: h

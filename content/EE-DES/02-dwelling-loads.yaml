@@ -44,7 +44,8 @@ problems:
       Sv: S | VA
       answer: Sv / V | A
     explain: |
-      Four or more fixed appliances seldom run together, so they count at 75%. The range counts at its table demand.
+      In a dwelling, four or more fixed appliances may count at 75%, since they seldom run together.
+      Ranges, dryers, space heaters and air conditioners are left out of that rule. The range counts at its table demand.
       Appliances = 0.75 × {F} = {Fd}
       S = general + range + appliances = {S0} + {D} + {Fd} = {S} = {Sv}
       I = S / V = {Sv} / {V} = {answer}

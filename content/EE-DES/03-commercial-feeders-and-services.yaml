@@ -55,31 +55,6 @@ problems:
       (S1 + 0.5 * S) / (sqrt(3) * V): 'That adds half of the whole load, so the first {S1} is counted twice.'
     source: 'PEC 2017, Article 2.20'
 
-  - stem: >-
-      The guest rooms of a hotel, which have no kitchens, cover {A} at a unit
-      lighting load of {u}. The Code's demand factors are 50% for the first
-      {S1}, 40% from there up to {S2}, and 30% for the rest. What is the
-      lighting demand of the rooms?
-    const: { S1: 20 kVA, S2: 100 kVA }
-    cases:
-      307: { A: 9200 m² }
-      308: { A: 11400 m² }
-      309: { A: 13100 m² }
-    work:
-      u: lightingLoad("hotel") | VA/m²
-      Sv: u * A | VA
-      S: Sv | kVA
-      answer: 0.5 * S1 + 0.4 * (S2 - S1) + 0.3 * (S - S2) | kVA
-    explain: |
-      The more rooms there are, the smaller the share lit at once, so each band of the load takes its own factor.
-      Connected load = unit load × area = {u} × {A} = {Sv} = {S}
-      Demand = 0.5 × {S1} + 0.4 × ({S2} − {S1}) + 0.3 × ({S} − {S2}) = {answer}
-    wrong:
-      0.5 * S1 + 0.4 * S2 + 0.3 * (S - S1 - S2): 'That makes the middle band {S2} wide, but the band ends at {S2}.'
-      0.3 * S: 'That applies the last factor to the whole load.'
-      0.5 * S1 + 0.4 * (S - S1): 'That keeps the 40% factor for the load beyond {S2}.'
-    source: 'PEC 2017, Article 2.20'
-
   - stem: |-
       A {V} three-phase feeder supplies {Sc} of continuous load and {Sn} of noncontinuous load, at one power factor and with no motors. What is the smallest breaker allowed, if it is not 100%-rated?
       Standard ratings: 125, 150, 175, 200, 225, 250, 300, 350 and 400 A.
@@ -128,17 +103,17 @@ problems:
 
   - id: 316
     stem: >-
-      A bakery feeder supplies a 30 kW oven and an 18 kW standby oven through a
-      changeover switch, so that they cannot be on together. Before any
-      continuous-load allowance, what is the least load that may be entered for
-      the pair?
+      A machine shop's feeder supplies a 30 kW heat-treating furnace and an
+      18 kW standby furnace through a changeover switch, so that they cannot be
+      on together. Before any continuous-load allowance, what is the least load
+      that may be entered for the pair?
     answer: 'The larger rating, 30 kW'
     explain: |
       A feeder is sized for the greatest load that it can carry at one time.
       Of loads that are noncoincident, just the largest is counted.
     wrong:
       'The sum of the ratings, 48 kW': 'The switch makes that total impossible, so it need not be provided for.'
-      'The mean rating, 24 kW': 'The feeder would be overloaded whenever the main oven ran.'
+      'The mean rating, 24 kW': 'The feeder would be overloaded whenever the main furnace ran.'
       '75% of the sum, 36 kW': 'That factor is for four or more fixed appliances in a dwelling.'
     source: 'Based on NEC Article 220'
 

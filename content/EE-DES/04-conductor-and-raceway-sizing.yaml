@@ -2,10 +2,10 @@ skill: Conductor and raceway sizing
 problems:
   - stem: >-
       One long conduit at {T} holds two three-phase, four-wire feeders to
-      computer loads, and one grounding wire. The feeders are {s} THHN, with a
-      table ampacity of {It} and an ambient factor of {ka}. Adjustment factors
-      are {k6} for 4 to 6 conductors and {kb} for 7 to 9. What is their
-      ampacity?
+      computer loads, plus a grounding wire for each. The feeders are {s} THHN,
+      with a table ampacity of {It} and an ambient factor of {ka}. Adjustment
+      factors are {k6} for 4 to 6 conductors, {kb} for 7 to 9 and {k10} for 10
+      to 20. What is their ampacity?
     cases:
       401: { T: 38 °C, s: 22 mm² }
       402: { T: 34 °C, s: 38 mm² }
@@ -15,15 +15,16 @@ problems:
       ka: ambientFactor(T, 90) | 2dp
       k6: bundleFactor(6) | 2dp
       kb: bundleFactor(8) | 2dp
+      k10: bundleFactor(10) | 2dp
       answer: It * ka * kb | A
     explain: |
-      Every wire that carries current heats the others. Neutrals of nonlinear loads carry harmonics and count; the grounding wire does not.
+      Every wire that carries current heats the others. Neutrals of nonlinear loads carry harmonics and count; grounding wires do not.
       Current-carrying conductors = 2 × 4 = 8, so the factor is {kb}
       Ampacity = table value × ambient factor × adjustment = {It} × {ka} × {kb} = {answer}
     wrong:
       It * ka * k6: 'That counts only the six phase wires, but these neutrals carry harmonic current.'
+      It * ka * k10: 'That counts the two grounding wires, which carry no load current.'
       It * kb: 'That leaves out the correction for the ambient temperature.'
-      It * ka: 'That leaves out the adjustment for the number of conductors.'
     source: 'Based on NEC Article 310'
 
   - stem: |-

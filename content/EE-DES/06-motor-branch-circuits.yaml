@@ -80,7 +80,7 @@ problems:
       1.25 * In: 'That ignores the capacitor, which lowers the current through the relay.'
       1.4 * I: 'That uses 140%, which is for a motor that cannot start or run at the normal setting.'
       1.25 * In * pf2 / pf1: 'That inverts the ratio of the power factors, but correction lowers the current.'
-    source: 'PEC 2017, Article 4.30'
+    source: 'PEC 2017, Article 4.30; capacitor rule based on NEC Article 460'
 
   - stem: >-
       A continuous-duty {P}, 400 V motor with a Code table current of {It} is
@@ -131,16 +131,16 @@ problems:
   - id: 616
     stem: >-
       A plan shows conductors of 35 A ampacity on a 70 A breaker, feeding a
-      motor with a table current of 28 A through a magnetic starter. Why is
-      this acceptable?
-    answer: 'The overload relay guards the conductors against overload'
+      motor with a table current of 28 A through a magnetic starter. What guards
+      these conductors against a sustained current of 55 A?
+    answer: 'The overload relay in the starter'
     explain: |
       A motor circuit splits its protection. The breaker, at up to 250% so that the motor can start, clears short circuits and ground faults.
       The overload relay is in series with the conductors and limits their sustained current.
     wrong:
-      'The breaker trips at half its rating on an inductive load': 'A breaker responds to current, whatever the power factor.'
-      'Motor conductors may carry twice their ampacity continuously': 'They heat like any other conductor; just the brief starting current exceeds their ampacity.'
-      'The back emf keeps the current under 35 A at any load': 'Back emf falls as the motor slows, and a stalled motor draws several times its rating.'
+      'The thermal element of the breaker': 'It is calibrated for 70 A, so it carries 55 A without tripping.'
+      'The magnetic element of the breaker': 'It picks up at several times the 70 A rating, to clear short circuits.'
+      'The holding coil of the contactor': 'The coil drops out when its voltage fails; it does not sense the load current.'
     source: 'PEC 2017, Article 4.30'
 
   - id: 617
@@ -177,11 +177,11 @@ problems:
     stem: >-
       A saw must not restart by itself after either a power failure or an
       overload trip. Which control arrangement ensures this?
-    answer: 'Momentary start button with a seal-in contact'
+    answer: 'Momentary buttons with a seal-in contact'
     explain: |
       In three-wire control the contactor holds itself in through its own auxiliary contact.
       Any loss of coil current, from an outage or the overload contact, opens that path until someone presses start again.
     wrong:
       'Maintained switch with a manual-reset overload': 'It stays off after an overload, but restarts as soon as power returns.'
-      'Maintained switch with a self-resetting overload': 'It restarts both when power returns and when the relay cools.'
+      'Momentary buttons with a mechanically held contactor': 'That contactor stays closed through an outage, so the saw restarts when power returns.'
       'Maintained switch with an on-delay timer': 'The timer postpones the restart but does not prevent it.'

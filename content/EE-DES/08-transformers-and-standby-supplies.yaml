@@ -128,7 +128,7 @@ problems:
       suits this system, and why?
     answer: 'Four-pole, to keep neutral current off the grounding wires'
     explain: |
-      A generator with its own neutral bond is a separately derived system, and its neutral must be switched with the phases.
+      A generator with its own neutral bond must be connected as a separately derived system, with its neutral switched along with the phases.
       A solid neutral would be bonded at two points, so load current would also return through the grounding wires and confuse ground-fault sensing.
     wrong:
       'Four-pole, to let the two bonds share the neutral current evenly': 'Switching the neutral leaves just one bond in the circuit at a time.'

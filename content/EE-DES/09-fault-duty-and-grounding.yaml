@@ -97,12 +97,13 @@ problems:
 
   - id: 913
     stem: >-
-      A steel lamp post on a 20 A circuit, 230 V to ground, has its own 25 Ω
-      ground rod but no equipment grounding conductor. The live wire touches
-      the post. What happens?
+      A steel lamp post on a lightly loaded 20 A circuit, 230 V to ground, has
+      its own 25 Ω ground rod but no equipment grounding conductor. The source's
+      ground resistance is negligible. The live wire touches the post. What
+      happens?
     answer: 'The breaker holds, and the post stays dangerously live'
     explain: |
-      The rod passes at most 230 V / 25 Ω = 9.2 A, too little to trip the breaker, and nearly all the voltage appears between the post and the soil around it.
+      The rod passes about 230 V / 25 Ω = 9.2 A, too little to trip the breaker, and nearly all the voltage appears between the post and the soil around it.
       The earth is not a fault-clearing path. A metallic conductor back to the source is needed.
     wrong:
       'The breaker holds, and the rod keeps the post near 0 V': 'The fault current through 25 Ω raises the post to nearly the full supply voltage.'

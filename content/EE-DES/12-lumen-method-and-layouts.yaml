@@ -101,14 +101,14 @@ problems:
 
   - stem: >-
       A new lighting system gives {E0} and must not fall below {Em}. Aging can
-      bring the lamps down to {LLD} of their initial output. Each month, dirt
-      takes away a further {r} of the output of a clean luminaire, in a straight
-      line. With fully aged lamps, what is the longest interval between
-      cleanings?
+      bring the lamp lumen depreciation factor down to {LLD}. The dirt
+      depreciation factor is 1 after each cleaning and falls by {r} a month, in
+      a straight line. With fully aged lamps, what is the longest interval
+      between cleanings?
     cases:
-      1213: { E0: 720 lx, Em: 500 lx, LLD: 85%, r: 1.2% }
-      1214: { E0: 460 lx, Em: 300 lx, LLD: 80%, r: 2.2% }
-      1215: { E0: 295 lx, Em: 200 lx, LLD: 88%, r: 1.8% }
+      1213: { E0: 720 lx, Em: 500 lx, LLD: 0.85, r: 0.012 }
+      1214: { E0: 460 lx, Em: 300 lx, LLD: 0.80, r: 0.022 }
+      1215: { E0: 295 lx, Em: 200 lx, LLD: 0.88, r: 0.018 }
     work:
       Ea: E0 * LLD | lx
       k: Em / Ea | 5sf
