@@ -5,13 +5,13 @@ problems:
   EE-DES-0101: { state: passed, fingerprint: 5bc5966852b7, first: agreed, ids: [ 101, 102, 103 ] }
   EE-DES-0104: { state: passed, fingerprint: 6b0323454f9b, first: agreed, ids: [ 104, 105, 106 ] }
   EE-DES-0107: { state: passed, fingerprint: c436dd07e2f3, first: agreed, ids: [ 107, 108, 109 ] }
-  EE-DES-0110: { state: disputed, fingerprint: fa1d5cd49e69, first: agreed, ids: [], caught: in one case the key is the only whole number }
+  EE-DES-0110: { state: passed, fingerprint: ee6293f775a3, first: agreed, ids: [ 110, 111, 112 ], caught: in one case the key is the only whole number }
   EE-DES-0113: { state: passed, fingerprint: 6e4961b4c28f, first: agreed, ids: [ 113 ] }
   EE-DES-0114: { state: passed, fingerprint: 0a59af7e045f, first: agreed, ids: [ 114 ] }
   EE-DES-0115: { state: passed, fingerprint: 35021ed840c0, first: agreed, ids: [ 115 ] }
   EE-DES-0116: { state: passed, fingerprint: 94e42b8d350d, first: agreed, ids: [ 116 ] }
   EE-DES-0201: { state: passed, fingerprint: 2f7fa5ec4be9, first: agreed, ids: [ 201, 202, 203 ] }
-  EE-DES-0204: { state: disputed, fingerprint: b6d57b1d8638, first: agreed, ids: [], caught: "the 75% rule is stated for any four fixed appliances, but ranges, dryers, space heaters and air conditioners are excluded" }
+  EE-DES-0204: { state: passed, fingerprint: "593577054644", first: agreed, ids: [ 204, 205, 206 ], caught: "the 75% rule is stated for any four fixed appliances, but ranges, dryers, space heaters and air conditioners are excluded" }
   EE-DES-0207: { state: passed, fingerprint: 8b39170e8bd7, first: agreed, ids: [ 207, 208, 209 ] }
   EE-DES-0210: { state: passed, fingerprint: 30a87356d788, first: agreed, ids: [ 210, 211, 212 ] }
   EE-DES-0213: { state: passed, fingerprint: 436a6ab38649, first: agreed, ids: [ 213 ] }
@@ -22,10 +22,10 @@ problems:
   EE-DES-0307: { state: disputed, fingerprint: 27c6e2277968, first: agreed, ids: [], caught: "padding: unit load times area through given demand bands, as in 201 and 304" }
   EE-DES-0310: { state: passed, fingerprint: e7f86e62b9f9, first: agreed, ids: [ 310, 311, 312 ] }
   EE-DES-0313: { state: passed, fingerprint: e47daa82696d, first: agreed, ids: [ 313, 314, 315 ] }
-  EE-DES-0316: { state: disputed, fingerprint: 1decea20cb75, first: agreed, ids: [], caught: "bakery ovens are kitchen equipment, whose feeder load may not be below the sum of the largest two, so 48 kW can be defended" }
+  EE-DES-0316: { state: passed, fingerprint: 46f692f1dcf5, first: agreed, ids: [ 316 ], caught: "bakery ovens are kitchen equipment, whose feeder load may not be below the sum of the largest two, so 48 kW can be defended" }
   EE-DES-0317: { state: passed, fingerprint: e73a68f19043, first: agreed, ids: [ 317 ] }
   EE-DES-0318: { state: passed, fingerprint: 5a454f9bbd73, first: agreed, ids: [ 318 ] }
-  EE-DES-0401: { state: disputed, fingerprint: 6a1d313418e8, first: agreed, ids: [], caught: counting the grounding wire still gives the key }
+  EE-DES-0401: { state: passed, fingerprint: 40fd9adeafcc, first: agreed, ids: [ 401, 402, 403 ], caught: counting the grounding wire still gives the key }
   EE-DES-0404: { state: passed, fingerprint: 150db3e798ee, first: agreed, ids: [ 404, 405, 406 ] }
   EE-DES-0407: { state: passed, fingerprint: 4103aa124329, first: agreed, ids: [ 407, 408, 409 ] }
   EE-DES-0410: { state: passed, fingerprint: 0cfb6a81aa18, first: agreed, ids: [ 410, 411, 412 ] }
@@ -44,13 +44,13 @@ problems:
   EE-DES-0518: { state: passed, fingerprint: 47e4b0768ba0, first: agreed, ids: [ 518 ] }
   EE-DES-0601: { state: passed, fingerprint: b5d5397cb7dc, first: agreed, ids: [ 601, 602, 603 ] }
   EE-DES-0604: { state: passed, fingerprint: 24528837e2b0, first: agreed, ids: [ 604, 605, 606 ] }
-  EE-DES-0607: { state: disputed, fingerprint: f11438f8da10, first: agreed, ids: [], caught: "the source omits the capacitor rule of NEC Article 460, on which the key rests" }
+  EE-DES-0607: { state: passed, fingerprint: 27b0a82bcab0, first: agreed, ids: [ 607, 608, 609 ], caught: "the source omits the capacitor rule of NEC Article 460, on which the key rests" }
   EE-DES-0610: { state: passed, fingerprint: 5eb80ca9f9bc, first: agreed, ids: [ 610, 611, 612 ] }
   EE-DES-0613: { state: passed, fingerprint: fe8b77e0e2a7, first: agreed, ids: [ 613, 614, 615 ] }
-  EE-DES-0616: { state: disputed, fingerprint: 30aeed7ddefd, first: agreed, ids: [], caught: the three wrong choices are strawmen }
+  EE-DES-0616: { state: passed, fingerprint: 32686df0c03a, first: agreed, ids: [ 616 ], caught: the three wrong choices are strawmen }
   EE-DES-0617: { state: passed, fingerprint: cd71356bd89a, first: agreed, ids: [ 617 ] }
   EE-DES-0618: { state: passed, fingerprint: 8bef0eab7ecd, first: agreed, ids: [ 618 ] }
-  EE-DES-0619: { state: disputed, fingerprint: ab81885873b8, first: agreed, ids: [], caught: the key is the only momentary control among three maintained switches }
+  EE-DES-0619: { state: passed, fingerprint: db5bee1458e6, first: agreed, ids: [ 619 ], caught: the key is the only momentary control among three maintained switches }
   EE-DES-0701: { state: passed, fingerprint: a4e12ba4547f, first: agreed, ids: [ 701, 702, 703 ] }
   EE-DES-0704: { state: passed, fingerprint: e306267222eb, first: agreed, ids: [ 704, 705, 706 ] }
   EE-DES-0707: { state: passed, fingerprint: 7ecf45a0f760, first: agreed, ids: [ 707, 708, 709 ] }
@@ -64,7 +64,7 @@ problems:
   EE-DES-0807: { state: passed, fingerprint: bad8b8df64f4, first: agreed, ids: [ 807, 808, 809 ] }
   EE-DES-0810: { state: passed, fingerprint: 19970cc68c68, first: agreed, ids: [ 810, 811, 812 ] }
   EE-DES-0813: { state: passed, fingerprint: 27767fbb409f, first: agreed, ids: [ 813, 814, 815 ] }
-  EE-DES-0816: { state: disputed, fingerprint: e7cc17e56fd2, first: agreed, ids: [], caught: "the explanation says the bond makes a generator separately derived, but the switched neutral does" }
+  EE-DES-0816: { state: passed, fingerprint: 4eed384cc0cc, first: agreed, ids: [ 816 ], caught: "the explanation says the bond makes a generator separately derived, but the switched neutral does" }
   EE-DES-0817: { state: passed, fingerprint: 05ab390cbc30, first: agreed, ids: [ 817 ] }
   EE-DES-0818: { state: passed, fingerprint: fc6716070a94, first: agreed, ids: [ 818 ] }
   EE-DES-0819: { state: passed, fingerprint: 27153cfc79df, first: agreed, ids: [ 819 ] }
@@ -72,7 +72,7 @@ problems:
   EE-DES-0904: { state: passed, fingerprint: d10102be4033, first: agreed, ids: [ 904, 905, 906 ] }
   EE-DES-0907: { state: passed, fingerprint: 23e522e52538, first: agreed, ids: [ 907, 908, 909 ] }
   EE-DES-0910: { state: passed, fingerprint: 17a004f44dbc, first: agreed, ids: [ 910, 911, 912 ] }
-  EE-DES-0913: { state: disputed, fingerprint: 9808b4b35284, first: agreed, ids: [], caught: the explanation and notes assume a low source ground resistance that the stem does not give }
+  EE-DES-0913: { state: passed, fingerprint: 97926c180832, first: agreed, ids: [ 913 ], caught: the explanation and notes assume a low source ground resistance that the stem does not give }
   EE-DES-0914: { state: passed, fingerprint: ca0c70adfc37, first: agreed, ids: [ 914 ] }
   EE-DES-0915: { state: passed, fingerprint: 06be7e9f3889, first: agreed, ids: [ 915 ] }
   EE-DES-0916: { state: passed, fingerprint: 27fc164f157c, first: agreed, ids: [ 916 ] }
@@ -99,7 +99,7 @@ problems:
   EE-DES-1204: { state: passed, fingerprint: 9e2ea0779e5d, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-DES-1207: { state: passed, fingerprint: f10fd2b6bd94, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-DES-1210: { state: passed, fingerprint: d233d0732853, first: agreed, ids: [ 1210, 1211, 1212 ] }
-  EE-DES-1213: { state: disputed, fingerprint: 33cc78cbdf8a, first: agreed, ids: [], caught: '"a further" percentage can be read as adding to the lamp loss, which gives an offered wrong choice' }
+  EE-DES-1213: { state: passed, fingerprint: cace114cb205, first: agreed, ids: [ 1213, 1214, 1215 ], caught: '"a further" percentage can be read as adding to the lamp loss, which gives an offered wrong choice' }
   EE-DES-1216: { state: passed, fingerprint: ebb2d2194014, first: agreed, ids: [ 1216, 1217, 1218 ] }
   EE-DES-1219: { state: passed, fingerprint: ced3c92d4a06, first: agreed, ids: [ 1219 ] }
   EE-DES-1220: { state: passed, fingerprint: 244e3b94c7a8, first: agreed, ids: [ 1220 ] }
