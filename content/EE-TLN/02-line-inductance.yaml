@@ -136,11 +136,13 @@ problems:
       217: { x1: 0.503 Ω/km, D1: 9 m, D2: 5.5 m }
       218: { x1: 0.447 Ω/km, D1: 2.8 m, D2: 1.5 m }
     work:
-      dx: 2 * pi * f * k * ln(D1 / D2) | Ω/km
+      kH: k | H/km
+      dx: 2 * pi * f * kH * ln(D1 / D2) | Ω/km
       answer: x1 - dx | Ω/km
     explain: |
       Reactance follows ln(GMD/GMR), so a change of spacing adds or removes a term that does not depend on the conductor.
-      Δx = 2πf × 0.2 ln(D~1~/D~2~) = 2π × {f} × {k} × ln({D1} / {D2}) = {dx}
+      The inductance per phase falls by k ln(D~1~/D~2~), where k = {k} = {kH}
+      Δx = 2πfk ln(D~1~/D~2~) = 2π × {f} × {kH} × ln({D1} / {D2}) = {dx}
       x~2~ = x~1~ − Δx = {x1} − {dx} = {answer}
     wrong:
       x1 * D2 / D1: 'That makes the reactance proportional to the spacing, but it follows a logarithm.'

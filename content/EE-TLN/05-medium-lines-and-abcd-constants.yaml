@@ -144,14 +144,15 @@ problems:
 
   - id: 519
     stem: >-
-      A 60 Hz overhead line is 150 km long. By the usual classification, which
+      A 60 Hz overhead line is 120 km long. By the usual classification, which
       is the simplest model accurate enough for its steady-state performance?
     answer: 'The nominal π circuit'
     explain: |
       Up to about 80 km the capacitance of an overhead line can be neglected.
       From there to about 250 km it is lumped in a nominal π or T, and beyond that its distribution matters.
+      Texts differ on these limits, and some end the medium range near 150 km, but 120 km lies within it either way.
     wrong:
-      'The series impedance alone': 'That is the short-line model; at 150 km the charging current is too large to omit.'
+      'The series impedance alone': 'That is the short-line model; at 120 km the charging current is too large to omit.'
       'The exact hyperbolic equations': 'That is exact, but at this length a lumped model gives nearly the same result.'
       'The series reactance alone': 'That omits both the loss and the charging current, which matter at this length.'
 

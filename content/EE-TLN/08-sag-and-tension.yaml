@@ -12,12 +12,14 @@ problems:
       803: { m: 0.69 kg/m, U: 63 kN, L: 220 m, k: 15%, c: 6.7 m }
     work:
       w: m * g | N/m | 6sf
-      T: k * U | N
+      UN: U | N
+      T: k * UN | N
       S: w * L^2 / (8 * T) | m | 5sf
       answer: c + S | m
     explain: |
       The attachment height is the clearance plus the midspan sag of the parabola.
-      w = mg = {m} × {g} = {w}, and T = {k} × {U} = {T}
+      w = mg = {m} × {g} = {w}
+      With {U} = {UN}: T = {k} × {UN} = {T}
       S = wL² / (8T) = {w} × {L}² / (8 × {T}) = {S}
       Height = {c} + {S} = {answer}
     wrong:

@@ -84,7 +84,7 @@ problems:
     wrong:
       Vm / sqrt(2) / (r * ln(D / r)): 'That is the rms value of the field.'
       sqrt(2) * V / (r * ln(D / r)): 'That uses the crest of the line-to-line voltage.'
-      sqrt(2) * V / 2 / (r * ln(D / r)): 'That takes half the line voltage to neutral, as on a single-phase line.'
+      sqrt(2) * V / 2 / (r * ln(D / r)): 'That divides the line-to-line voltage by 2, as on a single-phase line, instead of by √3.'
 
   - id: 913
     stem: >-

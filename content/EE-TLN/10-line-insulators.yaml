@@ -29,8 +29,8 @@ problems:
       across it and the middle disc {V2}. Neglecting capacitance to the
       conductor, what is the line-to-line voltage?
     cases:
-      1004: { V1: 11.7 kV, V2: 13.2 kV }
-      1005: { V1: 10.6 kV, V2: 12.6 kV }
+      1004: { V1: 5.6 kV, V2: 6.3 kV }
+      1005: { V1: 3.6 kV, V2: 4.3 kV }
       1006: { V1: 5.7 kV, V2: 6.6 kV }
     work:
       k: V2 / V1 - 1 | 5sf
@@ -130,14 +130,14 @@ problems:
     stem: >-
       A porcelain line insulator is designed so that its flashover voltage is
       well below its puncture voltage. Why?
-    answer: 'An arc through the air usually leaves it fit for service'
+    answer: 'A flashover usually leaves the insulator fit for service'
     explain: |
       Air regains its strength once the arc is cleared, so the line can be reclosed after a flashover.
       A puncture passes through the porcelain and ruins the unit for good.
     wrong:
-      'An arc through the air draws too little current to trip the line': 'A flashover is normally followed by full fault current.'
-      'An arc through the air takes longer to form than a puncture': 'The design aims for the air to break down first, and a delay would defeat that.'
-      'An arc through the air keeps its surface free of salt deposits': 'Arcs scorch the glaze; cleaning is left to rain and washing.'
+      'A flashover usually draws too little current to trip the line': 'A flashover is normally followed by full fault current.'
+      'A low flashover voltage usually means less leakage current': 'Leakage depends on the length and state of the surface, and a shorter path tends to leak more.'
+      'A flashover usually clears the surface of salt deposits': 'Arcs scorch the glaze; cleaning is left to rain and washing.'
 
   - id: 1018
     stem: >-

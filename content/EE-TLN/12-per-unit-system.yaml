@@ -50,12 +50,13 @@ problems:
       1209: { S: 50 MVA, V: 69 kV, Sp: 0.62 + j0.3 pu, v: 0.97 pu }
     work:
       i: abs(Sp) / v | pu | 6sf
-      Ib: S / (sqrt(3) * V) | A | 6sf
+      Ik: S / (sqrt(3) * V) | kA | 6sf
+      Ib: Ik | A | 6sf
       answer: i * Ib | A
     explain: |
       In per unit, |S| = VI with no √3. The √3 appears once, in the base current.
       I~pu~ = |S|/V = |{Sp}| / {v} = {i}
-      I~base~ = S~base~ / (√3 V~base~) = {S} / (√3 × {V}) = {Ib}
+      I~base~ = S~base~ / (√3 V~base~) = {S} / (√3 × {V}) = {Ik} = {Ib}
       I = I~pu~I~base~ = {i} × {Ib} = {answer}
     wrong:
       i * Ib / sqrt(3): 'That divides by √3 in the per-unit current as well as in the base.'

@@ -21,7 +21,7 @@ problems:
     wrong:
       V1 + dV: 'That enters the load as a positive injection, as if it were a generator.'
       V1 - z * S: 'That uses P + jQ where the current needs its conjugate.'
-      V1 + z * S: 'That enters the load as a positive injection and also omits the conjugate.'
+      1 - dV: 'That gives the slack bus the starting value of 1 too, but it stays at {V1}.'
 
   - stem: >-
       A system has {N} buses. Generators hold the voltage at {G} of them, and
