@@ -17,7 +17,7 @@ problems:
   EE-TLN-0207: { state: passed, fingerprint: 233b888789f1, first: agreed, ids: [ 207, 208, 209 ] }
   EE-TLN-0210: { state: passed, fingerprint: 24da629cb4b7, first: agreed, ids: [ 210, 211, 212 ] }
   EE-TLN-0213: { state: passed, fingerprint: 84420ad4343b, first: agreed, ids: [ 213, 214, 215 ] }
-  EE-TLN-0216: { state: disputed, fingerprint: a58a40631ab8, first: agreed, ids: [], caught: "the working hides the change from mH to H, so the printed line gives 1000 times its result" }
+  EE-TLN-0216: { state: passed, fingerprint: 86efb065d6d7, first: agreed, ids: [ 216, 217, 218 ], caught: "the working hides the change from mH to H, so the printed line gives 1000 times its result" }
   EE-TLN-0219: { state: passed, fingerprint: 3621ab1d7b55, first: agreed, ids: [ 219 ] }
   EE-TLN-0220: { state: passed, fingerprint: 886ecca6055a, first: agreed, ids: [ 220 ] }
   EE-TLN-0221: { state: passed, fingerprint: 6296fb752906, first: agreed, ids: [ 221 ] }
@@ -41,7 +41,7 @@ problems:
   EE-TLN-0510: { state: passed, fingerprint: 0e1ab56d9e16, first: agreed, ids: [ 510, 511, 512 ] }
   EE-TLN-0513: { state: passed, fingerprint: a89cbb7e8f92, first: agreed, ids: [ 513, 514, 515 ] }
   EE-TLN-0516: { state: passed, fingerprint: 6b549478b4ed, first: agreed, ids: [ 516, 517, 518 ] }
-  EE-TLN-0519: { state: disputed, fingerprint: 8e10377a44f9, first: agreed, ids: [], caught: "150 km is the boundary between medium and long lines in widely used texts, so the exact model could be defended" }
+  EE-TLN-0519: { state: passed, fingerprint: b2f48c227b50, first: agreed, ids: [ 519 ], caught: "150 km is the boundary between medium and long lines in widely used texts, so the exact model could be defended" }
   EE-TLN-0520: { state: passed, fingerprint: 091e0289e576, first: agreed, ids: [ 520 ] }
   EE-TLN-0521: { state: passed, fingerprint: 2d819c98b1ee, first: agreed, ids: [ 521 ] }
   EE-TLN-0601: { state: passed, fingerprint: adb097a578f6, first: agreed, ids: [ 601, 602, 603 ] }
@@ -61,7 +61,7 @@ problems:
   EE-TLN-0717: { state: passed, fingerprint: ae3a77032791, first: agreed, ids: [ 717 ] }
   EE-TLN-0718: { state: passed, fingerprint: 99352ccad180, first: agreed, ids: [ 718 ] }
   EE-TLN-0719: { state: passed, fingerprint: 45ad38e0c110, first: agreed, ids: [ 719 ] }
-  EE-TLN-0801: { state: disputed, fingerprint: 6d8e36ee561e, first: agreed, ids: [], caught: the working hides the change from kN to N in the tension }
+  EE-TLN-0801: { state: passed, fingerprint: f9b9c8387fdf, first: agreed, ids: [ 801, 802, 803 ], caught: the working hides the change from kN to N in the tension }
   EE-TLN-0804: { state: passed, fingerprint: 1d737c614ab7, first: agreed, ids: [ 804, 805, 806 ] }
   EE-TLN-0807: { state: passed, fingerprint: f5ffc6fe7ade, first: agreed, ids: [ 807, 808, 809 ] }
   EE-TLN-0810: { state: passed, fingerprint: e3490735a17f, first: agreed, ids: [ 810, 811, 812 ] }
@@ -73,17 +73,17 @@ problems:
   EE-TLN-0901: { state: passed, fingerprint: a84cf20ffac5, first: agreed, ids: [ 901, 902, 903 ] }
   EE-TLN-0904: { state: passed, fingerprint: 7f095a9b209d, first: agreed, ids: [ 904, 905, 906 ] }
   EE-TLN-0907: { state: passed, fingerprint: fd1874ad01eb, first: agreed, ids: [ 907, 908, 909 ] }
-  EE-TLN-0910: { state: disputed, fingerprint: da07fab838d4, first: agreed, ids: [], caught: 'the note "half the line voltage to neutral" reads as half the phase voltage, which does not give its number' }
+  EE-TLN-0910: { state: passed, fingerprint: ffc28a2c3fbe, first: agreed, ids: [ 910, 911, 912 ], caught: 'the note "half the line voltage to neutral" reads as half the phase voltage, which does not give its number' }
   EE-TLN-0913: { state: passed, fingerprint: 21562928f9ba, first: agreed, ids: [ 913 ] }
   EE-TLN-0914: { state: passed, fingerprint: 58c7ab82c722, first: agreed, ids: [ 914 ] }
   EE-TLN-0915: { state: passed, fingerprint: f10fed44d2f5, first: agreed, ids: [ 915 ] }
   EE-TLN-1001: { state: passed, fingerprint: b9891d09e5c1, first: agreed, ids: [ 1001, 1002, 1003 ] }
-  EE-TLN-1004: { state: disputed, fingerprint: 4b9fb636efae, first: agreed, ids: [], caught: "two cases hang a 69 kV line from three discs, fewer than are used in practice" }
+  EE-TLN-1004: { state: passed, fingerprint: b154988ce882, first: agreed, ids: [ 1004, 1005, 1006 ], caught: "two cases hang a 69 kV line from three discs, fewer than are used in practice" }
   EE-TLN-1007: { state: passed, fingerprint: 88b920b52cf7, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-TLN-1010: { state: passed, fingerprint: 79769b86fb01, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-TLN-1013: { state: passed, fingerprint: fc101e06bfe6, first: agreed, ids: [ 1013, 1014, 1015 ] }
   EE-TLN-1016: { state: passed, fingerprint: 39ea75f7c140, first: agreed, ids: [ 1016 ] }
-  EE-TLN-1017: { state: disputed, fingerprint: e089ddca03ce, first: agreed, ids: [], caught: the key is the only choice qualified by "usually" }
+  EE-TLN-1017: { state: passed, fingerprint: d1af5365a519, first: agreed, ids: [ 1017 ], caught: the key is the only choice qualified by "usually" }
   EE-TLN-1018: { state: passed, fingerprint: 84a4f69abc79, first: agreed, ids: [ 1018 ] }
   EE-TLN-1019: { state: passed, fingerprint: 1348f4f35172, first: agreed, ids: [ 1019 ] }
   EE-TLN-1101: { state: passed, fingerprint: 3e73a636a67c, first: agreed, ids: [ 1101, 1102, 1103 ] }
@@ -98,7 +98,7 @@ problems:
   EE-TLN-1122: { state: passed, fingerprint: c14374d79ef7, first: agreed, ids: [ 1122 ] }
   EE-TLN-1201: { state: passed, fingerprint: 6fce094636f8, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-TLN-1204: { state: passed, fingerprint: 74f6fbe081d2, first: agreed, ids: [ 1204, 1205, 1206 ] }
-  EE-TLN-1207: { state: disputed, fingerprint: 637d8862cacd, first: agreed, ids: [], caught: the working hides the change from kA to A in the base current }
+  EE-TLN-1207: { state: passed, fingerprint: 80085e1dd1cc, first: agreed, ids: [ 1207, 1208, 1209 ], caught: the working hides the change from kA to A in the base current }
   EE-TLN-1210: { state: passed, fingerprint: e1b596025737, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-TLN-1213: { state: passed, fingerprint: c8e0d4b605e8, first: agreed, ids: [ 1213, 1214, 1215 ] }
   EE-TLN-1216: { state: passed, fingerprint: 4f445c6e0c7b, first: agreed, ids: [ 1216 ] }
@@ -111,7 +111,7 @@ problems:
   EE-TLN-1316: { state: passed, fingerprint: 0b1699f65b2a, first: agreed, ids: [ 1316 ] }
   EE-TLN-1317: { state: passed, fingerprint: e27442fbc66b, first: agreed, ids: [ 1317 ] }
   EE-TLN-1318: { state: passed, fingerprint: 7fdb7b48b0e5, first: agreed, ids: [ 1318 ] }
-  EE-TLN-1401: { state: disputed, fingerprint: 227a8b2c6282, first: agreed, ids: [], caught: "the key is the only choice below 1 pu, and the only one lower than and lagging the slack bus, in every case" }
+  EE-TLN-1401: { state: passed, fingerprint: b8d0d2ae066c, first: agreed, ids: [ 1401, 1402, 1403 ], caught: "the key is the only choice below 1 pu, and the only one lower than and lagging the slack bus, in every case" }
   EE-TLN-1404: { state: passed, fingerprint: 59465f8a5d48, first: agreed, ids: [ 1404, 1405, 1406 ] }
   EE-TLN-1407: { state: passed, fingerprint: 2e826f203061, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-TLN-1410: { state: passed, fingerprint: ae0a94b58366, first: agreed, ids: [ 1410, 1411, 1412 ] }
