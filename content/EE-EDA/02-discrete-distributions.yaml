@@ -216,7 +216,7 @@ problems:
     answer: 'The trials must be independent'
     explain: |
       A binomial count needs a fixed number of independent trials, each with two outcomes and the same probability.
-      When one failure makes another likelier, multiple failures are far more common than the model predicts.
+      Here one fall makes another likelier, so the number that fall varies more than the binomial model predicts.
     wrong:
       'The number of trials must be fixed': 'It is fixed: there are ten poles.'
       'Each trial must have two outcomes': 'Each pole still either stands or falls.'

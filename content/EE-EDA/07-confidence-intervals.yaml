@@ -27,8 +27,8 @@ problems:
 
   - stem: >-
       Breakdown tests on {n} random samples of an oil give a sample standard
-      deviation of {s}. Assuming normality, what is the margin of error of the
-      two-sided 95% confidence interval for the mean? By upper-tail area and
+      deviation of {s} (divisor n − 1). Assuming normality, what is the margin of
+      error of the two-sided 95% confidence interval for the mean? By upper-tail area and
       degrees of freedom: t~0.05,{df}~ = {t1}, t~0.025,{df}~ = {t},
       t~0.025,{n}~ = {tn}, z~0.025~ = {z}.
     const: { z: 1.960 }
@@ -51,7 +51,7 @@ problems:
     wrong:
       z * s / sqrt(n): 'That uses z, which ignores the uncertainty of s in a small sample.'
       t1 * s / sqrt(n): 'That leaves 0.05 in each tail, which gives a 90% interval.'
-      t * s / sqrt(df): 'That divides by √(n − 1); the standard error is s/√n.'
+      t * s / sqrt(df): 'That divides by √(n − 1), which suits an s computed with divisor n.'
 
   - stem: >-
       Monthly household consumption has a standard deviation of {s}. How many

@@ -153,7 +153,7 @@ problems:
     wrong:
       'The data show that the mean is equal to 92%': 'Many nearby values of the mean would also survive this test.'
       'The data show that the mean differs from 92%': 'Rejection needs a P-value at or below α, not above it.'
-      'The data show that 21% of the motors miss 92%': 'A P-value is not a share of the population.'
+      'The data do not agree with a mean efficiency of 92%': 'They are consistent with it: if H₀ holds, a result at least this extreme occurs 21% of the time.'
 
   - id: 817
     stem: >-

@@ -2,7 +2,7 @@ skill: Tests on one and two samples
 problems:
   - stem: >-
       A random sample of {n} batteries rated {mu} has x̄ = {x} and
-      s = {s}. Assume normality. For H₀: μ = {mu} against
+      s = {s} (divisor n − 1). Assume normality. For H₀: μ = {mu} against
       H₁: μ < {mu} at α = 0.05, what are the statistic and the decision?
       Upper-tail values: t~0.05,{df}~ = {tc}, t~0.025,{df}~ = {th}.
     cases:
@@ -29,7 +29,7 @@ problems:
       The rejection region is t < −{tc}. With t = {answer}.
     wrong:
       '[t, other]': 'The statistic is right, but it lies {side} the one-sided rejection region, t < −{tc}.'
-      '[tw, right]': 'That takes the standard error as s/√(n − 1) instead of s/√n.'
+      '[tw, right]': 'That takes the standard error as s/√(n − 1), which suits an s computed with divisor n.'
       '[tw, other]': 'That uses s/√(n − 1), and the true statistic lies {side} the rejection region, t < −{tc}.'
 
   - stem: >-

@@ -147,9 +147,9 @@ problems:
 
   - id: 1420
     stem: >-
-      A process has long been in statistical control and is centered on its
-      target, yet 4% of its parts fall outside the specification. What will
-      reduce the rejects?
+      A process with normally distributed output has long been in statistical
+      control. Its mean is midway between the specification limits, yet 4% of its
+      parts fall outside them. What will reduce the rejects?
     answer: 'Changing the process to cut its inherent variation'
     explain: |
       The process is stable but not capable: its common-cause spread is wider than the specification.
