@@ -20,7 +20,7 @@ problems:
   EE-EDA-0220: { state: passed, fingerprint: 2ba9d7df34ee, first: agreed, ids: [ 220, 221, 222, 223 ] }
   EE-EDA-0224: { state: passed, fingerprint: 2b4a06ba7b29, first: agreed, ids: [ 224, 225, 226 ] }
   EE-EDA-0227: { state: passed, fingerprint: 882c799adfe6, first: agreed, ids: [ 227, 228, 229 ] }
-  EE-EDA-0230: { state: disputed, fingerprint: 6de591d16510, first: agreed, ids: [], caught: "the explanation says any dependence makes multiple failures far more common, which is too broad" }
+  EE-EDA-0230: { state: passed, fingerprint: a273ed338f5d, first: agreed, ids: [ 230 ], caught: "the explanation says any dependence makes multiple failures far more common, which is too broad" }
   EE-EDA-0231: { state: passed, fingerprint: a0ea0f196667, first: agreed, ids: [ 231 ] }
   EE-EDA-0232: { state: passed, fingerprint: 489ccaecc49e, first: agreed, ids: [ 232 ] }
   EE-EDA-0301: { state: passed, fingerprint: eacbbb9789b5, first: agreed, ids: [ 301, 302, 303 ] }
@@ -60,7 +60,7 @@ problems:
   EE-EDA-0616: { state: passed, fingerprint: 023ef4a41758, first: agreed, ids: [ 616 ] }
   EE-EDA-0617: { state: passed, fingerprint: 31a308185f29, first: agreed, ids: [ 617 ] }
   EE-EDA-0701: { state: passed, fingerprint: 10c5a1f49d28, first: agreed, ids: [ 701, 702, 703 ] }
-  EE-EDA-0704: { state: disputed, fingerprint: 7a24a6ab5162, first: agreed, ids: [], caught: "the stem does not give the divisor of s, and the choice with √(n − 1) is right in texts that divide by n" }
+  EE-EDA-0704: { state: passed, fingerprint: fcf25e362d33, first: agreed, ids: [ 704, 705, 706, 707 ], caught: "the stem does not give the divisor of s, and the choice with √(n − 1) is right in texts that divide by n" }
   EE-EDA-0708: { state: passed, fingerprint: b3ffd069bd1b, first: agreed, ids: [ 708, 709, 710 ] }
   EE-EDA-0711: { state: passed, fingerprint: f3548beb8cc8, first: agreed, ids: [ 711, 712, 713 ] }
   EE-EDA-0714: { state: passed, fingerprint: 3ce704346bcd, first: agreed, ids: [ 714, 715, 716 ] }
@@ -77,11 +77,11 @@ problems:
   EE-EDA-0813: { state: passed, fingerprint: a816b5b93c35, first: agreed, ids: [ 813 ] }
   EE-EDA-0814: { state: passed, fingerprint: ed09a16d6fdd, first: agreed, ids: [ 814 ] }
   EE-EDA-0815: { state: passed, fingerprint: f8f79781119a, first: agreed, ids: [ 815 ] }
-  EE-EDA-0816: { state: disputed, fingerprint: 10a13ab98fab, first: agreed, ids: [], caught: 'the key is the only cautious choice, against three that begin "The data show"' }
+  EE-EDA-0816: { state: passed, fingerprint: 553bfcfd552e, first: agreed, ids: [ 816 ], caught: 'the key is the only cautious choice, against three that begin "The data show"' }
   EE-EDA-0817: { state: passed, fingerprint: 7477dacb8f90, first: agreed, ids: [ 817 ] }
   EE-EDA-0818: { state: passed, fingerprint: 197e70e11555, first: agreed, ids: [ 818 ] }
   EE-EDA-0819: { state: passed, fingerprint: d89094d4586c, first: agreed, ids: [ 819 ] }
-  EE-EDA-0901: { state: disputed, fingerprint: 8d4e3bd29a95, first: agreed, ids: [], caught: "the stem does not define s, and the choice with √(n − 1) is right in texts that divide by n" }
+  EE-EDA-0901: { state: passed, fingerprint: a53a12b7a444, first: agreed, ids: [ 901, 902, 903, 904 ], caught: "the stem does not define s, and the choice with √(n − 1) is right in texts that divide by n" }
   EE-EDA-0905: { state: passed, fingerprint: c9de4155e93f, first: agreed, ids: [ 905, 906, 907 ] }
   EE-EDA-0908: { state: passed, fingerprint: 93c2531b97e9, first: agreed, ids: [ 908, 909, 910 ] }
   EE-EDA-0911: { state: passed, fingerprint: a409f9e9cfa4, first: agreed, ids: [ 911, 912, 913 ] }
@@ -133,7 +133,7 @@ problems:
   EE-EDA-1413: { state: passed, fingerprint: 43f79a2d37e9, first: agreed, ids: [ 1413, 1414, 1415 ] }
   EE-EDA-1416: { state: passed, fingerprint: a325d99323b8, first: agreed, ids: [ 1416, 1417, 1418 ] }
   EE-EDA-1419: { state: passed, fingerprint: fe7dc678b67b, first: agreed, ids: [ 1419 ] }
-  EE-EDA-1420: { state: disputed, fingerprint: ccb0a89b6030, first: agreed, ids: [], caught: "the stem does not say that the process is symmetric and midway between the limits, so moving the mean can be defended" }
+  EE-EDA-1420: { state: passed, fingerprint: 8192970cbb98, first: agreed, ids: [ 1420 ], caught: "the stem does not say that the process is symmetric and midway between the limits, so moving the mean can be defended" }
   EE-EDA-1421: { state: passed, fingerprint: 2d681a9c961b, first: agreed, ids: [ 1421 ] }
   EE-EDA-1422: { state: passed, fingerprint: 71244a63cb60, first: agreed, ids: [ 1422 ] }
   EE-EDA-1423: { state: passed, fingerprint: ee2571174b10, first: agreed, ids: [ 1423 ] }
