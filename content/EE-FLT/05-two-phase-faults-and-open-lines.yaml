@@ -107,9 +107,10 @@ problems:
 
   - id: 514
     stem: >-
-      A resistor is inserted in the neutral of a solidly grounded generator, the
-      sole source of a system. What happens to the current in a line-to-line
-      fault, and to the ground current in a double line-to-ground fault?
+      A resistor is inserted in the neutral of a solidly grounded generator that
+      runs alone and unloaded. For faults at its terminals, what happens to the
+      current in a line-to-line fault, and to the ground current in a double
+      line-to-ground fault?
     answer: 'The first is unchanged and the second falls'
     explain: |
       A neutral impedance appears in the zero-sequence network and nowhere else.

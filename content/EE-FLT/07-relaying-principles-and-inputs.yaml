@@ -1,7 +1,7 @@
 skill: Relaying principles and inputs
 problems:
   - stem: >-
-      A {P}:{S} current transformer with a winding resistance of {Rs} feeds a
+      A current transformer of ratio {P}:{S} and winding resistance {Rs} feeds a
       {Rr} relay through two leads of {Rl} each. Treating the burden as
       resistive, what emf must the CT develop to reproduce a symmetrical fault
       current of {I}?

@@ -2,9 +2,9 @@ skill: Overcurrent protection
 problems:
   - stem: >-
       A standard-inverse relay follows t = 0.14 × TMS / (M^0.02^ − 1) seconds,
-      where M is the multiple of pickup. It is fed by a {P}:{S} CT and set to a
-      {Ip} pickup with TMS = {TMS}. How long does it take to operate on a {I}
-      fault?
+      where M is the multiple of pickup. Its CT ratio is {P}:{S}, and it is set
+      to a {Ip} pickup with TMS = {TMS}. How long does it take to operate on a
+      {I} fault?
     const: { S: 5 }
     cases:
       801: { P: 400, Ip: 6.25 A, TMS: 0.3, I: 4200 A }
@@ -33,7 +33,7 @@ problems:
     cases:
       805: { IB: 300 A, TB: 0.20, IA: 500 A, m: 0.4 s, I: 3600 A }
       806: { IB: 240 A, TB: 0.35, IA: 400 A, m: 0.3 s, I: 3000 A }
-      807: { IB: 400 A, TB: 0.25, IA: 640 A, m: 0.35 s, I: 5600 A }
+      807: { IB: 400 A, TB: 0.30, IA: 640 A, m: 0.35 s, I: 5600 A }
     work:
       MB: I / IB
       MA: I / IA

@@ -47,8 +47,8 @@ problems:
       K * I2^2: 'That inverts the per-unit current, dividing the base current by the fault current.'
 
   - stem: >-
-      The neutral of a {V} generator is grounded through a single-phase {V1} to
-      {V2} transformer with a resistor across its secondary. Neglecting
+      The neutral of a generator rated {V} is grounded through a single-phase
+      {V1} to {V2} transformer with a resistor across its secondary. Neglecting
       capacitance and reactance, what secondary resistance limits a terminal
       ground fault to {I}?
     cases:
@@ -96,12 +96,12 @@ problems:
 
   - id: 1013
     stem: >-
-      A loaded synchronous generator on a strong grid loses its field current
-      while its turbine input is unchanged. Which condition must its protection
-      detect?
+      A heavily loaded round-rotor generator on a strong grid loses its field
+      current while its turbine input is unchanged. Which condition must its
+      protection detect?
     answer: 'It runs above synchronous speed and absorbs reactive power'
     explain: |
-      Without a field there is no synchronizing torque, so the turbine speeds the rotor up until it works as an induction generator.
+      Without a field, a round rotor has almost no synchronizing torque, so the turbine speeds it up until the machine works as an induction generator.
       It then draws heavy magnetizing current from the grid, which an offset mho relay (device 40) detects.
     wrong:
       'It runs below synchronous speed and absorbs reactive power': 'The turbine is still driving it, so it speeds up when the electrical torque weakens.'

@@ -1,9 +1,9 @@
 skill: Distance and pilot protection
 problems:
   - stem: >-
-      A {L} line has a positive-sequence impedance of {z}. Its distance relay is
-      fed by {P}:{S} CTs and {nv}:1 voltage transformers. What setting, in
-      secondary ohms, makes zone 1 cover {k} of the line?
+      A line {L} long has a positive-sequence impedance of {z}. Its distance
+      relay is fed by {P}:{S} CTs and {nv}:1 voltage transformers. What setting,
+      in secondary ohms, makes zone 1 cover {k} of the line?
     const: { S: 5 }
     cases:
       1101: { L: 85 km, z: 0.48 Ω/km, P: 1200, nv: 2000, k: 80% }

@@ -113,9 +113,10 @@ problems:
 
   - stem: >-
       Lightning drives {I} through the {R} footing of a tower. The shield wire
-      couples {k} of the tower voltage onto a phase conductor, whose own voltage
-      is then {Vp} of the opposite polarity. Neglecting tower inductance, what
-      voltage appears across that phase's insulators?
+      couples {k} of the tower voltage onto a phase conductor. At that instant,
+      the conductor's 60 Hz voltage is {Vp}, opposite in polarity to the tower.
+      Neglecting tower inductance, what voltage appears across that phase's
+      insulators?
     cases:
       1216: { I: 45 kA, R: 18 Ω, k: 25%, Vp: 113 kV }
       1217: { I: 32 kA, R: 14 Ω, k: 20%, Vp: 56 kV }

@@ -1,7 +1,7 @@
 skill: Rotor dynamics and stability limits
 problems:
   - stem: >-
-      A {p}-pole, {f} generator is rated {P} at {pf} power factor. With its
+      A {f} generator with {p} poles is rated {P} at {pf} power factor. With its
       turbine, it has a moment of inertia of {J}. What is its inertia constant H
       on its own MVA rating?
     const: { f: 60 Hz }
@@ -28,7 +28,7 @@ problems:
       W / (P * pf): 'That multiplies the megawatts by the power factor to get MVA, instead of dividing.'
 
   - stem: >-
-      A {S}, {f} generator with H = {H} is delivering {Pm} when a fault cuts its
+      A {f}, {S} generator with H = {H} is delivering {Pm} when a fault cuts its
       electrical output to {Pe}. Neglecting losses, what is the initial
       acceleration of its rotor, in electrical degrees per second squared?
     const: { f: 60 Hz }

@@ -53,7 +53,7 @@ problems:
     figure: three-curves
     cases:
       1408: { P1: 2.1 pu, P2: 0.5 pu, P3: 1.4 pu, Pm: 0.9 pu }
-      1409: { P1: 1.9 pu, P2: 0.4 pu, P3: 1.3 pu, Pm: 0.85 pu }
+      1409: { P1: 1.9 pu, P2: 0.55 pu, P3: 1.3 pu, Pm: 0.85 pu }
       1410: { P1: 2.3 pu, P2: 0.6 pu, P3: 1.55 pu, Pm: 0.95 pu }
     work:
       d0: asin(Pm / P1) | ° | 5sf
@@ -81,7 +81,7 @@ problems:
     cases:
       1411: { E: 1.15 pu, Xa: 0.40 pu, Xb: 0.25 pu, V: 1.02 pu, X2: 0.14 pu, X0: 0.09 pu }
       1412: { E: 1.20 pu, Xa: 0.35 pu, Xb: 0.30 pu, V: 0.98 pu, X2: 0.15 pu, X0: 0.10 pu }
-      1413: { E: 1.10 pu, Xa: 0.45 pu, Xb: 0.20 pu, V: 1.03 pu, X2: 0.13 pu, X0: 0.07 pu }
+      1413: { E: 1.25 pu, Xa: 0.45 pu, Xb: 0.20 pu, V: 1.03 pu, X2: 0.13 pu, X0: 0.07 pu }
     work:
       Xf: X2 + X0 | pu
       X: Xa + Xb + Xa * Xb / Xf | pu | 6sf
