@@ -43,7 +43,7 @@ problems:
   EE-FLT-0507: { state: passed, fingerprint: a6008c79c2b5, first: agreed, ids: [ 507, 508, 509 ] }
   EE-FLT-0510: { state: passed, fingerprint: 577af1e9fd88, first: agreed, ids: [ 510, 511, 512 ] }
   EE-FLT-0513: { state: passed, fingerprint: 91d045d32278, first: agreed, ids: [ 513 ] }
-  EE-FLT-0514: { state: disputed, fingerprint: 1989c56635bb, first: agreed, ids: [], caught: "The stem gives no fault location; beyond a delta-wye transformer both currents are unchanged, a second defensible choice." }
+  EE-FLT-0514: { state: passed, fingerprint: 2ad5b3fbc80d, first: agreed, ids: [ 514 ], caught: "The stem gives no fault location; beyond a delta-wye transformer both currents are unchanged, a second defensible choice." }
   EE-FLT-0515: { state: passed, fingerprint: 22c7119ad921, first: agreed, ids: [ 515 ] }
   EE-FLT-0516: { state: passed, fingerprint: 32dc7aa348bc, first: agreed, ids: [ 516 ] }
   EE-FLT-0601: { state: passed, fingerprint: c7199f42f072, first: agreed, ids: [ 601, 602, 603 ] }
@@ -56,7 +56,7 @@ problems:
   EE-FLT-0618: { state: passed, fingerprint: 5265da68ab34, first: agreed, ids: [ 618 ] }
   EE-FLT-0619: { state: passed, fingerprint: ea1df9d3a83b, first: agreed, ids: [ 619 ] }
   EE-FLT-0620: { state: passed, fingerprint: bb57b21c412f, first: agreed, ids: [ 620 ] }
-  EE-FLT-0701: { state: disputed, fingerprint: a23db344c507, first: agreed, ids: [], caught: 'Garbled article in one case: "A 800:5".' }
+  EE-FLT-0701: { state: passed, fingerprint: 5b022e9d8b93, first: agreed, ids: [ 701, 702, 703 ], caught: 'Garbled article in one case: "A 800:5".' }
   EE-FLT-0704: { state: passed, fingerprint: edb22ee8427f, first: agreed, ids: [ 704, 705, 706 ] }
   EE-FLT-0707: { state: passed, fingerprint: e0ab66e521d1, first: agreed, ids: [ 707, 708, 709 ] }
   EE-FLT-0710: { state: passed, fingerprint: 8285aa3a72ea, first: agreed, ids: [ 710, 711, 712 ] }
@@ -66,8 +66,8 @@ problems:
   EE-FLT-0716: { state: passed, fingerprint: 95db9fb2824c, first: agreed, ids: [ 716 ] }
   EE-FLT-0717: { state: passed, fingerprint: 777572050a33, first: agreed, ids: [ 717 ] }
   EE-FLT-0718: { state: passed, fingerprint: c531a778dffe, first: agreed, ids: [ 718 ] }
-  EE-FLT-0801: { state: disputed, fingerprint: c0ec851476b3, first: agreed, ids: [], caught: 'Garbled article in one case: "a 800:5".' }
-  EE-FLT-0805: { state: disputed, fingerprint: a3add7669d5c, first: agreed, ids: [], caught: "In one case the key, 0.350, equals the 0.35 s margin given in the stem." }
+  EE-FLT-0801: { state: passed, fingerprint: b953e0fbc81a, first: agreed, ids: [ 801, 802, 803, 804 ], caught: 'Garbled article in one case: "a 800:5".' }
+  EE-FLT-0805: { state: passed, fingerprint: bb1dfcee4f16, first: agreed, ids: [ 805, 806, 807 ], caught: "In one case the key, 0.350, equals the 0.35 s margin given in the stem." }
   EE-FLT-0808: { state: passed, fingerprint: 12b32f532c6e, first: agreed, ids: [ 808, 809, 810 ] }
   EE-FLT-0811: { state: passed, fingerprint: bf091515f051, first: agreed, ids: [ 811, 812, 813 ] }
   EE-FLT-0814: { state: passed, fingerprint: c3162594e074, first: agreed, ids: [ 814, 815, 816 ] }
@@ -86,13 +86,13 @@ problems:
   EE-FLT-0916: { state: passed, fingerprint: a94960662282, first: agreed, ids: [ 916 ] }
   EE-FLT-1001: { state: passed, fingerprint: b81113d3fff7, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-FLT-1004: { state: passed, fingerprint: 687fef9bbba1, first: agreed, ids: [ 1004, 1005, 1006 ] }
-  EE-FLT-1007: { state: disputed, fingerprint: f1290d1c408f, first: agreed, ids: [], caught: 'Garbled article in two cases: "a 18,000 V" and "a 11,000 V".' }
+  EE-FLT-1007: { state: passed, fingerprint: 83a53a1c5290, first: agreed, ids: [ 1007, 1008, 1009 ], caught: 'Garbled article in two cases: "a 18,000 V" and "a 11,000 V".' }
   EE-FLT-1010: { state: passed, fingerprint: 253c4ca8d671, first: agreed, ids: [ 1010, 1011, 1012 ] }
-  EE-FLT-1013: { state: disputed, fingerprint: 784d0d83daed, first: agreed, ids: [], caught: "Stated too broadly: a salient-pole machine keeps reluctance torque without a field and can stay in step at light load." }
+  EE-FLT-1013: { state: passed, fingerprint: abbcf097c5ad, first: agreed, ids: [ 1013 ], caught: "Stated too broadly: a salient-pole machine keeps reluctance torque without a field and can stay in step at light load." }
   EE-FLT-1014: { state: passed, fingerprint: b5a64b865808, first: agreed, ids: [ 1014 ] }
   EE-FLT-1015: { state: passed, fingerprint: 75e28ece7635, first: agreed, ids: [ 1015 ] }
   EE-FLT-1016: { state: passed, fingerprint: 812b07bc2029, first: agreed, ids: [ 1016 ] }
-  EE-FLT-1101: { state: disputed, fingerprint: c7f8d3159034, first: agreed, ids: [], caught: 'Garbled article in one case: "A 85 km".' }
+  EE-FLT-1101: { state: passed, fingerprint: 77ec9d0882b0, first: agreed, ids: [ 1101, 1102, 1103 ], caught: 'Garbled article in one case: "A 85 km".' }
   EE-FLT-1104: { state: passed, fingerprint: db4343d7213b, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-FLT-1107: { state: passed, fingerprint: 95d5963c4f22, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-FLT-1110: { state: passed, fingerprint: 18e69d0ee6b4, first: agreed, ids: [ 1110, 1111, 1112 ] }
@@ -107,14 +107,14 @@ problems:
   EE-FLT-1207: { state: passed, fingerprint: 87d9461b688d, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-FLT-1210: { state: passed, fingerprint: cb4a67f1826d, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-FLT-1213: { state: passed, fingerprint: 996b6bddb17c, first: agreed, ids: [ 1213, 1214, 1215 ] }
-  EE-FLT-1216: { state: disputed, fingerprint: e3a6844b5f37, first: agreed, ids: [], caught: "The stem never says that the conductor voltage is its 60 Hz voltage, so it reads as the total after coupling." }
+  EE-FLT-1216: { state: passed, fingerprint: 40b0f6d0dcc5, first: agreed, ids: [ 1216, 1217, 1218 ], caught: "The stem never says that the conductor voltage is its 60 Hz voltage, so it reads as the total after coupling." }
   EE-FLT-1219: { state: passed, fingerprint: 92dd889b7e84, first: agreed, ids: [ 1219 ] }
   EE-FLT-1220: { state: passed, fingerprint: 10b90a7649a9, first: agreed, ids: [ 1220 ] }
   EE-FLT-1221: { state: passed, fingerprint: 32fbe7ebc89a, first: agreed, ids: [ 1221 ] }
   EE-FLT-1222: { state: passed, fingerprint: 7fe6a9e23a90, first: agreed, ids: [ 1222 ] }
   EE-FLT-1223: { state: passed, fingerprint: 1d156e511a77, first: agreed, ids: [ 1223 ] }
-  EE-FLT-1301: { state: disputed, fingerprint: b59368dec5f3, first: agreed, ids: [], caught: 'Garbled article in one case: "A 8-pole".' }
-  EE-FLT-1304: { state: disputed, fingerprint: 5eff5e24e71b, first: agreed, ids: [], caught: 'Garbled article in one case: "A 80 MVA".' }
+  EE-FLT-1301: { state: passed, fingerprint: b8a5f80d8c55, first: agreed, ids: [ 1301, 1302, 1303 ], caught: 'Garbled article in one case: "A 8-pole".' }
+  EE-FLT-1304: { state: passed, fingerprint: 1b04c38ac296, first: agreed, ids: [ 1304, 1305, 1306 ], caught: 'Garbled article in one case: "A 80 MVA".' }
   EE-FLT-1307: { state: passed, fingerprint: 57475451d92c, first: agreed, ids: [ 1307, 1308, 1309 ] }
   EE-FLT-1310: { state: passed, fingerprint: d404b549161c, first: agreed, ids: [ 1310, 1311, 1312 ] }
   EE-FLT-1313: { state: passed, fingerprint: 2829afdb0d0f, first: agreed, ids: [ 1313, 1314, 1315 ] }
@@ -124,8 +124,8 @@ problems:
   EE-FLT-1321: { state: passed, fingerprint: 9e4d0b91c2ad, first: agreed, ids: [ 1321 ] }
   EE-FLT-1401: { state: passed, fingerprint: 7f8a15f30e6a, first: agreed, ids: [ 1401, 1402, 1403, 1404 ] }
   EE-FLT-1405: { state: passed, fingerprint: eb31848dcd66, first: agreed, ids: [ 1405, 1406, 1407 ] }
-  EE-FLT-1408: { state: disputed, fingerprint: cc75845cb374, first: agreed, ids: [], caught: "In one case the single-curve formula on the postfault peak alone also gives the key, 68.6°." }
-  EE-FLT-1411: { state: disputed, fingerprint: ca195bc9ee3b, first: agreed, ids: [], caught: "In one case the key, 1.03 pu, equals the bus voltage given in the stem." }
+  EE-FLT-1408: { state: passed, fingerprint: ba3776bd8309, first: agreed, ids: [ 1408, 1409, 1410 ], caught: "In one case the single-curve formula on the postfault peak alone also gives the key, 68.6°." }
+  EE-FLT-1411: { state: passed, fingerprint: 029c5f1286f1, first: agreed, ids: [ 1411, 1412, 1413 ], caught: "In one case the key, 1.03 pu, equals the bus voltage given in the stem." }
   EE-FLT-1414: { state: passed, fingerprint: 632feaa11e41, first: agreed, ids: [ 1414, 1415, 1416 ] }
   EE-FLT-1417: { state: passed, fingerprint: 427fa3105252, first: agreed, ids: [ 1417 ] }
   EE-FLT-1418: { state: passed, fingerprint: 04ee20ccc5bf, first: agreed, ids: [ 1418 ] }
