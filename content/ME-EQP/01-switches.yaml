@@ -135,8 +135,8 @@ problems:
   - stem: >-
       An AC snap switch will control a {P}, {V} single-phase motor. The table
       full-load current is {I}. Assume that a motor may take at most {k} of the
-      ampere rating of such a switch. What is the lowest switch rating that
-      meets this rule?
+      ampere rating of such a switch. What is the calculated minimum switch
+      rating, before a standard size is chosen?
     const: { V: 230 V, k: 80% }
     cases:
       110: { P: 1/4 hp }
@@ -151,8 +151,8 @@ problems:
       Rating = I ÷ {k} = {I} ÷ {k} = {answer}
     wrong:
       I * k: 'That multiplies by {k} instead of dividing, and gives less than the motor current.'
-      I: 'That loads the switch to its full rating.'
-      P / V / k: 'That finds the current from 746 W per hp, which ignores losses and power factor.'
+      1.2 * I: 'That adds 20% to the current. The motor would still take more than {k} of that rating.'
+      1.15 * I: 'That uses 115%, the general figure for a motor disconnect, instead of the rule given.'
 
   - id: 113
     stem: >-

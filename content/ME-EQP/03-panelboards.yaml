@@ -66,8 +66,8 @@ problems:
 
   - id: 307
     stem: >-
-      The neutral bar of a panelboard is full, and you have one more branch
-      neutral to connect. What should you do?
+      A subpanel is supplied by a feeder from the main panel. Its neutral bar is
+      full, and you have one more branch neutral to connect. What should you do?
     answer: 'Add an approved neutral bar to get a free terminal'
     explain: |
       Each neutral needs a terminal of its own.

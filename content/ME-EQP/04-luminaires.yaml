@@ -59,14 +59,14 @@ problems:
 
   - id: 405
     stem: >-
-      A ceiling luminaire is marked "Use supply wires rated at least 90 °C". The
-      room is dry. Which wire may be brought into it?
+      An incandescent ceiling luminaire is marked "Use supply wires rated at
+      least 90 °C". The room is dry. Which wire may be brought into it?
     answer: '2.0 mm² THHN'
     explain: |
       Heat from the lamp bakes the supply wires, however small their current.
       The insulation type sets the temperature rating. THHN is rated 90 °C.
     wrong:
-      '2.0 mm² THW': 'THW is rated 75 °C.'
+      '2.0 mm² THW': 'In this use, THW is rated 75 °C.'
       '5.5 mm² TW': 'TW is rated 60 °C in any size.'
       '3.5 mm² THWN': 'Wire marked just THWN is rated 75 °C, and a larger size does not raise that.'
     source: 'PEC 2017, Article 3.10'

@@ -1,20 +1,5 @@
 skill: Motor circuit conductors
 problems:
-  - id: 501
-    stem: >-
-      A branch circuit supplies a single continuous-duty motor. The ampacity of
-      its conductors must be at least what percent of the motor's full-load
-      current?
-    answer: '125%'
-    explain: |
-      An overload device can let a motor run for a long time somewhat above its full-load current.
-      The conductors get a margin of one quarter so that they carry this current without overheating.
-    wrong:
-      '115%': 'That is the least rating of the motor disconnect, not of the conductors.'
-      '100%': 'That leaves no margin for a small, lasting overload.'
-      '250%': 'That sizes an inverse-time breaker, which must let the motor start.'
-    source: 'PEC 2017, Article 4.30'
-
   - stem: >-
       A {P}, {V} three-phase motor drives a pump continuously. Its nameplate
       shows {N}. The Code table lists {I} for this size. What is the minimum
@@ -131,8 +116,8 @@ problems:
   - stem: >-
       A continuous-duty {P}, {V} motor with a table current of {I} has a
       wye-delta starter, as shown. Assume that each of the six motor leads
-      carries {f} of the line current when running. What is the minimum ampacity
-      of each lead?
+      carries {f} of the line current when running. Which value is nearest the
+      minimum ampacity of each lead?
     figure: wye-delta-leads
     const: { V: 230 V, k: 125%, f: 58% }
     cases:
@@ -147,6 +132,7 @@ problems:
       Each lead carries the current of one winding, and still needs the usual motor margin.
       I~lead~ = {f} × I = {f} × {I} = {W}
       Ampacity = {k} × I~lead~ = {k} × {W} = {answer}
+      The two factors are often joined and rounded to 72%, which gives nearly the same result.
     wrong:
       k * I: 'That is the ampacity of the three supply wires ahead of the starter.'
       W: 'That is the running current of a lead, with no margin.'

@@ -2,8 +2,8 @@ skill: Motor disconnects and controllers
 problems:
   - stem: >-
       A {P}, {V} three-phase motor has a table full-load current of {I}. Apart
-      from its horsepower rating, what is the minimum ampere rating of its
-      disconnect switch?
+      from horsepower and fuse size, what is the minimum ampere rating of its
+      fused disconnect switch?
     const: { V: 230 V, k: 115% }
     cases:
       701: { P: 15 hp }
@@ -134,11 +134,13 @@ problems:
   - id: 713
     stem: >-
       A compressor motor is started by a pressure switch. Its overload relay
-      sometimes trips during starting. The owner asks for a timer that bypasses
-      the relay at each start. Which statement applies?
+      sometimes trips during starting. The owner wants a plain timer, with no
+      speed sensor, to bypass the relay at each start. What is true of such a
+      bypass?
     answer: 'It is not allowed on a motor that starts automatically'
     explain: |
-      Nobody is there to see an automatic start fail, so a stalled motor would have no overload protection.
+      Nobody is there to see an automatic start fail, and a stalled motor has no overload protection during the bypass.
+      The exception is for very long starts. It needs listed equipment that senses rotation and shuts down a failed start.
       Find the cause of the hard start, and check the size and trip class of the relay.
     wrong:
       'It is not allowed on any motor, however it is started': 'A motor started by hand may have its relay bypassed during starting, under set conditions.'

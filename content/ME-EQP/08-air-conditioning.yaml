@@ -1,26 +1,6 @@
 skill: Air conditioning and refrigeration
 problems:
   - stem: >-
-      A condensing unit has a hermetic compressor with a rated-load current of
-      {C}, and two fan motors of {F} each. All three run together. What is the
-      minimum ampacity of its supply conductors?
-    const: { k: 125% }
-    cases:
-      801: { C: 22 A, F: 2.4 A }
-      802: { C: 34 A, F: 3.2 A }
-      803: { C: 18 A, F: 1.8 A }
-    work:
-      answer: k * C + 2 * F | A
-    explain: |
-      As in any group of motors, the largest gets a margin for overload and the rest count in full.
-      Ampacity = {k} × compressor + 2 × fan = {k} × {C} + 2 × {F} = {answer}
-    wrong:
-      C + 2 * F: 'That adds the currents with no margin for the compressor.'
-      k * (C + 2 * F): 'That takes {k} of the fans too.'
-      1.75 * C + 2 * F: 'That uses 175%, which sizes the protective device.'
-    source: 'PEC 2017, Article 4.30'
-
-  - stem: >-
       A hermetic compressor on its own circuit is marked with a rated-load
       current of {R} and a branch-circuit selection current of {S}. It starts
       easily. What is the calculated maximum for its branch breaker, before a
@@ -150,6 +130,6 @@ problems:
       When the nameplate names fuses alone, fuses must be in the circuit. A breaker may still be ahead of them.
     wrong:
       'A 40 A breaker, then an unfused 60 A disconnect': 'The rating is right, but the circuit has no fuse.'
-      'A 35 A breaker, then an unfused 60 A disconnect': 'A smaller breaker is still not the device that the unit was tested with.'
-      'A 40 A breaker, then a second 40 A breaker': 'Two breakers in series do not take the place of a fuse.'
+      'A 35 A breaker, then a disconnect with 60 A fuses': 'A smaller breaker does not allow fuses above the marked 40 A.'
+      'A 40 A breaker, then a disconnect with 50 A fuses': 'The fuses are above the marked maximum, and the breaker does not make up for that.'
     source: 'Based on NEC Articles 110 and 440'

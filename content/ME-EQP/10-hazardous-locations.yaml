@@ -13,6 +13,7 @@ problems:
       'Class I, Division 2': 'Division 2 is for vapor that escapes in a leak or another abnormal event.'
       'Class II, Division 1': 'Class II is for combustible dust, not vapor.'
       'Class II, Division 2': 'That is for dust that is not normally in the air.'
+    source: 'Based on NEC Article 500'
 
   - id: 1002
     stem: >-
@@ -26,6 +27,7 @@ problems:
       'Class I, Group D': 'That is for vapors such as gasoline. It is not tested under a blanket of dust.'
       'Class II, Group E': 'Group E is metal dust, such as aluminum and magnesium.'
       'Class I, Group B': 'That is for gases such as hydrogen, not for dust.'
+    source: 'Based on NEC Article 500'
 
   - id: 1003
     stem: 'Which of these work areas is a Class III hazardous location?'
@@ -37,6 +39,7 @@ problems:
       'A crusher room with fine coal dust': 'Combustible dust makes a Class II location.'
       'A filling shed for LPG cylinders': 'Flammable gas makes a Class I location.'
       'A booth for spraying lacquer': 'Solvent vapor makes a Class I location.'
+    source: 'Based on NEC Article 500'
 
   - id: 1004
     stem: >-
@@ -50,6 +53,7 @@ problems:
       'Zone 1': 'In Zone 1 the mixture is likely at times in normal work, but not for long periods.'
       'Zone 2': 'In Zone 2 the mixture is unlikely, and brief if it occurs.'
       'Zone 20': 'Zone 20 is for a lasting cloud of dust, not vapor.'
+    source: 'Based on NEC Article 505'
 
   - id: 1005
     stem: 'How does an explosionproof enclosure make a switch safe to use where there is gasoline vapor?'
@@ -99,6 +103,7 @@ problems:
       'Rigid metal conduit with set-screw couplings': 'A threadless joint can let flame out.'
       'Metallic tubing (EMT) with raintight couplings': 'Thin tubing and its fittings are not made to hold an explosion.'
       'Thick-wall PVC conduit with glued couplings': 'Exposed PVC can break or burn, and cannot hold an explosion.'
+    source: 'Based on NEC Article 501'
 
   - id: 1009
     stem: >-

@@ -117,7 +117,7 @@ problems:
     stem: 'Which supply is suitable for the 12 V underwater lights of a swimming pool?'
     answer: 'A pool-rated transformer with separate windings'
     explain: |
-      Low voltage is safe in water when no fault can bring the 230 V supply to it.
+      A low voltage is not enough by itself. A fault must not be able to bring the 230 V supply to the lights.
       A pool transformer has isolated windings, with a grounded barrier or double insulation between them.
     wrong:
       'An autotransformer in a weatherproof enclosure': 'Its one winding joins the lights directly to the 230 V supply.'

@@ -85,14 +85,15 @@ problems:
   - id: 1211
     stem: >-
       In daylight, you open and lock both the AC and DC disconnects beside a
-      string inverter. The modules have no shutdown electronics. Which wires
-      should you expect to test live?
+      string inverter, then wait the discharge time marked on it. The modules
+      have no shutdown electronics. You test for voltage. Which wires should you
+      expect to find live?
     answer: 'From the array to the DC disconnect'
     explain: |
       A module makes voltage whenever light falls on it, and no switch farther down can stop that.
       A string can hold hundreds of volts on these wires with no load connected.
     wrong:
-      'From the DC disconnect to the inverter': 'These go dead once the capacitors in the inverter have discharged.'
+      'From the DC disconnect to the inverter': 'These are cut off from the array, and the capacitors in the inverter have had time to discharge.'
       'From the inverter to the AC disconnect': 'These are cut off from both the array and the utility.'
       'From the module frames to the ground bar': 'That is the grounding wire, which has no voltage in a sound system.'
 

@@ -84,8 +84,8 @@ problems:
       They are kept apart from power wires, so that damaged insulation cannot make them deadly.
     wrong:
       'The chime current could overheat the lighting wires': 'The chime current is small and brief.'
-      'The chime cable could make the lights flicker': 'A small signal current has no effect on the lighting circuit.'
-      'The conduit could cause a large drop in chime voltage': 'Voltage drop depends on the wire and its current, not on the conduit.'
+      'A short in the chime cable could start a fire': 'A Class 2 source limits the power in such a short. The danger comes from the lighting wires.'
+      'Induction could put a deadly voltage on the button': 'With good insulation, the lighting wires couple far too little energy into the cable to hurt anyone.'
 
   - id: 1409
     stem: >-

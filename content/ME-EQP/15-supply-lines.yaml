@@ -10,6 +10,7 @@ problems:
       'Wiring the dispensers of a gasoline filling station': 'Hazardous locations on premises are in Part 1.'
       'Running an overhead feeder between two school buildings': 'Outside feeders on private premises are in Part 1.'
       'Installing a standby generator in a private hospital': 'A generator that serves a building is in Part 1.'
+    source: 'PEC, scope of Parts 1 and 2'
 
   - id: 1502
     stem: >-
