@@ -1,59 +1,16 @@
 skill: Hazardous locations
 problems:
-  - id: 1001
-    stem: >-
-      Flammable paint thinner is poured between open containers every day in a
-      mixing room. Its vapor is in the air during normal work. How is the space
-      around the containers classified?
-    answer: 'Class I, Division 1'
-    explain: |
-      The class tells the kind of material: Class I is flammable gas or vapor.
-      The division tells how likely it is: Division 1 means present in normal operation.
-    wrong:
-      'Class I, Division 2': 'Division 2 is for vapor that escapes in a leak or another abnormal event.'
-      'Class II, Division 1': 'Class II is for combustible dust, not vapor.'
-      'Class II, Division 2': 'That is for dust that is not normally in the air.'
-    source: 'Based on NEC Article 500'
-
-  - id: 1002
-    stem: >-
-      Fine flour dust hangs in the air of a mill room during normal work. Which
-      marking should you look for on a new motor for that room?
-    answer: 'Class II, Group G'
-    explain: |
-      Combustible dust makes a Class II location. Flour, grain and wood dusts are in Group G.
-      Equipment must be approved for the material that is really present.
-    wrong:
-      'Class I, Group D': 'That is for vapors such as gasoline. It is not tested under a blanket of dust.'
-      'Class II, Group E': 'Group E is metal dust, such as aluminum and magnesium.'
-      'Class I, Group B': 'That is for gases such as hydrogen, not for dust.'
-    source: 'Based on NEC Article 500'
-
   - id: 1003
     stem: 'Which of these work areas is a Class III hazardous location?'
     answer: 'A weaving room with loose cotton lint'
     explain: |
       Class III covers fibers and flyings that catch fire easily but are too large to hang in the air as a cloud.
-      They settle on equipment, where a spark or a hot surface can start a flash fire.
+      They settle on equipment in a layer, which a spark or a hot surface can set on fire.
     wrong:
       'A crusher room with fine coal dust': 'Combustible dust makes a Class II location.'
       'A filling shed for LPG cylinders': 'Flammable gas makes a Class I location.'
       'A booth for spraying lacquer': 'Solvent vapor makes a Class I location.'
-    source: 'Based on NEC Article 500'
-
-  - id: 1004
-    stem: >-
-      A drawing uses the Zone system. The vapor space inside a vented solvent
-      tank holds an ignitable mixture for long periods. Which zone is it?
-    answer: 'Zone 0'
-    explain: |
-      Zones 0, 1 and 2 are for gas and vapor, and Zones 20, 21 and 22 are for dust.
-      In each set, the lowest number means that the hazard is there all the time or for long periods.
-    wrong:
-      'Zone 1': 'In Zone 1 the mixture is likely at times in normal work, but not for long periods.'
-      'Zone 2': 'In Zone 2 the mixture is unlikely, and brief if it occurs.'
-      'Zone 20': 'Zone 20 is for a lasting cloud of dust, not vapor.'
-    source: 'Based on NEC Article 505'
+    source: 'Based on NEC Article 100'
 
   - id: 1005
     stem: 'How does an explosionproof enclosure make a switch safe to use where there is gasoline vapor?'
@@ -92,18 +49,6 @@ problems:
       'Add a rubber gasket and tighten every bolt': 'A gasket that the maker did not supply holds the faces apart and can blow out.'
       'File the faces bright and tighten every bolt': 'File marks leave channels through which flame can pass.'
       'Paint the faces well and tighten every bolt': 'Paint makes the gap uneven and spoils the flame path.'
-
-  - id: 1008
-    stem: 'Which raceway is suitable for exposed power wiring in a Class I, Division 1 location?'
-    answer: 'Rigid metal conduit with threaded couplings'
-    explain: |
-      The raceway must hold an explosion inside it, just as the enclosures do.
-      A thick wall takes the pressure, and fully engaged threads cool the gas that leaks out.
-    wrong:
-      'Rigid metal conduit with set-screw couplings': 'A threadless joint can let flame out.'
-      'Metallic tubing (EMT) with raintight couplings': 'Thin tubing and its fittings are not made to hold an explosion.'
-      'Thick-wall PVC conduit with glued couplings': 'Exposed PVC can break or burn, and cannot hold an explosion.'
-    source: 'Based on NEC Article 501'
 
   - id: 1009
     stem: >-

@@ -11,7 +11,7 @@ problems:
   ME-EQP-0107: { state: passed, fingerprint: 5fc90ee972f9, first: agreed, ids: [ 107 ] }
   ME-EQP-0108: { state: passed, fingerprint: 8508fc6c0ed2, first: agreed, ids: [ 108 ] }
   ME-EQP-0109: { state: passed, fingerprint: afd90ff5d898, first: agreed, ids: [ 109 ] }
-  ME-EQP-0110: { state: disputed, fingerprint: 6ac1374ef8d3, first: agreed, ids: [], caught: "The key is the only choice above the motor current, and it is asked for as if it were a real switch rating" }
+  ME-EQP-0110: { state: passed, fingerprint: 31fb6427d807, first: agreed, ids: [ 110, 111, 112 ], caught: "The key is the only choice above the motor current, and it is asked for as if it were a real switch rating" }
   ME-EQP-0113: { state: passed, fingerprint: 3b3dd3269912, first: agreed, ids: [ 113 ] }
   ME-EQP-0201: { state: passed, fingerprint: c8c9f9013762, first: agreed, ids: [ 201 ] }
   ME-EQP-0202: { state: passed, fingerprint: 670249ab6860, first: agreed, ids: [ 202 ] }
@@ -28,7 +28,7 @@ problems:
   ME-EQP-0302: { state: passed, fingerprint: 68cfdd17adf5, first: agreed, ids: [ 302 ] }
   ME-EQP-0303: { state: passed, fingerprint: 78766a441738, first: agreed, ids: [ 303, 304, 305 ] }
   ME-EQP-0306: { state: passed, fingerprint: aeab947da5ee, first: agreed, ids: [ 306 ] }
-  ME-EQP-0307: { state: disputed, fingerprint: 72510ce4b7a2, first: agreed, ids: [], caught: "In service equipment the neutral and grounding bars are joined, so a second choice can be defended" }
+  ME-EQP-0307: { state: passed, fingerprint: d1de50129b7d, first: agreed, ids: [ 307 ], caught: "In service equipment the neutral and grounding bars are joined, so a second choice can be defended" }
   ME-EQP-0308: { state: passed, fingerprint: 605e38432e15, first: agreed, ids: [ 308 ] }
   ME-EQP-0309: { state: passed, fingerprint: d14b4833d0c0, first: agreed, ids: [ 309 ] }
   ME-EQP-0310: { state: passed, fingerprint: f82c1db34988, first: agreed, ids: [ 310 ] }
@@ -38,7 +38,7 @@ problems:
   ME-EQP-0402: { state: passed, fingerprint: c53f711cfac1, first: agreed, ids: [ 402 ] }
   ME-EQP-0403: { state: passed, fingerprint: e91b4be172c0, first: agreed, ids: [ 403 ] }
   ME-EQP-0404: { state: passed, fingerprint: 3c749e782e4e, first: agreed, ids: [ 404 ] }
-  ME-EQP-0405: { state: disputed, fingerprint: 48edc90ac531, first: agreed, ids: [], caught: "THW has a 90 °C rating inside discharge lighting equipment, and the stem does not rule that out" }
+  ME-EQP-0405: { state: passed, fingerprint: 0252fc2607c2, first: agreed, ids: [ 405 ], caught: "THW has a 90 °C rating inside discharge lighting equipment, and the stem does not rule that out" }
   ME-EQP-0406: { state: passed, fingerprint: 8977205d9377, first: agreed, ids: [ 406 ] }
   ME-EQP-0407: { state: passed, fingerprint: 29ce0d339392, first: agreed, ids: [ 407 ] }
   ME-EQP-0408: { state: passed, fingerprint: 9318854c7c93, first: agreed, ids: [ 408 ] }
@@ -52,7 +52,7 @@ problems:
   ME-EQP-0508: { state: passed, fingerprint: ac5dda13810f, first: agreed, ids: [ 508, 509, 510 ] }
   ME-EQP-0511: { state: passed, fingerprint: 46239e0eb4cd, first: agreed, ids: [ 511, 512, 513 ] }
   ME-EQP-0514: { state: passed, fingerprint: f548e3802a9a, first: agreed, ids: [ 514, 515, 516 ] }
-  ME-EQP-0517: { state: disputed, fingerprint: 03b99977ec88, first: agreed, ids: [], caught: "The key is 72.5% of the motor current, but the NEC states the minimum as 72%" }
+  ME-EQP-0517: { state: passed, fingerprint: b7532b6d8632, first: agreed, ids: [ 517, 518, 519 ], caught: "The key is 72.5% of the motor current, but the NEC states the minimum as 72%" }
   ME-EQP-0520: { state: passed, fingerprint: 232993e7c897, first: agreed, ids: [ 520, 521, 522 ] }
   ME-EQP-0523: { state: passed, fingerprint: 7e77b8037945, first: agreed, ids: [ 523 ] }
   ME-EQP-0524: { state: passed, fingerprint: ace4e17c9104, first: agreed, ids: [ 524 ] }
@@ -69,7 +69,7 @@ problems:
   ME-EQP-0629: { state: passed, fingerprint: 5e62f7722ee8, first: agreed, ids: [ 629 ] }
   ME-EQP-0630: { state: passed, fingerprint: c28e1eca9593, first: agreed, ids: [ 630 ] }
   ME-EQP-0631: { state: passed, fingerprint: ee3778dde1ca, first: agreed, ids: [ 631, 632, 633 ] }
-  ME-EQP-0701: { state: disputed, fingerprint: 781ad8d61ed1, first: agreed, ids: [], caught: The stem does not rule out the exception for an unfused horsepower-rated switch }
+  ME-EQP-0701: { state: passed, fingerprint: d3e4c3b6449d, first: agreed, ids: [ 701, 702, 703 ], caught: The stem does not rule out the exception for an unfused horsepower-rated switch }
   ME-EQP-0704: { state: passed, fingerprint: 9e9e29ebee80, first: agreed, ids: [ 704, 705, 706 ] }
   ME-EQP-0707: { state: passed, fingerprint: 4dae06a50dfd, first: agreed, ids: [ 707 ] }
   ME-EQP-0708: { state: passed, fingerprint: 9a07020f5357, first: agreed, ids: [ 708 ] }
@@ -77,7 +77,7 @@ problems:
   ME-EQP-0710: { state: passed, fingerprint: 29595c449507, first: agreed, ids: [ 710 ] }
   ME-EQP-0711: { state: passed, fingerprint: 55a2c756f7d5, first: agreed, ids: [ 711 ] }
   ME-EQP-0712: { state: passed, fingerprint: f597d844ca4b, first: agreed, ids: [ 712 ] }
-  ME-EQP-0713: { state: disputed, fingerprint: 37edb28bedc8, first: agreed, ids: [], caught: "The ban is stated too broadly: listed equipment that senses rotation is excepted" }
+  ME-EQP-0713: { state: passed, fingerprint: c97d3e6cc2ac, first: agreed, ids: [ 713 ], caught: "The ban is stated too broadly: listed equipment that senses rotation is excepted" }
   ME-EQP-0714: { state: passed, fingerprint: b2d9188c75fb, first: agreed, ids: [ 714, 715, 716 ] }
   ME-EQP-0801: { state: disputed, fingerprint: 5bd17a5ddff0, first: agreed, ids: [], caught: "Padding: the method of 508 with other nouns, cited to the motor article" }
   ME-EQP-0804: { state: passed, fingerprint: 0397eb8d1622, first: agreed, ids: [ 804, 805, 806 ] }
@@ -87,7 +87,7 @@ problems:
   ME-EQP-0812: { state: passed, fingerprint: 93091922c9f4, first: agreed, ids: [ 812, 813, 814 ] }
   ME-EQP-0815: { state: passed, fingerprint: bbe1eb48ffa0, first: agreed, ids: [ 815 ] }
   ME-EQP-0816: { state: passed, fingerprint: e8ef4a65f56d, first: agreed, ids: [ 816 ] }
-  ME-EQP-0817: { state: disputed, fingerprint: 22aa7e561ef5, first: agreed, ids: [], caught: "The key is the only choice with fuses, which the stem names" }
+  ME-EQP-0817: { state: passed, fingerprint: ab755c6eb179, first: agreed, ids: [ 817 ], caught: "The key is the only choice with fuses, which the stem names" }
   ME-EQP-0901: { state: passed, fingerprint: 7a5c723f4654, first: agreed, ids: [ 901, 902, 903 ] }
   ME-EQP-0904: { state: passed, fingerprint: 8bc43fcea1c3, first: agreed, ids: [ 904, 905, 906 ] }
   ME-EQP-0907: { state: passed, fingerprint: 4b234f7cd3fd, first: agreed, ids: [ 907, 908, 909 ] }
@@ -100,14 +100,14 @@ problems:
   ME-EQP-0918: { state: passed, fingerprint: e9127cc1f642, first: agreed, ids: [ 918 ] }
   ME-EQP-0919: { state: passed, fingerprint: 57359c04af7a, first: agreed, ids: [ 919 ] }
   ME-EQP-0920: { state: passed, fingerprint: b65e5aeb8cfe, first: agreed, ids: [ 920, 921, 922 ] }
-  ME-EQP-1001: { state: disputed, fingerprint: d5e83bbf479c, first: agreed, ids: [], caught: A Code classification with no source }
-  ME-EQP-1002: { state: disputed, fingerprint: 14c677ba942f, first: agreed, ids: [], caught: A Code classification with no source }
-  ME-EQP-1003: { state: disputed, fingerprint: 65d706d7b0db, first: agreed, ids: [], caught: A Code classification with no source }
-  ME-EQP-1004: { state: disputed, fingerprint: 40bc717bf956, first: agreed, ids: [], caught: A Code classification with no source }
+  ME-EQP-1001: { state: disputed, fingerprint: 2820aa8aa11b, first: agreed, ids: [], caught: "The source is NEC Article 500, whose text was not available, so the key rests on memory" }
+  ME-EQP-1002: { state: disputed, fingerprint: 77359766d55e, first: agreed, ids: [], caught: "The source is NEC Article 500, whose text was not available, so the key rests on memory" }
+  ME-EQP-1003: { state: disputed, fingerprint: d5857e331be8, first: agreed, ids: [], caught: "The explanation speaks of a flash fire, but the NEC describes these fibers as a layer fire hazard and not a flash-fire hazard" }
+  ME-EQP-1004: { state: disputed, fingerprint: 1807138c68b2, first: agreed, ids: [], caught: "The source is NEC Article 505, whose text was not available, so the key rests on memory" }
   ME-EQP-1005: { state: passed, fingerprint: f5a3d22c15a7, first: agreed, ids: [ 1005 ] }
   ME-EQP-1006: { state: passed, fingerprint: af42f0ede74c, first: agreed, ids: [ 1006 ] }
   ME-EQP-1007: { state: passed, fingerprint: c4f3b20012f7, first: agreed, ids: [ 1007 ] }
-  ME-EQP-1008: { state: disputed, fingerprint: cbe67a563c99, first: agreed, ids: [], caught: A Code wiring rule with no source }
+  ME-EQP-1008: { state: disputed, fingerprint: bfd597ac3f84, first: agreed, ids: [], caught: "The source is NEC Article 501, whose text was not available, so the key rests on memory" }
   ME-EQP-1009: { state: passed, fingerprint: 70c5c5f27016, first: agreed, ids: [ 1009 ] }
   ME-EQP-1010: { state: passed, fingerprint: 931b1c05d3e6, first: agreed, ids: [ 1010 ] }
   ME-EQP-1011: { state: passed, fingerprint: 81e38ad0c96e, first: agreed, ids: [ 1011 ] }
@@ -121,7 +121,7 @@ problems:
   ME-EQP-1110: { state: passed, fingerprint: 9291db57f4f1, first: agreed, ids: [ 1110, 1111, 1112 ] }
   ME-EQP-1113: { state: passed, fingerprint: 6ad19e0e788f, first: agreed, ids: [ 1113 ] }
   ME-EQP-1114: { state: passed, fingerprint: 2e65b5d4e956, first: agreed, ids: [ 1114 ] }
-  ME-EQP-1115: { state: disputed, fingerprint: 94d05afce764, first: agreed, ids: [], caught: "The explanation calls low voltage safe in water, where a few volts can disable a swimmer" }
+  ME-EQP-1115: { state: passed, fingerprint: 3b338fd19908, first: agreed, ids: [ 1115 ], caught: "The explanation calls low voltage safe in water, where a few volts can disable a swimmer" }
   ME-EQP-1116: { state: passed, fingerprint: 6ea72d6f5ad4, first: agreed, ids: [ 1116 ] }
   ME-EQP-1117: { state: passed, fingerprint: 91b948ff321b, first: agreed, ids: [ 1117 ] }
   ME-EQP-1118: { state: passed, fingerprint: ff86f7b68a0e, first: agreed, ids: [ 1118 ] }
@@ -133,7 +133,7 @@ problems:
   ME-EQP-1204: { state: passed, fingerprint: 578ca7141e96, first: agreed, ids: [ 1204, 1205, 1206 ] }
   ME-EQP-1207: { state: passed, fingerprint: 2c9c263df524, first: agreed, ids: [ 1207, 1208, 1209 ] }
   ME-EQP-1210: { state: passed, fingerprint: 7df5c9527fcc, first: agreed, ids: [ 1210 ] }
-  ME-EQP-1211: { state: disputed, fingerprint: 5d203cde7e1f, first: agreed, ids: [], caught: "With no wait in the stem, the inverter capacitors make a second choice live" }
+  ME-EQP-1211: { state: passed, fingerprint: 923e826b34d1, first: agreed, ids: [ 1211 ], caught: "With no wait in the stem, the inverter capacitors make a second choice live" }
   ME-EQP-1212: { state: passed, fingerprint: ec95564bbbfa, first: agreed, ids: [ 1212 ] }
   ME-EQP-1213: { state: passed, fingerprint: 496334f63e57, first: agreed, ids: [ 1213 ] }
   ME-EQP-1214: { state: passed, fingerprint: e604bc8f4fc0, first: agreed, ids: [ 1214 ] }
@@ -156,10 +156,10 @@ problems:
   ME-EQP-1403: { state: passed, fingerprint: 5510a8e287f5, first: agreed, ids: [ 1403, 1404, 1405 ] }
   ME-EQP-1406: { state: passed, fingerprint: 67374443f5eb, first: agreed, ids: [ 1406 ] }
   ME-EQP-1407: { state: passed, fingerprint: a1acd514f0e5, first: agreed, ids: [ 1407 ] }
-  ME-EQP-1408: { state: disputed, fingerprint: ee102e597842, first: agreed, ids: [], caught: Three wrong choices that nobody would pick as a safety reason }
+  ME-EQP-1408: { state: passed, fingerprint: cc5c20da0094, first: agreed, ids: [ 1408 ], caught: Three wrong choices that nobody would pick as a safety reason }
   ME-EQP-1409: { state: passed, fingerprint: e088f31efe68, first: agreed, ids: [ 1409 ] }
   ME-EQP-1410: { state: passed, fingerprint: c13651f1ffb2, first: agreed, ids: [ 1410 ] }
-  ME-EQP-1501: { state: disputed, fingerprint: 79d3fb6f3313, first: agreed, ids: [], caught: The stem names the Code but there is no source }
+  ME-EQP-1501: { state: passed, fingerprint: e2787a21d406, first: agreed, ids: [ 1501 ], caught: The stem names the Code but there is no source }
   ME-EQP-1502: { state: passed, fingerprint: 66ba1b03bcc1, first: agreed, ids: [ 1502 ] }
   ME-EQP-1503: { state: passed, fingerprint: 46bb9e398642, first: agreed, ids: [ 1503 ] }
   ME-EQP-1504: { state: passed, fingerprint: 31b4abd40db0, first: agreed, ids: [ 1504, 1505, 1506 ] }
