@@ -102,7 +102,7 @@ problems:
   ME-EQP-0920: { state: passed, fingerprint: b65e5aeb8cfe, first: agreed, ids: [ 920, 921, 922 ] }
   ME-EQP-1001: { state: disputed, fingerprint: 2820aa8aa11b, first: agreed, ids: [], caught: "The source is NEC Article 500, whose text was not available, so the key rests on memory" }
   ME-EQP-1002: { state: disputed, fingerprint: 77359766d55e, first: agreed, ids: [], caught: "The source is NEC Article 500, whose text was not available, so the key rests on memory" }
-  ME-EQP-1003: { state: disputed, fingerprint: d5857e331be8, first: agreed, ids: [], caught: "The explanation speaks of a flash fire, but the NEC describes these fibers as a layer fire hazard and not a flash-fire hazard" }
+  ME-EQP-1003: { state: passed, fingerprint: fb239f12be78, first: agreed, ids: [ 1003 ], caught: "The explanation speaks of a flash fire, but the NEC describes these fibers as a layer fire hazard and not a flash-fire hazard" }
   ME-EQP-1004: { state: disputed, fingerprint: 1807138c68b2, first: agreed, ids: [], caught: "The source is NEC Article 505, whose text was not available, so the key rests on memory" }
   ME-EQP-1005: { state: passed, fingerprint: f5a3d22c15a7, first: agreed, ids: [ 1005 ] }
   ME-EQP-1006: { state: passed, fingerprint: af42f0ede74c, first: agreed, ids: [ 1006 ] }
