@@ -26,7 +26,7 @@ problems:
       with a slope of {m}. What is y at x = {r}?
     cases:
       104: { a: 6, p: 2, q: 9, m: 7, r: 4 }
-      105: { a: 12, p: 2, q: 7, m: 15, r: 3 }
+      105: { a: 12, p: 2, q: 11, m: 15, r: 4 }
       106: { a: 6, p: 3, q: 4, m: 10, r: 5 }
     work:
       C1: m - a * p^2 / 2
@@ -132,8 +132,8 @@ problems:
       functions?
     answer: '∫ x² e^−x²^ dx'
     explain: |
-      An odd power of x supplies the x dx that the substitution u = x² needs.
-      With an even power, integration by parts leaves ∫ e^−x²^ dx, which has no elementary form and defines the error function.
+      When e^−x²^ is multiplied by a positive odd power of x, that power supplies the x dx that the substitution u = x² needs.
+      When it is multiplied by an even power, integration by parts leaves ∫ e^−x²^ dx, which has no elementary form and defines the error function.
     wrong:
       '∫ x e^−x²^ dx': 'The substitution u = x² gives −½e^−x²^ + C.'
       '∫ x³ e^−x²^ dx': 'The substitution u = x², then parts, gives −½(x² + 1)e^−x²^ + C.'

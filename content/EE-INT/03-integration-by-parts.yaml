@@ -132,15 +132,15 @@ problems:
       'I~n~ = x(ln x)^n^ − I~n−1~': 'Differentiating (ln x)^n^ brings down a factor n.'
       'I~n~ = x(ln x)^n^ + I~n−1~': 'That loses both the minus sign and the factor n from du.'
 
-  - id: 318
+  - id: 319
     stem: >-
-      To prepare ∫ cos √x dx for integration by parts, a student substitutes
-      w = √x. Which integral results?
-    answer: '∫ 2w cos w dw'
+      For x > 0, what is ∫ cos(√x) dx?
+    answer: '2√x sin(√x) + 2 cos(√x) + C'
     explain: |
-      A substitution must convert dx too: x = w², so dx = 2w dw.
-      The new integrand is a power times a cosine, which one integration by parts finishes.
+      A substitution can turn an integrand into a product that integration by parts handles.
+      With x = w² and dx = 2w dw, the integral is 2 ∫ w cos w dw.
+      Take u = w and v = sin w: 2(w sin w − ∫ sin w dw) = 2w sin w + 2 cos w + C, where w = √x.
     wrong:
-      '∫ cos w dw': 'That replaces dx by dw without converting it.'
-      '∫ w cos w dw': 'The derivative of w² is 2w, so a factor 2 is missing.'
-      '∫ cos w dw / (2w)': 'That multiplies by dw/dx, where dx/dw is needed.'
+      '2√x sin(√x) − 2 cos(√x) + C': 'The integral of a sine is minus a cosine, so subtracting it gives a plus sign.'
+      '√x sin(√x) + cos(√x) + C': 'With x = w², that writes dx as w dw instead of 2w dw.'
+      '√x sin(√x) − cos(√x) + C': 'That loses both the factor 2 in dx and the minus sign in the integral of the sine.'

@@ -23,7 +23,7 @@ problems:
   - stem: >-
       Evaluate ∫ cos³ x dx from x = 0 to x = π/{n}.
     cases:
-      404: { n: 3 }
+      404: { n: 6 }
       405: { n: 5 }
       406: { n: 4 }
     work:

@@ -117,8 +117,8 @@ problems:
 
   - id: 1017
     stem: >-
-      The length of an arc is ∫ √(1 + 9x⁴) dx from x = 0 to x = 2. On which
-      curve could the arc lie?
+      Between any two values of x, the length of a certain curve is
+      ∫ √(1 + 9x⁴) dx, taken between those values. Which could be the curve?
     answer: 'y = x³ + 5'
     explain: |
       The term added to 1 under the root is the square of the slope.

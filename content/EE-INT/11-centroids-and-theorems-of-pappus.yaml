@@ -19,7 +19,7 @@ problems:
     wrong:
       2 * M / A: 'That puts the area of each strip at its top instead of at its middle.'
       a * b^2 / 3: 'That takes a third of the greatest height, the rule for a triangle.'
-      a * (0.75 * b)^2: 'That is the height of the curve above the centroid, found by putting its x into the equation.'
+      a * (0.75 * b)^2: 'That puts the x of the centroid into the equation of the curve, but the centroid lies below the curve.'
 
   - stem: >-
       A uniform solid hemisphere has a radius of {R}. How far is its centroid

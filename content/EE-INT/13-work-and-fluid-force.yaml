@@ -54,7 +54,7 @@ problems:
     cases:
       1307: { P: 900 N, L: 50 m, w: 12 N/m, d: 30 m }
       1308: { P: 1500 N, L: 80 m, w: 15 N/m, d: 35 m }
-      1309: { P: 650 N, L: 60 m, w: 8 N/m, d: 40 m }
+      1309: { P: 650 N, L: 70 m, w: 8 N/m, d: 40 m }
     work:
       F0: P + w * L | N
       W: F0 * d - w * d^2 / 2 | J | 6sf
@@ -100,7 +100,7 @@ problems:
     cases:
       1313: { b: 4 m, h: 3 m }
       1314: { b: 3 m, h: 1.8 m }
-      1315: { b: 6 m, h: 2.5 m }
+      1315: { b: 5 m, h: 3.6 m }
     work:
       J: 4 * b * h^2 / 15 | m³ | 6sf
       answer: w * J | kN

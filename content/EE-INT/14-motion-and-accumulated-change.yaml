@@ -111,6 +111,7 @@ problems:
     explain: |
       The integral of velocity is the displacement, up minus down. The integral of speed is the distance, up plus down.
       Adding the two gives twice the upward travel: −12 m + 48 m = 36 m.
+      Upward travel = 36 m / 2 = 18 m
     wrong:
       '30 m': 'That is the downward travel, which is the larger since the displacement is negative.'
       '36 m': 'That is the sum of the two integrals, which counts the upward travel twice.'

@@ -117,16 +117,16 @@ problems:
 
   - id: 1517
     stem: >-
-      A double integral is transformed by x = 3u + v and y = u + 2v. What
+      A double integral is transformed by x = 5u + 2v and y = u + 3v. What
       replaces the area element dx dy?
-    answer: '5 du dv'
+    answer: '13 du dv'
     explain: |
       A change of variables scales area by the absolute value of the Jacobian determinant.
-      J = (∂x/∂u)(∂y/∂v) − (∂x/∂v)(∂y/∂u) = 3 × 2 − 1 × 1
+      J = (∂x/∂u)(∂y/∂v) − (∂x/∂v)(∂y/∂u) = 5 × 3 − 2 × 1 = 13
     wrong:
-      '6 du dv': 'That keeps the main diagonal of the determinant and ignores the cross terms.'
-      '7 du dv': 'That adds the two diagonal products instead of subtracting them.'
-      'du dv / 5': 'That uses the Jacobian of u and v with respect to x and y, the reverse change.'
+      '15 du dv': 'That keeps the main diagonal of the determinant and ignores the cross terms.'
+      '17 du dv': 'That adds the two diagonal products instead of subtracting them.'
+      'du dv / 13': 'That uses the Jacobian of u and v with respect to x and y, the reverse change.'
 
   - id: 1518
     stem: >-
