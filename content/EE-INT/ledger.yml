@@ -3,13 +3,13 @@
 retired: []
 problems:
   EE-INT-0101: { state: passed, fingerprint: b42b9fc6b382, first: agreed, ids: [ 101, 102, 103 ] }
-  EE-INT-0104: { state: disputed, fingerprint: 07daeef3f0a5, first: agreed, ids: [], caught: "In case 105, putting x = 3 into y″ with no integration gives the key, 36." }
+  EE-INT-0104: { state: passed, fingerprint: 5584608e962f, first: agreed, ids: [ 104, 105, 106 ], caught: "In case 105, putting x = 3 into y″ with no integration gives the key, 36." }
   EE-INT-0107: { state: passed, fingerprint: dad2eb0e204c, first: agreed, ids: [ 107, 108, 109 ] }
   EE-INT-0110: { state: passed, fingerprint: "766020354841", first: agreed, ids: [ 110, 111, 112 ] }
   EE-INT-0113: { state: passed, fingerprint: 964232737b0c, first: agreed, ids: [ 113, 114, 115 ] }
   EE-INT-0116: { state: passed, fingerprint: 1a00c2a48f4b, first: agreed, ids: [ 116 ] }
   EE-INT-0117: { state: passed, fingerprint: e7330596636b, first: agreed, ids: [ 117 ] }
-  EE-INT-0118: { state: disputed, fingerprint: e1f20d4ed773, first: agreed, ids: [], caught: "The explanation states its odd and even rule for any power of x, though one choice with an even power is elementary." }
+  EE-INT-0118: { state: passed, fingerprint: 2cfb7f3b94a8, first: agreed, ids: [ 118 ], caught: "The explanation states its odd and even rule for any power of x, though one choice with an even power is elementary." }
   EE-INT-0119: { state: passed, fingerprint: b36b55a7239c, first: agreed, ids: [ 119 ] }
   EE-INT-0201: { state: passed, fingerprint: c05bc7cda35e, first: agreed, ids: [ 201, 202, 203 ] }
   EE-INT-0204: { state: passed, fingerprint: 11a9644d3227, first: agreed, ids: [ 204, 205, 206 ] }
@@ -29,8 +29,9 @@ problems:
   EE-INT-0316: { state: passed, fingerprint: 4058270c0064, first: agreed, ids: [ 316 ] }
   EE-INT-0317: { state: passed, fingerprint: 799c4d75e1c9, first: agreed, ids: [ 317 ] }
   EE-INT-0318: { state: disputed, fingerprint: 561011a4050c, first: agreed, ids: [], caught: "Padding: it needs only dx = 2w dw, the first step of 513, and no integration by parts." }
+  EE-INT-0319: { state: passed, fingerprint: 87134e27418a, first: agreed, ids: [ 319 ] }
   EE-INT-0401: { state: passed, fingerprint: a73d60e8bf4f, first: agreed, ids: [ 401, 402, 403 ] }
-  EE-INT-0404: { state: disputed, fingerprint: 46f3475391db, first: agreed, ids: [], caught: "At π/3, wrongly integrating cos³ x as sin³ x gives the key." }
+  EE-INT-0404: { state: passed, fingerprint: 0149e7c79fa7, first: agreed, ids: [ 404, 405, 406 ], caught: "At π/3, wrongly integrating cos³ x as sin³ x gives the key." }
   EE-INT-0407: { state: passed, fingerprint: 60486b765734, first: agreed, ids: [ 407, 408, 409 ] }
   EE-INT-0410: { state: passed, fingerprint: 9e8c2a70dd38, first: agreed, ids: [ 410, 411, 412 ] }
   EE-INT-0413: { state: passed, fingerprint: 2071a7740eed, first: agreed, ids: [ 413, 414, 415 ] }
@@ -88,9 +89,9 @@ problems:
   EE-INT-1010: { state: passed, fingerprint: 6175385b1845, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-INT-1013: { state: passed, fingerprint: 9ee6ee8ae3e5, first: agreed, ids: [ 1013, 1014, 1015 ] }
   EE-INT-1016: { state: passed, fingerprint: ea2fb104e009, first: agreed, ids: [ 1016 ] }
-  EE-INT-1017: { state: disputed, fingerprint: 69e740badf3a, first: agreed, ids: [], caught: "The stem does not fix the ends of the arc, and every curve holds some arc of that length." }
+  EE-INT-1017: { state: passed, fingerprint: 4e02b5755608, first: agreed, ids: [ 1017 ], caught: "The stem does not fix the ends of the arc, and every curve holds some arc of that length." }
   EE-INT-1018: { state: passed, fingerprint: 0cca1f73d44b, first: agreed, ids: [ 1018 ] }
-  EE-INT-1101: { state: disputed, fingerprint: 7cf090e9c906, first: agreed, ids: [], caught: "A note reads as the distance from the centroid up to the curve, which is not its number." }
+  EE-INT-1101: { state: passed, fingerprint: d0351eb79d71, first: agreed, ids: [ 1101, 1102, 1103 ], caught: "A note reads as the distance from the centroid up to the curve, which is not its number." }
   EE-INT-1104: { state: passed, fingerprint: 0a037af2a4e9, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-INT-1107: { state: passed, fingerprint: bb060b79a0e2, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-INT-1110: { state: passed, fingerprint: d6e991d3529f, first: agreed, ids: [ 1110, 1111, 1112 ] }
@@ -108,9 +109,9 @@ problems:
   EE-INT-1217: { state: passed, fingerprint: 0b95d7263efb, first: agreed, ids: [ 1217 ] }
   EE-INT-1301: { state: passed, fingerprint: ead36c69e086, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-INT-1304: { state: passed, fingerprint: 66c49363fa10, first: agreed, ids: [ 1304, 1305, 1306 ] }
-  EE-INT-1307: { state: disputed, fingerprint: 4637993b8ba5, first: agreed, ids: [], caught: "In case 1309, lifting only the wound cable through the full 40 m gives the key." }
+  EE-INT-1307: { state: passed, fingerprint: 2a222646b850, first: agreed, ids: [ 1307, 1308, 1309 ], caught: "In case 1309, lifting only the wound cable through the full 40 m gives the key." }
   EE-INT-1310: { state: passed, fingerprint: 8b9865310b26, first: agreed, ids: [ 1310, 1311, 1312 ] }
-  EE-INT-1313: { state: disputed, fingerprint: 7fc25c724a86, first: agreed, ids: [], caught: "In case 1315 the centroid is 1 m deep, so unit weight times area gives the key, which also echoes 9.81." }
+  EE-INT-1313: { state: passed, fingerprint: b6cbbb25674c, first: agreed, ids: [ 1313, 1314, 1315 ], caught: "In case 1315 the centroid is 1 m deep, so unit weight times area gives the key, which also echoes 9.81." }
   EE-INT-1316: { state: passed, fingerprint: af378af0ff73, first: agreed, ids: [ 1316, 1317, 1318 ] }
   EE-INT-1319: { state: passed, fingerprint: 3dcd0903e42a, first: agreed, ids: [ 1319 ] }
   EE-INT-1320: { state: passed, fingerprint: bc936de43e9e, first: agreed, ids: [ 1320 ] }
@@ -119,13 +120,13 @@ problems:
   EE-INT-1407: { state: passed, fingerprint: 0dc926901c0c, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-INT-1410: { state: passed, fingerprint: 86533483f13b, first: agreed, ids: [ 1410, 1411, 1412 ] }
   EE-INT-1413: { state: passed, fingerprint: 2182177a1144, first: agreed, ids: [ 1413 ] }
-  EE-INT-1414: { state: disputed, fingerprint: 32745ef5df43, first: agreed, ids: [], caught: "The working ends at 36 m, a wrong choice, and never reaches the key." }
+  EE-INT-1414: { state: passed, fingerprint: 480bde8a8f2e, first: agreed, ids: [ 1414 ], caught: "The working ends at 36 m, a wrong choice, and never reaches the key." }
   EE-INT-1501: { state: passed, fingerprint: a33f330f6362, first: agreed, ids: [ 1501, 1502, 1503 ] }
   EE-INT-1504: { state: passed, fingerprint: c7acdfcf81c6, first: agreed, ids: [ 1504, 1505, 1506 ] }
   EE-INT-1507: { state: passed, fingerprint: dd5a0987356c, first: agreed, ids: [ 1507, 1508, 1509 ] }
   EE-INT-1510: { state: passed, fingerprint: a8c069e5e269, first: agreed, ids: [ 1510, 1511, 1512 ] }
   EE-INT-1513: { state: passed, fingerprint: bd612ed18c3c, first: agreed, ids: [ 1513, 1514, 1515 ] }
   EE-INT-1516: { state: passed, fingerprint: 627be6adb02f, first: agreed, ids: [ 1516 ] }
-  EE-INT-1517: { state: disputed, fingerprint: 2050b9144783, first: agreed, ids: [], caught: "Adding the main diagonal, 3 + 2, gives the key, and the working shows no result." }
+  EE-INT-1517: { state: passed, fingerprint: 1b47308cb003, first: agreed, ids: [ 1517 ], caught: "Adding the main diagonal, 3 + 2, gives the key, and the working shows no result." }
   EE-INT-1518: { state: passed, fingerprint: 3ec3eee5e50e, first: agreed, ids: [ 1518 ] }
   EE-INT-1519: { state: passed, fingerprint: a3baf8fac459, first: agreed, ids: [ 1519 ] }
