@@ -8,8 +8,8 @@ problems:
     const: { g: 9.81 m/s² }
     cases:
       201: { m: 24 kg, al: 50°, be: 24° }
-      202: { m: 35 kg, al: 58°, be: 20° }
-      203: { m: 16 kg, al: 52°, be: 33° }
+      202: { m: 35 kg, al: 48°, be: 15° }
+      203: { m: 16 kg, al: 42°, be: 22° }
     work:
       W: m * g | N | 6sf
       answer: W * cos(be) / sin(al + be) | N
@@ -94,9 +94,9 @@ problems:
 
   - stem: >-
       A forklift weighs {W}. Its center of gravity is {a} behind the front
-      axle, and its axles are {L} apart. It holds a {P} load centered {b} ahead
-      of the front axle. On a level floor, what total force do the rear wheels
-      carry?
+      axle, and its axles are {L} apart. It holds a load of {P} centered {b}
+      ahead of the front axle. On a level floor, what total force do the rear
+      wheels carry?
     cases:
       213: { W: 36 kN, a: 0.95 m, L: 1.7 m, P: 16 kN, b: 0.85 m }
       214: { W: 26 kN, a: 0.8 m, L: 1.4 m, P: 11 kN, b: 0.9 m }

@@ -138,30 +138,32 @@ problems:
   - id: 419
     stem: >-
       A 500 N crate rests on a level floor, where the coefficients of friction
-      are 0.50 static and 0.36 kinetic. A worker pushes it horizontally with
-      210 N. What friction force acts on the crate?
+      are 0.50 static and 0.36 kinetic. Two workers push it horizontally in the
+      same direction, with 90 N and 120 N. What friction force acts on the
+      crate?
     answer: '210 N'
     explain: |
-      Static friction is only as large as equilibrium needs, up to the limit μ~s~N.
-      The limit is 0.50 × 500 N = 250 N. The push is smaller, so the crate stays still and friction equals the push.
+      Static friction is only as large as equilibrium needs, up to the limit μ~s~N = 0.50 × 500 N = 250 N.
+      The total push is 90 N + 120 N = 210 N. That is below the limit, so the crate stays still and friction equals the push.
     wrong:
       '250 N': 'That is the limit of static friction, reached only when the crate is about to slip.'
       '180 N': 'That is the kinetic friction, but the crate never starts to slide.'
-      '40 N': 'That is how much more push would start the crate moving.'
+      '40 N': 'That is how much more push would bring the crate to the point of slipping.'
 
   - id: 420
     stem: >-
-      A block starts to slide when the dry plank under it is tilted to 24°. A
-      second block of the same material has twice the weight and the same
-      contact area. At about what tilt does it start to slide?
-    answer: '24°'
+      A block starts to slide when the dry plank under it is tilted to 24° from
+      the horizontal. A second block of the same material has twice the weight
+      and the same contact area. What is its coefficient of static friction on
+      that plank?
+    answer: '0.445'
     explain: |
-      Sliding starts when W sin θ = μW cos θ, that is, when tan θ = μ.
-      The weight cancels, so the angle of repose depends only on the two surfaces.
+      Sliding starts when W sin θ = μW cos θ, so μ = tan θ = tan 24° = 0.445.
+      The coefficient belongs to the two surfaces, not to the weight, so both blocks slide at the same tilt.
     wrong:
-      '42°': 'That doubles the friction limit but forgets that the pull down the slope doubles too.'
-      '13°': 'That doubles the pull down the slope but forgets that the friction limit doubles too.'
-      '48°': 'That makes the angle proportional to the weight, which cancels from the condition for slipping.'
+      '0.890': 'That doubles the coefficient, but it is the friction limit μN that doubles with the weight.'
+      '0.223': 'That doubles the normal force in μ = f / N but forgets that the friction limit doubles too.'
+      '0.407': 'That is sin 24°, which takes the whole weight as the normal force.'
 
   - id: 421
     stem: >-

@@ -102,9 +102,9 @@ problems:
 
   - id: 614
     stem: >-
-      Two balls are launched at the same speed over level ground, one at 35° and
-      the other at 55° above the horizontal. With no air resistance, how does
-      the 55° shot compare with the other?
+      Two balls are launched at the same speed, one at 35° and the other at 55°
+      above the horizontal. Each lands at its launch height. With no air
+      resistance, how does the 55° shot compare with the other?
     answer: 'Same range and a longer flight time'
     explain: |
       Range depends on sin 2θ, and sin 70° equals sin 110°, so complementary angles give equal ranges.

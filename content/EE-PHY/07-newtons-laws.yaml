@@ -111,16 +111,16 @@ problems:
 
   - id: 716
     stem: >-
-      A motor rests on a concrete pad. By Newton's third law, which force is
-      the reaction to the Earth's gravitational pull on the motor?
+      A motor hangs at rest from a chain hoist. By Newton's third law, which
+      force is the reaction to the force of gravity on the motor?
     answer: 'The pull of the motor on the Earth'
     explain: |
-      An action and its reaction are the same kind of force, exchanged by the same two bodies.
+      An action and its reaction are the same kind of force, exchanged by the same two bodies: here, the Earth and the motor.
       They act on different bodies, so two forces that balance on one body are not such a pair.
     wrong:
-      'The push of the pad on the motor': 'It balances the weight, but it acts on the same body and is a contact force.'
-      'The push of the motor on the pad': 'That is the reaction to the push of the pad on the motor.'
-      'The push of the soil on the pad': 'That is the reaction to the push of the pad on the soil.'
+      'The pull of the chain on the motor': 'It balances the weight, but it acts on the same body and is a contact force.'
+      'The pull of the motor on the chain': 'That is the reaction to the pull of the chain on the motor.'
+      'The pull of the Earth on the chain': 'That is the weight of the chain, whose reaction is the pull of the chain on the Earth.'
 
   - id: 717
     stem: >-

@@ -134,7 +134,7 @@ problems:
     wrong:
       'Straight outward along the radius': 'No outward force acts on it, and it has no radial velocity.'
       'Midway between radius and tangent': 'That would need an outward velocity equal to the rim speed, and the chip has none.'
-      'Onward along the curve of the rim': 'That path needs the inward force, which ended when the chip broke free.'
+      'Straight inward, toward the wheel center': 'That was the direction of its acceleration on the wheel, not of its velocity.'
 
   - id: 818
     stem: >-

@@ -140,17 +140,17 @@ problems:
 
   - id: 920
     stem: >-
-      Three stones leave one rooftop at the same speed: one angled upward, one
-      horizontally and one angled downward. With no air resistance, how do their
-      speeds compare as they reach the level ground?
-    answer: 'All three arrive at the same speed'
+      Three stones leave one rooftop at 15 m/s: one at 30° above the horizontal,
+      one level and one at 30° below the horizontal. With no air resistance, how
+      do their speeds compare as they reach the level ground?
+    answer: 'All three throws are equally fast'
     explain: |
       Energy conservation gives v² = v~0~² + 2gh, which does not contain the launch angle.
       The angle changes the time of flight and the landing point, not the landing speed.
     wrong:
       'The upward throw is the fastest': 'It comes back to roof level with just the speed that it started with.'
       'The downward throw is the fastest': 'It lands first, but it gains the same kinetic energy for each kilogram.'
-      'The level throw is the fastest': 'It has the most horizontal speed on landing, but the least vertical speed.'
+      'Both angled throws beat the level one': 'They land with more vertical speed than the level throw, but with less horizontal speed.'
 
   - id: 921
     stem: >-

@@ -2,8 +2,8 @@ skill: Oscillations
 problems:
   - stem: >-
       A {m} generator set rests on {n} identical springs that share its weight
-      equally. Each has a stiffness of {k}. What is its natural frequency of
-      vertical vibration?
+      equally. Each spring has a stiffness of {k}. What is the natural frequency
+      of vertical vibration of the mounted set?
     cases:
       1201: { m: 480 kg, n: 4, k: 90000 N/m }
       1202: { m: 1500 kg, n: 6, k: 120000 N/m }
@@ -117,7 +117,7 @@ problems:
       A fan on spring mounts shakes hard at one low speed, both while speeding
       up and while coasting down, but runs smoothly at full speed. What is
       special about that low speed?
-    answer: 'It matches a natural frequency of the mounted fan'
+    answer: 'It is where the rotor turns at a natural frequency'
     explain: |
       Any unbalance shakes the fan once per revolution. When that rate equals a natural frequency, resonance builds a large amplitude.
       Well above resonance the mass cannot follow the force, so the motion is small again.

@@ -21,7 +21,7 @@ problems:
     wrong:
       dT: 'That is the temperature rise, not the final temperature.'
       T0 + dT / 3: 'That uses the coefficient of volume expansion, 3α, for a length.'
-      T0 + dT / 2: 'That is for two such tubes growing toward each other, but the stop does not move.'
+      T0 + dT / 2: 'That uses the coefficient of area expansion, 2α, for a length.'
 
   - stem: >-
       A steel tank is filled to the brim with {V} of oil at {T1}. The oil's
