@@ -10,11 +10,11 @@ problems:
   EE-PHY-0114: { state: passed, fingerprint: 6aa69b15dae7, first: agreed, ids: [ 114 ] }
   EE-PHY-0115: { state: passed, fingerprint: 03bd439703a4, first: agreed, ids: [ 115 ] }
   EE-PHY-0116: { state: passed, fingerprint: 360b35d9576a, first: agreed, ids: [ 116 ] }
-  EE-PHY-0201: { state: disputed, fingerprint: a9be451cc7e8, first: agreed, ids: [], caught: In two cases sin(α + β) is so near 1 that skipping the division still leads to the key }
+  EE-PHY-0201: { state: passed, fingerprint: cd06e2b5fa16, first: agreed, ids: [ 201, 202, 203 ], caught: In two cases sin(α + β) is so near 1 that skipping the division still leads to the key }
   EE-PHY-0204: { state: passed, fingerprint: 8fb6aae4fff3, first: agreed, ids: [ 204, 205, 206 ] }
   EE-PHY-0207: { state: passed, fingerprint: 0922650e7ae3, first: agreed, ids: [ 207, 208, 209 ] }
   EE-PHY-0210: { state: passed, fingerprint: d2d33f5b946c, first: agreed, ids: [ 210, 211, 212 ] }
-  EE-PHY-0213: { state: disputed, fingerprint: 6b0a11144004, first: agreed, ids: [], caught: One case reads "a 11 kN load" }
+  EE-PHY-0213: { state: passed, fingerprint: 1afda0c7e0fa, first: agreed, ids: [ 213, 214, 215 ], caught: One case reads "a 11 kN load" }
   EE-PHY-0216: { state: passed, fingerprint: 751ed43587ac, first: agreed, ids: [ 216, 217, 218 ] }
   EE-PHY-0219: { state: passed, fingerprint: e0d439e9b51c, first: agreed, ids: [ 219 ] }
   EE-PHY-0220: { state: passed, fingerprint: d8a0dcbfb30e, first: agreed, ids: [ 220 ] }
@@ -34,8 +34,8 @@ problems:
   EE-PHY-0410: { state: passed, fingerprint: 0edaca9b3cc8, first: agreed, ids: [ 410, 411, 412 ] }
   EE-PHY-0413: { state: passed, fingerprint: 22815672cf19, first: agreed, ids: [ 413, 414, 415 ] }
   EE-PHY-0416: { state: passed, fingerprint: 5350507d0038, first: agreed, ids: [ 416, 417, 418 ] }
-  EE-PHY-0419: { state: disputed, fingerprint: 7ad3f1b7a93b, first: agreed, ids: [], caught: The key is the only choice that repeats a number from the stem }
-  EE-PHY-0420: { state: disputed, fingerprint: cce146545f0d, first: agreed, ids: [], caught: The key is the only choice that repeats a number from the stem }
+  EE-PHY-0419: { state: passed, fingerprint: 46b300f3906a, first: agreed, ids: [ 419 ], caught: The key is the only choice that repeats a number from the stem }
+  EE-PHY-0420: { state: passed, fingerprint: 16d7ada702e0, first: agreed, ids: [ 420 ], caught: The key is the only choice that repeats a number from the stem }
   EE-PHY-0421: { state: passed, fingerprint: 7be4d65e3a3d, first: agreed, ids: [ 421 ] }
   EE-PHY-0501: { state: passed, fingerprint: 06d891cd2391, first: agreed, ids: [ 501, 502, 503 ] }
   EE-PHY-0504: { state: passed, fingerprint: dd3fa6ad85b3, first: agreed, ids: [ 504, 505, 506 ] }
@@ -50,14 +50,14 @@ problems:
   EE-PHY-0607: { state: passed, fingerprint: 7e4447be7492, first: agreed, ids: [ 607, 608, 609 ] }
   EE-PHY-0610: { state: passed, fingerprint: b649c97b1da0, first: agreed, ids: [ 610, 611, 612 ] }
   EE-PHY-0613: { state: passed, fingerprint: c9e4cf4421a2, first: agreed, ids: [ 613 ] }
-  EE-PHY-0614: { state: disputed, fingerprint: a3ee88840314, first: agreed, ids: [], caught: "The launch height is not stated, and from above the ground the steeper shot has less range" }
+  EE-PHY-0614: { state: passed, fingerprint: b6cb6d623fd3, first: agreed, ids: [ 614 ], caught: "The launch height is not stated, and from above the ground the steeper shot has less range" }
   EE-PHY-0615: { state: passed, fingerprint: 466e921d61c0, first: agreed, ids: [ 615 ] }
   EE-PHY-0701: { state: passed, fingerprint: 97ceb698571a, first: agreed, ids: [ 701, 702, 703 ] }
   EE-PHY-0704: { state: passed, fingerprint: c3a30f31ba33, first: agreed, ids: [ 704, 705, 706 ] }
   EE-PHY-0707: { state: passed, fingerprint: 89a6c2de9469, first: agreed, ids: [ 707, 708, 709 ] }
   EE-PHY-0710: { state: passed, fingerprint: 5d60345b0635, first: agreed, ids: [ 710, 711, 712 ] }
   EE-PHY-0713: { state: passed, fingerprint: 99a1975b1488, first: agreed, ids: [ 713, 714, 715 ] }
-  EE-PHY-0716: { state: disputed, fingerprint: e1627d94df5f, first: agreed, ids: [], caught: "The key is the only pull and the only choice that names the Earth, both echoing the stem" }
+  EE-PHY-0716: { state: passed, fingerprint: edb4a28c3457, first: agreed, ids: [ 716 ], caught: "The key is the only pull and the only choice that names the Earth, both echoing the stem" }
   EE-PHY-0717: { state: passed, fingerprint: c287e5a04cf1, first: agreed, ids: [ 717 ] }
   EE-PHY-0718: { state: passed, fingerprint: 82d1e8dad45c, first: agreed, ids: [ 718 ] }
   EE-PHY-0719: { state: passed, fingerprint: 19c68ea439ec, first: agreed, ids: [ 719 ] }
@@ -67,7 +67,7 @@ problems:
   EE-PHY-0810: { state: passed, fingerprint: a9ba23e82b7e, first: agreed, ids: [ 810, 811, 812 ] }
   EE-PHY-0813: { state: passed, fingerprint: 37c3a113ebc0, first: agreed, ids: [ 813, 814, 815 ] }
   EE-PHY-0816: { state: passed, fingerprint: ed91e60b5d73, first: agreed, ids: [ 816 ] }
-  EE-PHY-0817: { state: disputed, fingerprint: fea996be625e, first: agreed, ids: [], caught: "At the instant of release, along the curve of the rim is the same direction as the tangent" }
+  EE-PHY-0817: { state: passed, fingerprint: 0535df793920, first: agreed, ids: [ 817 ], caught: "At the instant of release, along the curve of the rim is the same direction as the tangent" }
   EE-PHY-0818: { state: passed, fingerprint: 59e66df0960a, first: agreed, ids: [ 818 ] }
   EE-PHY-0819: { state: passed, fingerprint: e7e773f6c069, first: agreed, ids: [ 819 ] }
   EE-PHY-0901: { state: passed, fingerprint: b5a7ed8ee502, first: agreed, ids: [ 901, 902, 903 ] }
@@ -77,7 +77,7 @@ problems:
   EE-PHY-0913: { state: passed, fingerprint: 2006ed16db09, first: agreed, ids: [ 913, 914, 915 ] }
   EE-PHY-0916: { state: passed, fingerprint: 866b04ab01c7, first: agreed, ids: [ 916, 917, 918 ] }
   EE-PHY-0919: { state: passed, fingerprint: fe4ed7cbabce, first: agreed, ids: [ 919 ] }
-  EE-PHY-0920: { state: disputed, fingerprint: f93f272c4093, first: agreed, ids: [], caught: The key is the only choice of its form and the only one that echoes "same speed" }
+  EE-PHY-0920: { state: passed, fingerprint: 6590f2a2f06b, first: agreed, ids: [ 920 ], caught: The key is the only choice of its form and the only one that echoes "same speed" }
   EE-PHY-0921: { state: passed, fingerprint: 46f623911ce4, first: agreed, ids: [ 921 ] }
   EE-PHY-0922: { state: passed, fingerprint: 515f1cfdf069, first: agreed, ids: [ 922 ] }
   EE-PHY-1001: { state: passed, fingerprint: 7b87c80d9ef1, first: agreed, ids: [ 1001, 1002, 1003 ] }
@@ -100,13 +100,13 @@ problems:
   EE-PHY-1120: { state: passed, fingerprint: 5140c4168e6a, first: agreed, ids: [ 1120 ] }
   EE-PHY-1121: { state: passed, fingerprint: 79edff13213c, first: agreed, ids: [ 1121 ] }
   EE-PHY-1122: { state: passed, fingerprint: be001c8f9ed5, first: agreed, ids: [ 1122 ] }
-  EE-PHY-1201: { state: disputed, fingerprint: 27137229dc00, first: agreed, ids: [], caught: '"Its natural frequency" reads as that of one spring' }
+  EE-PHY-1201: { state: passed, fingerprint: 5c38b728ecc3, first: agreed, ids: [ 1201, 1202, 1203 ], caught: '"Its natural frequency" reads as that of one spring' }
   EE-PHY-1204: { state: passed, fingerprint: 61edc7c26e93, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-PHY-1207: { state: passed, fingerprint: 3ec28d1fb8dd, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-PHY-1210: { state: passed, fingerprint: 1b7c27447f63, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-PHY-1213: { state: passed, fingerprint: 2a2a53ecaaa5, first: agreed, ids: [ 1213 ] }
   EE-PHY-1214: { state: passed, fingerprint: fad9d72e40f1, first: agreed, ids: [ 1214 ] }
-  EE-PHY-1215: { state: disputed, fingerprint: 19a72f0ece06, first: agreed, ids: [], caught: The key is the only choice of its form and the only one that names the fan }
+  EE-PHY-1215: { state: passed, fingerprint: a4d029d32cb4, first: agreed, ids: [ 1215 ], caught: The key is the only choice of its form and the only one that names the fan }
   EE-PHY-1301: { state: passed, fingerprint: b1cd51ebf6d2, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-PHY-1304: { state: passed, fingerprint: 297ee32310c8, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-PHY-1307: { state: passed, fingerprint: e4cede55b9a0, first: agreed, ids: [ 1307, 1308, 1309 ] }
@@ -118,7 +118,7 @@ problems:
   EE-PHY-1321: { state: passed, fingerprint: 76a88bdda6ab, first: agreed, ids: [ 1321 ] }
   EE-PHY-1322: { state: passed, fingerprint: 74e8247e459a, first: agreed, ids: [ 1322 ] }
   EE-PHY-1323: { state: passed, fingerprint: 1b5ac3206e98, first: agreed, ids: [ 1323 ] }
-  EE-PHY-1401: { state: disputed, fingerprint: 7c32f7563e57, first: agreed, ids: [], caught: The note about two tubes invents a mistake; the number comes from using the area coefficient }
+  EE-PHY-1401: { state: passed, fingerprint: 8d5efa334f9b, first: agreed, ids: [ 1401, 1402, 1403 ], caught: The note about two tubes invents a mistake; the number comes from using the area coefficient }
   EE-PHY-1404: { state: passed, fingerprint: 7803efad6b6a, first: agreed, ids: [ 1404, 1405, 1406 ] }
   EE-PHY-1407: { state: passed, fingerprint: 630a4ff31e7c, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-PHY-1410: { state: passed, fingerprint: fbf36eb3cb8d, first: agreed, ids: [ 1410, 1411, 1412 ] }
