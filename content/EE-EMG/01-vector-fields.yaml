@@ -129,8 +129,8 @@ problems:
     figure: sheared-field
     answer: 'Zero divergence and nonzero curl'
     explain: |
-      Divergence comes from change along the field, and here ∂F~x~/∂x = 0.
-      Curl comes from change across the field, and here ∂F~x~/∂y is not zero. A paddle wheel in such a flow would turn, although the lines are straight.
+      The field F has only an x component, so its divergence is ∂F~x~/∂x, which is zero here.
+      Its curl is −(∂F~x~/∂y)a~z~, which is not zero. A paddle wheel in such a flow would turn, although the lines are straight.
     wrong:
       'Zero divergence and zero curl': 'Straight field lines still have curl when the strength changes across them.'
       'Nonzero divergence and zero curl': 'That would describe a field along x whose strength grows with x.'

@@ -126,14 +126,14 @@ problems:
     stem: >-
       For which uniformly charged body does Gauss's law alone give the field at
       any point outside, with no need to sum the fields of its parts?
-    answer: 'An infinitely long round cylinder'
+    answer: 'A thick spherical shell'
     explain: |
       Gauss's law holds for any closed surface, but it yields the field only where symmetry makes D constant and normal on the parts that flux crosses.
-      That takes spherical, infinite cylindrical or infinite plane symmetry.
+      That takes spherical, infinite cylindrical or infinite plane symmetry. Outside the spherical shell, D = Q / (4πr²).
     wrong:
-      'A straight rod of finite length': 'The field tilts and weakens toward the ends, so it is not constant on any cylinder.'
-      'A thin disk of finite radius': 'The field fringes at the rim, so a pillbox does not give it.'
-      'A solid cube of finite size': 'The flux divides equally among six faces, but the field varies over each face.'
+      'A short circular cylinder': 'The field tilts and changes toward the ends; the method needs an infinitely long cylinder.'
+      'A thin circular disk': 'The field fringes at the rim, so a pillbox does not give it.'
+      'A thin cubical shell': 'The flux divides equally among six faces, but the field varies over each face.'
 
   - id: 318
     stem: >-

@@ -101,7 +101,7 @@ problems:
     const: { e0: 8.854 pF/m }
     cases:
       513: { sg: 3 pS/m, er: 2.1, f: 5% }
-      514: { sg: 0.8 pS/m, er: 1.9, f: 2% }
+      514: { sg: 8 pS/m, er: 1.9, f: 2% }
       515: { sg: 5 pS/m, er: 2.05, f: 3% }
     work:
       tau: er * e0 / sg | s | 6sf
@@ -141,7 +141,7 @@ problems:
     wrong:
       'A higher potential and a stronger field': 'Any difference in potential would drive a current through the metal until it vanished.'
       'The same potential and a weaker field': 'The pointed end has less area, but more charge on each unit of it.'
-      'A higher potential and a weaker field': 'A conductor at rest is an equipotential, and its field peaks where it is sharpest.'
+      'A higher potential and a weaker field': 'With its charge at rest the electrode is an equipotential, and its field peaks at the pointed end.'
 
   - id: 518
     stem: >-

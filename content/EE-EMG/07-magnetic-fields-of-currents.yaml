@@ -120,7 +120,7 @@ problems:
     wrong:
       'The copper shield is too permeable to let flux out': 'Copper is nonmagnetic, and a steady field passes through it freely.'
       'Eddy currents in the shield cancel the escaping flux': 'A steady current induces no eddy currents.'
-      'The shield holds its outer surface at zero potential': 'Grounding a shield affects the electric field, not the magnetic one.'
+      'The shield holds its outer surface at zero potential': 'A steady magnetic field depends on the currents, not on the potential of the shield.'
 
   - id: 717
     stem: >-

@@ -101,9 +101,10 @@ problems:
       Fg + k * H1 * l: 'That scales H in proportion to the flux, but the iron is not linear.'
 
   - stem: >-
-      A laminated core measures {a} by {b} overall and has a stacking factor of
-      {s}. The steel works at {B}. What is the flux density in a {g} gap in this
-      core? Allow for fringing by adding the gap length to each dimension.
+      A laminated core has a gross cross section of {a} by {b} and a stacking
+      factor of {s}. The steel works at {B}. What is the flux density in a {g}
+      gap in this core? Allow for fringing by adding the gap length to each
+      gross dimension.
     cases:
       1013: { a: 40 mm, b: 50 mm, s: 0.95, B: 1.3 T, g: 3 mm }
       1014: { a: 25 mm, b: 32 mm, s: 0.92, B: 1.2 T, g: 2 mm }

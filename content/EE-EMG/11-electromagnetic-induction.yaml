@@ -24,8 +24,9 @@ problems:
 
   - stem: >-
       The bar shown slides on frictionless rails ℓ = {l} apart, in a uniform
-      field of {B}. The bar has a resistance of {r}, R = {R}, and the rails have
-      none. What force keeps the bar moving at a steady v = {v}?
+      field of {B}. The resistor is R = {R}, the bar has a resistance of r =
+      {r}, and the rails have none. What force keeps the bar moving at a steady
+      v = {v}?
     figure: sliding-bar
     cases:
       1104: { l: 0.4 m, B: 0.8 T, r: 0.05 Ω, R: 0.18 Ω, v: 3 m/s }

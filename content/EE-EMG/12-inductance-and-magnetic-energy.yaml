@@ -91,8 +91,9 @@ problems:
       mu0 * h * log10((s + w) / s) / (2 * pi): 'That uses the common logarithm in place of the natural one.'
 
   - stem: >-
-      A current of {I1} in a {N}-turn coil sets up {F} through every turn. The
-      magnetic circuit is linear. How much energy does the coil store at {I2}?
+      A current of {I1} in a coil of {N} turns sets up {F} through every turn.
+      The magnetic circuit is linear. How much energy does the coil store at
+      {I2}?
     cases:
       1213: { I1: 3 A, N: 450, F: 1.4 mWb, I2: 8 A }
       1214: { I1: 5 A, N: 320, F: 2.2 mWb, I2: 12 A }

@@ -69,10 +69,10 @@ problems:
   - id: 1310
     stem: >-
       Without the displacement current term, Ampère's law reads ∇ × H = J. With
-      which principle does this form conflict while a capacitor is charging?
+      which principle can this form conflict when the fields vary with time?
     answer: 'The conservation of electric charge'
     explain: |
-      The divergence of a curl is zero, so ∇ × H = J would force ∇ · J = 0, and charge could never build up on a plate.
+      The divergence of a curl is zero, so ∇ × H = J would force ∇ · J = 0, and charge could never build up on a capacitor plate.
       Adding ∂D/∂t gives the continuity equation, ∇ · J = −∂ρ~v~/∂t.
     wrong:
       'The continuity of magnetic flux': 'That concerns the divergence of B, which an equation for the curl of H leaves free.'
