@@ -8,7 +8,7 @@ problems:
   EE-EMG-0110: { state: passed, fingerprint: 9d7e75b293d5, first: agreed, ids: [ 110, 111, 112 ] }
   EE-EMG-0113: { state: passed, fingerprint: 8324ee2939cb, first: agreed, ids: [ 113, 114, 115 ] }
   EE-EMG-0116: { state: passed, fingerprint: 94c90b3449eb, first: agreed, ids: [ 116 ] }
-  EE-EMG-0117: { state: disputed, fingerprint: af58122cda56, first: agreed, ids: [], caught: "The explanation states as general a rule for divergence and curl that holds only for straight, parallel field lines" }
+  EE-EMG-0117: { state: passed, fingerprint: 2f27b1164736, first: agreed, ids: [ 117 ], caught: "The explanation states as general a rule for divergence and curl that holds only for straight, parallel field lines" }
   EE-EMG-0118: { state: passed, fingerprint: a9b7d627cf73, first: agreed, ids: [ 118 ] }
   EE-EMG-0119: { state: passed, fingerprint: 198cd89dfa0c, first: agreed, ids: [ 119 ] }
   EE-EMG-0201: { state: passed, fingerprint: 8325d15f65f0, first: agreed, ids: [ 201, 202, 203 ] }
@@ -26,7 +26,7 @@ problems:
   EE-EMG-0310: { state: passed, fingerprint: 7a0aae7bbc2e, first: agreed, ids: [ 310, 311, 312 ] }
   EE-EMG-0313: { state: passed, fingerprint: 49b363e5f42e, first: agreed, ids: [ 313, 314, 315 ] }
   EE-EMG-0316: { state: passed, fingerprint: 7ec5ac00c3ff, first: agreed, ids: [ 316 ] }
-  EE-EMG-0317: { state: disputed, fingerprint: af2e48a8ab1b, first: agreed, ids: [], caught: The key is the only infinite body among three labeled finite }
+  EE-EMG-0317: { state: passed, fingerprint: 50e4d64cd73c, first: agreed, ids: [ 317 ], caught: The key is the only infinite body among three labeled finite }
   EE-EMG-0318: { state: passed, fingerprint: eb84a81ee698, first: agreed, ids: [ 318 ] }
   EE-EMG-0401: { state: passed, fingerprint: 7324f7675cfe, first: agreed, ids: [ 401, 402, 403 ] }
   EE-EMG-0404: { state: passed, fingerprint: 9537fdfbf17e, first: agreed, ids: [ 404, 405, 406 ] }
@@ -41,9 +41,9 @@ problems:
   EE-EMG-0504: { state: passed, fingerprint: 4f2c8dedd6fe, first: agreed, ids: [ 504, 505, 506 ] }
   EE-EMG-0507: { state: passed, fingerprint: 7a1d3dae3139, first: agreed, ids: [ 507, 508, 509 ] }
   EE-EMG-0510: { state: passed, fingerprint: "556e35839514", first: agreed, ids: [ 510, 511, 512 ] }
-  EE-EMG-0513: { state: disputed, fingerprint: 6a6d990aa130, first: agreed, ids: [], caught: "One case has a fuel below 1 pS/m, where charge no longer decays by the ohmic exponential law" }
+  EE-EMG-0513: { state: passed, fingerprint: 932d4a597adb, first: agreed, ids: [ 513, 514, 515 ], caught: "One case has a fuel below 1 pS/m, where charge no longer decays by the ohmic exponential law" }
   EE-EMG-0516: { state: passed, fingerprint: cf8ce873b58a, first: agreed, ids: [ 516 ] }
-  EE-EMG-0517: { state: disputed, fingerprint: d4d4c262a327, first: agreed, ids: [], caught: A note calls any conductor at rest an equipotential; it is the charge that must be at rest }
+  EE-EMG-0517: { state: passed, fingerprint: d14627060666, first: agreed, ids: [ 517 ], caught: A note calls any conductor at rest an equipotential; it is the charge that must be at rest }
   EE-EMG-0518: { state: passed, fingerprint: a814748b4e3d, first: agreed, ids: [ 518 ] }
   EE-EMG-0519: { state: passed, fingerprint: 150fa43c90e2, first: agreed, ids: [ 519 ] }
   EE-EMG-0520: { state: passed, fingerprint: eb2b4af7cfa0, first: agreed, ids: [ 520, 521, 522 ] }
@@ -62,7 +62,7 @@ problems:
   EE-EMG-0707: { state: passed, fingerprint: 0f560c2c6ecc, first: agreed, ids: [ 707, 708, 709 ] }
   EE-EMG-0710: { state: passed, fingerprint: 5405b5a53fb8, first: agreed, ids: [ 710, 711, 712 ] }
   EE-EMG-0713: { state: passed, fingerprint: 770ba1f1a5b6, first: agreed, ids: [ 713, 714, 715 ] }
-  EE-EMG-0716: { state: disputed, fingerprint: aace13627d40, first: agreed, ids: [], caught: "A note says that grounding a shield does not affect the magnetic field, which is untrue when both ends are grounded" }
+  EE-EMG-0716: { state: passed, fingerprint: ced39d5c62e0, first: agreed, ids: [ 716 ], caught: "A note says that grounding a shield does not affect the magnetic field, which is untrue when both ends are grounded" }
   EE-EMG-0717: { state: passed, fingerprint: ab37d6096a16, first: agreed, ids: [ 717 ] }
   EE-EMG-0718: { state: passed, fingerprint: 42a553845cc8, first: agreed, ids: [ 718 ] }
   EE-EMG-0801: { state: passed, fingerprint: 67439b54519f, first: agreed, ids: [ 801, 802, 803 ] }
@@ -87,13 +87,13 @@ problems:
   EE-EMG-1004: { state: passed, fingerprint: 9b4ef1ef8f91, first: agreed, ids: [ 1004, 1005, 1006 ] }
   EE-EMG-1007: { state: passed, fingerprint: 4768b64ade7f, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-EMG-1010: { state: passed, fingerprint: 7b61195ee38e, first: agreed, ids: [ 1010, 1011, 1012 ] }
-  EE-EMG-1013: { state: disputed, fingerprint: 0095fd49bcdc, first: agreed, ids: [], caught: The stem gives the overall size of the core without saying that it means the cross section }
+  EE-EMG-1013: { state: passed, fingerprint: d66832f9ba29, first: agreed, ids: [ 1013, 1014, 1015 ], caught: The stem gives the overall size of the core without saying that it means the cross section }
   EE-EMG-1016: { state: passed, fingerprint: 60064ba1cefc, first: agreed, ids: [ 1016, 1017, 1018 ] }
   EE-EMG-1019: { state: passed, fingerprint: 1a397fe824da, first: agreed, ids: [ 1019 ] }
   EE-EMG-1020: { state: passed, fingerprint: b15871ffd848, first: agreed, ids: [ 1020 ] }
   EE-EMG-1021: { state: passed, fingerprint: 45de8962ac5c, first: agreed, ids: [ 1021 ] }
   EE-EMG-1101: { state: passed, fingerprint: 325516fe03c3, first: agreed, ids: [ 1101, 1102, 1103 ] }
-  EE-EMG-1104: { state: disputed, fingerprint: 9e532c31d4b8, first: agreed, ids: [], caught: The stem reads as if the bar had two resistances }
+  EE-EMG-1104: { state: passed, fingerprint: a472ddba3dbd, first: agreed, ids: [ 1104, 1105, 1106 ], caught: The stem reads as if the bar had two resistances }
   EE-EMG-1107: { state: passed, fingerprint: 792ce0810a41, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-EMG-1110: { state: passed, fingerprint: 3b8c5086a67e, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-EMG-1113: { state: passed, fingerprint: c3f5f4efa68e, first: agreed, ids: [ 1113, 1114, 1115 ] }
@@ -105,7 +105,7 @@ problems:
   EE-EMG-1204: { state: passed, fingerprint: 926fcd738267, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-EMG-1207: { state: passed, fingerprint: 5996c44a521d, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-EMG-1210: { state: passed, fingerprint: 2822f105b5d0, first: agreed, ids: [ 1210, 1211, 1212 ] }
-  EE-EMG-1213: { state: disputed, fingerprint: 7f1e20eee768, first: agreed, ids: [], caught: One case reads "a 800-turn coil" }
+  EE-EMG-1213: { state: passed, fingerprint: d8552197d863, first: agreed, ids: [ 1213, 1214, 1215 ], caught: One case reads "a 800-turn coil" }
   EE-EMG-1216: { state: passed, fingerprint: 2272e0432a57, first: agreed, ids: [ 1216, 1217, 1218 ] }
   EE-EMG-1219: { state: passed, fingerprint: 8d90ee550d23, first: agreed, ids: [ 1219 ] }
   EE-EMG-1220: { state: passed, fingerprint: 5838d6d29bd0, first: agreed, ids: [ 1220 ] }
@@ -113,7 +113,7 @@ problems:
   EE-EMG-1301: { state: passed, fingerprint: cba147abdcc2, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-EMG-1304: { state: passed, fingerprint: 2723b8f11ab4, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-EMG-1307: { state: passed, fingerprint: 3323ab03ca51, first: agreed, ids: [ 1307, 1308, 1309 ] }
-  EE-EMG-1310: { state: disputed, fingerprint: 04e9ffc9104f, first: agreed, ids: [], caught: The key alone echoes the word charging in the stem }
+  EE-EMG-1310: { state: passed, fingerprint: 17f43492a5ec, first: agreed, ids: [ 1310 ], caught: The key alone echoes the word charging in the stem }
   EE-EMG-1311: { state: passed, fingerprint: 8eaa398ec5de, first: agreed, ids: [ 1311 ] }
   EE-EMG-1312: { state: passed, fingerprint: 05dc3013296a, first: agreed, ids: [ 1312 ] }
   EE-EMG-1313: { state: passed, fingerprint: 9f6afec2f414, first: agreed, ids: [ 1313 ] }
