@@ -198,8 +198,8 @@ problems:
     answer: 'N = 450'
     explain: |
       The rate kN(900 − N) is a downward parabola in N, with zeros at 0 and 900.
-      It peaks midway between them, whatever the start. This is the inflection point of the S-shaped curve.
+      It peaks midway between them. A spread that starts below that level passes through it, at the inflection point of the S-shaped curve.
     wrong:
       'N = 20': 'The start is fastest for dN/dt = k(900 − N); here few meters can yet pass the update on.'
       'N = 569': 'The 63.2% mark belongs to the time constant of a linear equation.'
-      'N = 460': 'That is midway between the start and the limit, but the start does not move the peak.'
+      'N = 460': 'That is midway between the start and the limit, but the peak lies midway between the zeros of the rate.'

@@ -153,7 +153,7 @@ problems:
       answer: J / b * ln(T0 / T) | s
     explain: |
       Separate J dω/dt = −(T~f~ + bω) and integrate from the starting speed down to zero.
-      Starting torque T~0~ = T~f~ + bω~0~ = {T} + {b} × {w} = {T0}
+      Initial retarding torque T~0~ = T~f~ + bω~0~ = {T} + {b} × {w} = {T0}
       t = (J/b) ln(T~0~ / T~f~) = ({J} / {b}) × ln({T0} / {T}) = {answer}
     wrong:
       J * w / T: 'That ignores the viscous torque.'

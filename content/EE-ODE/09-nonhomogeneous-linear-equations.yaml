@@ -158,9 +158,9 @@ problems:
       For which f(x) must the usual trial form be multiplied by x?
     answer: 'f(x) = e^−x^ sin 3x'
     explain: |
-      The extra x is needed only when the trial form already solves the homogeneous equation.
+      The extra x is needed when any term of the usual trial form already solves the homogeneous equation.
       The roots of m^2^ + 2m + 10 = 0 are −1 ± 3i, so both the decay rate and the frequency must match.
     wrong:
-      'f(x) = e^−x^ + sin 3x': 'These terms match the roots −1 and ±3i, and neither is a root here.'
-      'f(x) = e^x^ sin 3x': 'That matches the roots 1 ± 3i, whose real part has the wrong sign.'
-      'f(x) = e^x^ + sin 3x': 'These terms match the roots 1 and ±3i, and neither is a root here.'
+      'f(x) = e^−x^ + sin 3x': 'These terms correspond to m = −1 and m = ±3i, none of which is a root here.'
+      'f(x) = e^x^ sin 3x': 'That corresponds to m = 1 ± 3i, whose real part has the wrong sign.'
+      'f(x) = e^x^ + sin 3x': 'These terms correspond to m = 1 and m = ±3i, none of which is a root here.'

@@ -46,7 +46,7 @@ problems:
     wrong:
       '(x^2^ + 2x + 2)e^−x^': 'Apart from its sign, that is the multiplier u; it must still be multiplied by e^x^.'
       '(x^2^ − 2x + 2)e^2x^': 'That forgets to divide by the square of the known solution before integrating.'
-      '(x^2^ − 2x + 2)e^x^': 'That integrates e^−∫Pdx^ alone, without using the known solution.'
+      'x^2^ − 2x + 2': 'That integrates e^−x^ as +e^−x^ at each step of the integration by parts.'
 
   - stem: >-
       The equation yy″ + {n}(y′)^2^ = 0 does not contain x. If y(0) = {y0} and

@@ -27,9 +27,9 @@ problems:
       damping of {c}. A sinusoidal force of amplitude {F} acts on it at {w}. What
       is the steady-state amplitude of its displacement?
     cases:
-      1104: { m: 40 kg, k: 50000 N/m, c: 900 N·s/m, F: 320 N, w: 25 rad/s }
-      1105: { m: 25 kg, k: 36000 N/m, c: 600 N·s/m, F: 150 N, w: 30 rad/s }
-      1106: { m: 120 kg, k: 90000 N/m, c: 1600 N·s/m, F: 480 N, w: 20 rad/s }
+      1104: { m: 40 kg, k: 50000 N/m, c: 900 N·s/m, F: 60 N, w: 25 rad/s }
+      1105: { m: 25 kg, k: 36000 N/m, c: 600 N·s/m, F: 35 N, w: 30 rad/s }
+      1106: { m: 120 kg, k: 90000 N/m, c: 1600 N·s/m, F: 110 N, w: 20 rad/s }
     work:
       p: k - m * w^2 | N/m
       q: c * w | N/m
@@ -160,7 +160,7 @@ problems:
       in size with the static deflection F/k, and in phase with the force?
     answer: 'Much smaller, and nearly opposite in phase'
     explain: |
-      With little damping, the amplitude is F/(k − mω^2^).
+      With little damping and far from resonance, the amplitude is close to F/(k − mω^2^).
       At ten times the natural frequency, mω^2^ = 100k, so this is −F/(99k). Inertia controls the motion, and the minus sign is a lag of 180°.
     wrong:
       'Much smaller, and nearly equal in phase': 'Displacement follows the force only below the natural frequency.'

@@ -96,8 +96,8 @@ problems:
       At s = {s}, this is ln({q}/{p}) = {answer}
     wrong:
       1 / p - 1 / q: 'That is the transform of the numerator, with the division by t ignored.'
-      (1 / p - 1 / q) / s: 'Dividing the transform by s corresponds to integrating in time, not to dividing by t.'
-      1 / p^2 - 1 / q^2: 'That uses −F′(s), which corresponds to multiplying by t.'
+      ln(b / a): 'That integrates the transform from 0 instead of from s.'
+      log10(q / p): 'That uses the common logarithm instead of the natural one.'
 
   - id: 1213
     stem: >-

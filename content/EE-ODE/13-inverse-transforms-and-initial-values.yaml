@@ -156,7 +156,7 @@ problems:
       to t and i(0) = 0. What is its Laplace transform I(s)?
     answer: '10/(s^2^ + 6s + 25)'
     explain: |
-      A derivative multiplies the transform by s, an integral from 0 divides it by s, and the constant becomes 10/s.
+      The derivative becomes sI − i(0), which is sI here. The integral from 0 becomes I/s, and the constant becomes 10/s.
       So (s + 6 + 25/s)I = 10/s. Multiplying through by s clears both fractions.
     wrong:
       '10s/(s^2^ + 6s + 25)': 'That transforms the constant as 10, as if it were an impulse.'

@@ -44,7 +44,7 @@ problems:
       The second then reads x″ − 2x′ = 5x − 2(x′ − 2x) + t, in which the terms in x′ cancel.
     wrong:
       'x″ + 2x′ − 9x = t': 'That takes y′ as x″, dropping the derivative of −2x.'
-      'x″ + 2x′ − 5x = t': 'That takes y as x′, ignoring the term 2x of the first equation.'
+      'x″ − x = t': 'That expands −2(x′ − 2x) as −2x′ − 4x, with the wrong sign on the last term.'
       'x″ + 4x′ − x = t': 'That solves the first equation as y = x′ + 2x.'
 
   - id: 1406
@@ -77,8 +77,8 @@ problems:
 
   - stem: >-
       Two stirred tanks, A of {VA} and B of {VB}, are in series. Fresh water flows
-      into A, from A into B, and out of B, all at {q}. At first only A holds dye.
-      When does the amount of dye in B peak?
+      into A, and the mixture flows from A into B and out of B, all at {q}. At
+      first only A holds dye. When does the amount of dye in B peak?
     cases:
       1408: { VA: 100 L, VB: 250 L, q: 15 L/min }
       1409: { VA: 200 L, VB: 600 L, q: 18 L/min }
