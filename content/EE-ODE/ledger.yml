@@ -46,7 +46,7 @@ problems:
   EE-ODE-0520: { state: passed, fingerprint: 0c75416b7a01, first: agreed, ids: [ 520, 521, 522 ] }
   EE-ODE-0523: { state: passed, fingerprint: ba94c84ab06f, first: agreed, ids: [ 523, 524, 525 ] }
   EE-ODE-0526: { state: passed, fingerprint: 83cf7d0fa81d, first: agreed, ids: [ 526 ] }
-  EE-ODE-0527: { state: disputed, fingerprint: 3855970b05dc, first: agreed, ids: [], caught: '"whatever the start" is too broad: a start above 450 never reaches the peak rate' }
+  EE-ODE-0527: { state: passed, fingerprint: 3d5bf985c3ec, first: agreed, ids: [ 527 ], caught: '"whatever the start" is too broad: a start above 450 never reaches the peak rate' }
   EE-ODE-0601: { state: passed, fingerprint: 0aabd18c33fa, first: agreed, ids: [ 601, 602, 603, 604 ] }
   EE-ODE-0605: { state: passed, fingerprint: eff5c656be81, first: agreed, ids: [ 605, 606, 607 ] }
   EE-ODE-0608: { state: passed, fingerprint: 6fd79dd8bfd8, first: agreed, ids: [ 608, 609, 610 ] }
@@ -54,7 +54,7 @@ problems:
   EE-ODE-0612: { state: passed, fingerprint: 8754b2be9f2f, first: agreed, ids: [ 612 ] }
   EE-ODE-0613: { state: passed, fingerprint: 49feece044d5, first: agreed, ids: [ 613, 614, 615 ] }
   EE-ODE-0616: { state: passed, fingerprint: 7423dfc48dbe, first: agreed, ids: [ 616, 617, 618 ] }
-  EE-ODE-0619: { state: disputed, fingerprint: b405560ae6fa, first: agreed, ids: [], caught: 'the working calls the initial retarding torque "starting torque", which means something else for a machine' }
+  EE-ODE-0619: { state: passed, fingerprint: 24537ca10abd, first: agreed, ids: [ 619, 620, 621 ], caught: 'the working calls the initial retarding torque "starting torque", which means something else for a machine' }
   EE-ODE-0622: { state: passed, fingerprint: c23097d6ea85, first: agreed, ids: [ 622, 623, 624 ] }
   EE-ODE-0701: { state: passed, fingerprint: 1b638b972ba9, first: agreed, ids: [ 701 ] }
   EE-ODE-0702: { state: passed, fingerprint: 6abece7cda1b, first: agreed, ids: [ 702 ] }
@@ -82,10 +82,10 @@ problems:
   EE-ODE-0915: { state: passed, fingerprint: 1aa7225a8b16, first: agreed, ids: [ 915 ] }
   EE-ODE-0916: { state: passed, fingerprint: cdadc9d1143e, first: agreed, ids: [ 916 ] }
   EE-ODE-0917: { state: passed, fingerprint: 98d90a126a5a, first: agreed, ids: [ 917 ] }
-  EE-ODE-0918: { state: disputed, fingerprint: ca1333350728, first: agreed, ids: [], caught: "the rule is misstated: the extra x is needed when any term of the trial solves the homogeneous equation; notes call non-roots roots" }
+  EE-ODE-0918: { state: passed, fingerprint: 348a47493dcb, first: agreed, ids: [ 918 ], caught: "the rule is misstated: the extra x is needed when any term of the trial solves the homogeneous equation; notes call non-roots roots" }
   EE-ODE-1001: { state: passed, fingerprint: 6db7d9c9503e, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-ODE-1004: { state: passed, fingerprint: b32428a4bb0a, first: agreed, ids: [ 1004 ] }
-  EE-ODE-1005: { state: disputed, fingerprint: 7c920a97b014, first: agreed, ids: [], caught: the key stands out as the only choice with no exponential }
+  EE-ODE-1005: { state: passed, fingerprint: 3fb82169bb69, first: agreed, ids: [ 1005 ], caught: the key stands out as the only choice with no exponential }
   EE-ODE-1006: { state: passed, fingerprint: cf444b0d0a9e, first: agreed, ids: [ 1006, 1007, 1008 ] }
   EE-ODE-1009: { state: passed, fingerprint: 2065cf1c4051, first: agreed, ids: [ 1009, 1010, 1011 ] }
   EE-ODE-1012: { state: passed, fingerprint: b0d77cb257c8, first: agreed, ids: [ 1012 ] }
@@ -93,20 +93,20 @@ problems:
   EE-ODE-1016: { state: passed, fingerprint: 1d0cd80f4d38, first: agreed, ids: [ 1016 ] }
   EE-ODE-1017: { state: passed, fingerprint: 55af186d4472, first: agreed, ids: [ 1017, 1018, 1019 ] }
   EE-ODE-1101: { state: passed, fingerprint: 5b23ac66989a, first: agreed, ids: [ 1101, 1102, 1103 ] }
-  EE-ODE-1104: { state: disputed, fingerprint: 48f5adca65cf, first: agreed, ids: [], caught: unrealistic 7 to 10 mm amplitudes; in two cases the force in the mounts exceeds the weight of the machine }
+  EE-ODE-1104: { state: passed, fingerprint: 2c5527ed02b0, first: agreed, ids: [ 1104, 1105, 1106 ], caught: unrealistic 7 to 10 mm amplitudes; in two cases the force in the mounts exceeds the weight of the machine }
   EE-ODE-1107: { state: passed, fingerprint: b2a09bc5e277, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-ODE-1110: { state: passed, fingerprint: 52f434e47c59, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-ODE-1113: { state: passed, fingerprint: b79309ee7202, first: agreed, ids: [ 1113, 1114, 1115 ] }
   EE-ODE-1116: { state: passed, fingerprint: ebbdddc0e712, first: agreed, ids: [ 1116 ] }
   EE-ODE-1117: { state: passed, fingerprint: 08845c778115, first: agreed, ids: [ 1117 ] }
   EE-ODE-1118: { state: passed, fingerprint: a17a401267fa, first: agreed, ids: [ 1118 ] }
-  EE-ODE-1119: { state: disputed, fingerprint: a0632c52f9d9, first: agreed, ids: [], caught: the amplitude F/(k − mω²) is given for light damping without saying that it fails near resonance }
+  EE-ODE-1119: { state: passed, fingerprint: 4707b824b246, first: agreed, ids: [ 1119 ], caught: the amplitude F/(k − mω²) is given for light damping without saying that it fails near resonance }
   EE-ODE-1201: { state: passed, fingerprint: 35f920460e30, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-ODE-1204: { state: passed, fingerprint: 577a4ce8251f, first: agreed, ids: [ 1204 ] }
   EE-ODE-1205: { state: passed, fingerprint: 26ad460c5c2a, first: agreed, ids: [ 1205 ] }
   EE-ODE-1206: { state: passed, fingerprint: 89011436b93e, first: agreed, ids: [ 1206 ] }
   EE-ODE-1207: { state: passed, fingerprint: 1192a922e235, first: agreed, ids: [ 1207, 1208, 1209 ] }
-  EE-ODE-1210: { state: disputed, fingerprint: 9f8b6b7a69cd, first: agreed, ids: [], caught: "the key stands out in every case, about nine or more times every wrong choice" }
+  EE-ODE-1210: { state: passed, fingerprint: 1bdfcd085c15, first: agreed, ids: [ 1210, 1211, 1212 ], caught: "the key stands out in every case, about nine or more times every wrong choice" }
   EE-ODE-1213: { state: passed, fingerprint: 480e56194a8f, first: agreed, ids: [ 1213 ] }
   EE-ODE-1214: { state: passed, fingerprint: c6af5eb2610a, first: agreed, ids: [ 1214 ] }
   EE-ODE-1215: { state: passed, fingerprint: 787795d3fe33, first: agreed, ids: [ 1215 ] }
@@ -118,13 +118,13 @@ problems:
   EE-ODE-1313: { state: passed, fingerprint: 599813b94ace, first: agreed, ids: [ 1313 ] }
   EE-ODE-1314: { state: passed, fingerprint: 8a5d85c5581a, first: agreed, ids: [ 1314, 1315, 1316 ] }
   EE-ODE-1317: { state: passed, fingerprint: dc5578b42143, first: agreed, ids: [ 1317, 1318, 1319 ] }
-  EE-ODE-1320: { state: disputed, fingerprint: 8bc0c199617e, first: agreed, ids: [], caught: '"a derivative multiplies the transform by s" is stated without the zero initial value that it needs' }
+  EE-ODE-1320: { state: passed, fingerprint: 2d0fe27e36ba, first: agreed, ids: [ 1320 ], caught: '"a derivative multiplies the transform by s" is stated without the zero initial value that it needs' }
   EE-ODE-1401: { state: passed, fingerprint: e05ed512c56f, first: agreed, ids: [ 1401, 1402, 1403 ] }
   EE-ODE-1404: { state: passed, fingerprint: 9ed0de8d2f57, first: agreed, ids: [ 1404 ] }
-  EE-ODE-1405: { state: disputed, fingerprint: a7bc76f9d093, first: agreed, ids: [], caught: the key stands out as the only choice with no first-derivative term }
+  EE-ODE-1405: { state: passed, fingerprint: 36264a37d22f, first: agreed, ids: [ 1405 ], caught: the key stands out as the only choice with no first-derivative term }
   EE-ODE-1406: { state: passed, fingerprint: 5b6953e2b3ec, first: agreed, ids: [ 1406 ] }
   EE-ODE-1407: { state: passed, fingerprint: 82868f102e38, first: agreed, ids: [ 1407 ] }
-  EE-ODE-1408: { state: disputed, fingerprint: 678a48145490, first: agreed, ids: [], caught: "the stem says that fresh water flows from A into B and out of B, but that flow is the dyed mixture" }
+  EE-ODE-1408: { state: passed, fingerprint: afbd4aa76136, first: agreed, ids: [ 1408, 1409, 1410 ], caught: "the stem says that fresh water flows from A into B and out of B, but that flow is the dyed mixture" }
   EE-ODE-1411: { state: passed, fingerprint: 3d9ff8ebd5ee, first: agreed, ids: [ 1411, 1412, 1413 ] }
   EE-ODE-1414: { state: passed, fingerprint: 3561e97e931c, first: agreed, ids: [ 1414, 1415, 1416 ] }
   EE-ODE-1417: { state: passed, fingerprint: 105499278df7, first: agreed, ids: [ 1417 ] }
