@@ -22,26 +22,6 @@ problems:
       hypot(2 * eI, t): 'That is the root-sum-square estimate, not the worst case.'
 
   - stem: >-
-      A resistor of {R1} ±{t1} is in series with one of {R2} ±{t2}. What is the
-      limiting error of the total resistance?
-    cases:
-      104: { R1: 300 Ω, t1: 1%, R2: 100 Ω, t2: 5% }
-      105: { R1: 1200 Ω, t1: 5%, R2: 300 Ω, t2: 10% }
-      106: { R1: 700 Ω, t1: 2%, R2: 100 Ω, t2: 10% }
-    work:
-      dR: R1 * t1 + R2 * t2 | Ω
-      answer: dR / (R1 + R2) | %
-    choice: '±{answer}'
-    explain: |
-      In a sum, the absolute errors add, not the percentages.
-      ΔR = R~1~δ~1~ + R~2~δ~2~ = {R1} × {t1} + {R2} × {t2} = {dR}
-      δR = ΔR / (R~1~ + R~2~) = {dR} / ({R1} + {R2}) = {answer}
-    wrong:
-      t1 + t2: 'Percentages add in a product or a quotient, not in a sum.'
-      (t1 + t2) / 2: 'That averages the tolerances without weighting them by resistance.'
-      t2: 'The wider tolerance applies to just a small part of the total.'
-
-  - stem: >-
       In a load test, the input of a motor is measured as {Pi} ±{a} and its
       output as {Po} ±{b}. What is the limiting error of the losses found by
       subtraction?
@@ -107,8 +87,8 @@ problems:
       meter and one connection. Which error does the averaging reduce?
     answer: 'The error from thermal noise in the input stage'
     explain: |
-      Random errors change sign from one reading to the next, so they partly cancel in a mean.
-      A systematic error is the same in every reading and survives any amount of averaging.
+      Random errors vary unpredictably in size and sign, so they partly cancel in a mean.
+      A fixed systematic error is the same in every reading and survives any amount of averaging.
     wrong:
       'The error from loading of the circuit': 'The meter lowers the voltage by the same amount every time.'
       'The error from a zero offset in the amplifier': 'A fixed offset appears unchanged in the mean.'

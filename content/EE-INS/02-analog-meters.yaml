@@ -171,7 +171,7 @@ problems:
 
   - id: 225
     stem: >-
-      A moving-coil ammeter is rebuilt with an identical coil wound on a plastic
+      A moving-coil voltmeter is rebuilt with an identical coil wound on a plastic
       former instead of the original aluminum one. How does it now behave?
     answer: 'It swings longer before settling on the right reading'
     explain: |

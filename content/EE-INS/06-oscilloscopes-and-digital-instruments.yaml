@@ -68,7 +68,7 @@ problems:
       temperature change corresponds to one step of the converter?
     cases:
       610: { S: 10 mV/°C, G: 3, n: 10, V: 5 V }
-      611: { S: 0.041 mV/°C, G: 120, n: 12, V: 3.3 V }
+      611: { S: 0.041 mV/°C, G: 80, n: 12, V: 3.3 V }
       612: { S: 0.385 mV/°C, G: 25, n: 8, V: 2.5 V }
     work:
       q: V / 2^n | mV | 6sf
@@ -126,13 +126,14 @@ problems:
 
   - id: 616
     stem: >-
-      A counter with a 10 MHz time base must resolve a power frequency near 60 Hz
-      to 0.001 Hz. Which method achieves this?
-    answer: 'Counting clock pulses over one input cycle'
+      A digital counter must resolve a power frequency near 60 Hz to 0.001 Hz or
+      better. Its only error is ±1 count. Which method achieves this?
+    answer: 'Timing one input cycle with a 10 MHz clock'
     explain: |
-      Any count is uncertain by one, so the method that collects the most counts resolves best.
-      One period holds about 166,667 clock pulses, and one part in that is 0.0004 Hz.
+      With N counts collected, an error of one count is one part in N, so the resolution is f/N.
+      One cycle holds N = 10,000,000 Hz / 60 Hz = 166,667 clock pulses.
+      Resolution = 60 Hz / 166,667 = 0.00036 Hz
     wrong:
-      'Counting input cycles over a 1 s gate': 'One count in 60 is a resolution of 1 Hz.'
+      'Timing ten input cycles with a 100 kHz clock': 'That collects 16,667 clock pulses, which resolves 0.0036 Hz.'
       'Counting input cycles over a 100 s gate': 'That resolves 0.01 Hz; it would take a 1000 s gate.'
       'Counting input zero crossings over a 10 s gate': 'Two crossings a cycle give 1200 counts, which resolves 0.05 Hz.'

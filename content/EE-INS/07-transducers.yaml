@@ -44,8 +44,9 @@ problems:
 
   - stem: >-
       A thermocouple with a constant sensitivity of {S} produces {V} at a terminal
-      block that is at {Tr}. The voltmeter has no cold-junction compensation. What
-      is the temperature of the hot junction?
+      block that is at {Tr}. Copper leads run from the block to a voltmeter with no
+      cold-junction compensation, in a room at {room}. What is the temperature of
+      the hot junction?
     cases:
       707: { S: 0.041 mV/°C, V: 9.37 mV, Tr: 38 °C }
       708: { S: 0.054 mV/°C, V: 7.62 mV, Tr: 42 °C }
@@ -55,13 +56,13 @@ problems:
       dT: V / S | °C | 6sf
       answer: dT + Tr | °C
     explain: |
-      A thermocouple's emf measures the difference between its hot junction and its reference junction.
+      A thermocouple's emf measures the difference between its hot junction and its reference junction, here the block where its wires meet copper.
       ΔT = V / S = {V} / ({S}) = {dT}
       T = ΔT + T~ref~ = {dT} + {Tr} = {answer}
     wrong:
       V / S: 'That would be right with the reference junction at 0 °C.'
       V / S - Tr: 'That subtracts the reference temperature instead of adding it.'
-      V / S + Tr - room: "That corrects for just the block's rise above a 25 °C room."
+      V / S + room: 'That takes the room as the reference, but the thermocouple wires end at the block.'
 
   - stem: >-
       A 4 to 20 mA transmitter is linear in the differential pressure across an

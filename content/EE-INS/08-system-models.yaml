@@ -66,9 +66,9 @@ problems:
       dx~2~/dt = {c}x~1~ − {d}x~2~
       Where is its slower pole?
     cases:
-      810: { a: 5, b: 2, c: 7, d: 10 }
-      811: { a: 5, b: 3, c: 4, d: 6 }
-      812: { a: 6, b: 2, c: 5, d: 9 }
+      810: { a: 7, b: 2, c: 12, d: 9 }
+      811: { a: 6, b: 3, c: 12, d: 11 }
+      812: { a: 5, b: 2, c: 3, d: 10 }
     work:
       p: a + d
       q: a * d - b * c

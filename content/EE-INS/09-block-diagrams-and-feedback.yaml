@@ -71,7 +71,7 @@ problems:
       A plant G(s) = {K}/({T}s + 1), with time in seconds, is placed in a negative
       feedback loop with H = {H}. What is the time constant of the closed loop?
     cases:
-      910: { K: 20, T: 6, H: 0.2 }
+      910: { K: 25, T: 9, H: 0.2 }
       911: { K: 6, T: 8.4, H: 0.5 }
       912: { K: 15, T: 4.5, H: 0.1 }
     work:

@@ -98,8 +98,8 @@ problems:
       The sign changes from 3 to −2, and again from −2 to 5.
     wrong:
       'One': 'That counts the negative entries instead of the changes of sign.'
-      'Three': 'That is the position of the negative entry, which does not give the count.'
-      'Four': 'That counts the positive entries; the other roots lie in the left half-plane.'
+      'Three': 'An odd count needs the first and last entries to differ in sign.'
+      'Four': 'That is the total number of roots; two of them lie in the left half-plane.'
 
   - id: 1115
     stem: >-

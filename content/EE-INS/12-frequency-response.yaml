@@ -114,11 +114,11 @@ problems:
       z: a / (2 * sqrt(b)) | 5sf
       answer: 1 / (2 * z * sqrt(1 - z^2))
     explain: |
-      For ζ below 0.707, the magnitude has a resonant peak a little below ω~n~, and its height depends on ζ alone.
+      For ζ below 0.707, the magnitude has a resonant peak at ω~n~√(1 − 2ζ²), and its height depends on ζ alone.
       ζ = {a} / (2 × √{b}) = {z}
       M~r~ = 1 / (2ζ√(1 − ζ²)) = 1 / (2 × {z} × √(1 − {z}²)) = {answer}
     wrong:
-      1 / (2 * z): 'That is the ratio at ω~n~, which lies just past the peak.'
+      1 / (2 * z): 'That is the ratio at ω~n~, which lies past the peak.'
       1 + exp(-pi * z / sqrt(1 - z^2)): 'That is the peak of the unit step response.'
       1 / (2 * z * sqrt(1 - 2 * z^2)): 'The factor √(1 − 2ζ²) belongs to the resonant frequency, not the peak.'
 

@@ -89,28 +89,29 @@ problems:
       'Quotation marks around the whole rewritten passage': 'Quotation marks are for exact words, and they name no source.'
       'A note of thanks to the authors in the front matter': 'Acknowledgments credit help; they do not identify a source.'
 
-  - id: 1509
-    stem: >-
-      A lineman signed a consent form for a study of fatigue. Halfway through, he
-      says that he wants to stop. What should the researcher do?
-    answer: 'Release him at once, with no penalty'
-    explain: |
-      Informed consent is voluntary and continuing. A signed form records it and is not a contract to finish.
-      The report should state how many participants withdrew.
-    wrong:
-      'Release him once his employer agrees': 'The choice belongs to the participant, not the employer.'
-      'Release him if he gives a valid reason': 'A participant need not justify withdrawing.'
-      'Release him when a substitute is found': "The sample size is the researcher's problem and cannot bind him."
-
   - id: 1510
     stem: >-
       What is the chief purpose of the review of related literature in a research
       proposal?
-    answer: 'To show what is known and which gap the study will fill'
+    answer: 'To show which gap in knowledge the study will fill'
     explain: |
       A review weighs and connects earlier work, so that the research question follows from what is still unsettled.
-      It also supplies tested methods and prevents needless duplication.
+      It also prevents needless duplication.
     wrong:
-      'To prove the hypothesis before any data are gathered': "A hypothesis is tested by the study's own evidence."
-      'To collect the sources that favor the expected result': 'Leaving out contrary findings biases the study.'
-      'To summarize in turn each source that the author read': 'A string of summaries is an annotated bibliography, with no synthesis.'
+      'To list the full details of every source that is cited': 'That is the job of the reference list, which weighs nothing.'
+      'To show which groups will benefit from the study': 'That belongs under the significance of the study.'
+      'To fix the meaning of each key term used in the study': 'That belongs under the definition of terms.'
+
+  - id: 1511
+    stem: >-
+      In a study of fatigue, linemen's answer sheets carry code numbers instead of
+      names. The researcher keeps a locked list that links codes to names, and
+      reports only group totals. Which protection does this give the linemen?
+    answer: 'Confidentiality, but not anonymity'
+    explain: |
+      Data are confidential when the researcher can tell who gave them but does not disclose it.
+      They are anonymous only when nobody, the researcher included, can link them to a person.
+    wrong:
+      'Anonymity, but not confidentiality': 'That swaps the terms: the identities are known here, but kept secret.'
+      'Both anonymity and confidentiality': 'Coded sheets are not anonymous while a list links the codes to names.'
+      'Neither anonymity nor confidentiality': 'Locking the list and reporting totals keeps each answer confidential.'
