@@ -60,30 +60,6 @@ problems:
       Jm + JL: 'That adds the inertias as if both turned at the same speed.'
       JL + Jm * (N2 / N1)^2: 'That is the total referred to the load shaft.'
 
-  - stem: |
-      A system has these state equations:
-      dx~1~/dt = −{a}x~1~ + {b}x~2~ + u
-      dx~2~/dt = {c}x~1~ − {d}x~2~
-      Where is its slower pole?
-    cases:
-      810: { a: 7, b: 2, c: 12, d: 9 }
-      811: { a: 6, b: 3, c: 12, d: 11 }
-      812: { a: 5, b: 2, c: 3, d: 10 }
-    work:
-      p: a + d
-      q: a * d - b * c
-      answer: (-p + sqrt(p^2 - 4 * q)) / 2
-    choice: 's = {answer}'
-    explain: |
-      The poles are the roots of det(sI − A) = s² + ps + q. The slower one lies nearer the imaginary axis.
-      p = −trace A = {a} + {d} = {p}
-      q = det A = {a} × {d} − {b} × {c} = {q}
-      s = (−p + √(p² − 4q)) / 2 = (−{p} + √({p}² − 4 × {q})) / 2 = {answer}
-    wrong:
-      (-p - sqrt(p^2 - 4 * q)) / 2: 'That is the faster pole, whose term dies out first.'
-      -a: 'That reads the smaller diagonal term as a pole, ignoring the coupling.'
-      -p / 2: 'That drops the square root, which gives the mean of the two poles.'
-
   - id: 813
     stem: >-
       The output of the network shown is unloaded. What is its transfer function

@@ -89,19 +89,6 @@ problems:
       'Quotation marks around the whole rewritten passage': 'Quotation marks are for exact words, and they name no source.'
       'A note of thanks to the authors in the front matter': 'Acknowledgments credit help; they do not identify a source.'
 
-  - id: 1510
-    stem: >-
-      What is the chief purpose of the review of related literature in a research
-      proposal?
-    answer: 'To show which gap in knowledge the study will fill'
-    explain: |
-      A review weighs and connects earlier work, so that the research question follows from what is still unsettled.
-      It also prevents needless duplication.
-    wrong:
-      'To list the full details of every source that is cited': 'That is the job of the reference list, which weighs nothing.'
-      'To show which groups will benefit from the study': 'That belongs under the significance of the study.'
-      'To fix the meaning of each key term used in the study': 'That belongs under the definition of terms.'
-
   - id: 1511
     stem: >-
       In a study of fatigue, linemen's answer sheets carry code numbers instead of

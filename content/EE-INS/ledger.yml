@@ -7,7 +7,7 @@ problems:
   EE-INS-0107: { state: passed, fingerprint: 4afef5cf2217, first: agreed, ids: [ 107, 108, 109 ] }
   EE-INS-0110: { state: passed, fingerprint: 7a8945541338, first: agreed, ids: [ 110, 111, 112 ] }
   EE-INS-0113: { state: passed, fingerprint: 031b4a516e92, first: agreed, ids: [ 113 ] }
-  EE-INS-0114: { state: disputed, fingerprint: 413eb9fae24c, first: agreed, ids: [], caught: the explanation said that random errors change sign at each reading }
+  EE-INS-0114: { state: passed, fingerprint: 02551facc0a7, first: agreed, ids: [ 114 ], caught: the explanation said that random errors change sign at each reading }
   EE-INS-0115: { state: passed, fingerprint: 86882aff1d77, first: agreed, ids: [ 115 ] }
   EE-INS-0116: { state: passed, fingerprint: b001c58918d2, first: agreed, ids: [ 116 ] }
   EE-INS-0201: { state: passed, fingerprint: 7f7a58dd0f34, first: agreed, ids: [ 201, 202, 203 ] }
@@ -18,7 +18,7 @@ problems:
   EE-INS-0216: { state: passed, fingerprint: 4a77068a1874, first: agreed, ids: [ 216, 217, 218 ] }
   EE-INS-0219: { state: passed, fingerprint: 318d8bf6b755, first: agreed, ids: [ 219, 220, 221 ] }
   EE-INS-0222: { state: passed, fingerprint: 3b38167e499c, first: agreed, ids: [ 222, 223, 224 ] }
-  EE-INS-0225: { state: disputed, fingerprint: 1618c9d3395d, first: agreed, ids: [], caught: "an ammeter's shunt damps the coil, so many have no metal former; the premise suits a voltmeter" }
+  EE-INS-0225: { state: passed, fingerprint: 10346c0ad21a, first: agreed, ids: [ 225 ], caught: "an ammeter's shunt damps the coil, so many have no metal former; the premise suits a voltmeter" }
   EE-INS-0226: { state: passed, fingerprint: 67fbd57cacc0, first: agreed, ids: [ 226 ] }
   EE-INS-0227: { state: passed, fingerprint: 7728fe39de7d, first: agreed, ids: [ 227 ] }
   EE-INS-0301: { state: passed, fingerprint: 0822c8ae6579, first: agreed, ids: [ 301, 302, 303 ] }
@@ -48,14 +48,14 @@ problems:
   EE-INS-0601: { state: passed, fingerprint: 138b4744df96, first: agreed, ids: [ 601, 602, 603 ] }
   EE-INS-0604: { state: passed, fingerprint: d7cf1d0d419b, first: agreed, ids: [ 604, 605, 606 ] }
   EE-INS-0607: { state: passed, fingerprint: 6b55d0fc3037, first: agreed, ids: [ 607, 608, 609 ] }
-  EE-INS-0610: { state: disputed, fingerprint: 30ba212fadf6, first: agreed, ids: [], caught: "two cases had practically the same key, 0.163 and 0.164" }
+  EE-INS-0610: { state: passed, fingerprint: 42c93679f4a6, first: agreed, ids: [ 610, 611, 612 ], caught: "two cases had practically the same key, 0.163 and 0.164" }
   EE-INS-0613: { state: passed, fingerprint: a3c7afe98f65, first: agreed, ids: [ 613 ] }
   EE-INS-0614: { state: passed, fingerprint: 8afdd957c4bd, first: agreed, ids: [ 614 ] }
   EE-INS-0615: { state: passed, fingerprint: 4b391a191114, first: agreed, ids: [ 615 ] }
-  EE-INS-0616: { state: disputed, fingerprint: 4400862f3745, first: agreed, ids: [], caught: the key was the only period measurement among three gated counts }
+  EE-INS-0616: { state: passed, fingerprint: b003cbc0e7c7, first: agreed, ids: [ 616 ], caught: the key was the only period measurement among three gated counts }
   EE-INS-0701: { state: passed, fingerprint: 642e62d0fc92, first: agreed, ids: [ 701, 702, 703 ] }
   EE-INS-0704: { state: passed, fingerprint: 3aa63dfa9152, first: agreed, ids: [ 704, 705, 706 ] }
-  EE-INS-0707: { state: disputed, fingerprint: 287a3d9d10f7, first: agreed, ids: [], caught: "one mistake was invented, and used a 25 degree room that the stem never gave" }
+  EE-INS-0707: { state: passed, fingerprint: a96e3e1409a4, first: agreed, ids: [ 707, 708, 709 ], caught: "one mistake was invented, and used a 25 degree room that the stem never gave" }
   EE-INS-0710: { state: passed, fingerprint: "020e66812957", first: agreed, ids: [ 710, 711, 712 ] }
   EE-INS-0713: { state: passed, fingerprint: cede6916c95a, first: agreed, ids: [ 713, 714, 715 ] }
   EE-INS-0716: { state: passed, fingerprint: 52c25311f7dc, first: agreed, ids: [ 716 ] }
@@ -65,14 +65,14 @@ problems:
   EE-INS-0801: { state: passed, fingerprint: 5b799d2856a0, first: agreed, ids: [ 801, 802, 803 ] }
   EE-INS-0804: { state: passed, fingerprint: 1613f0a16c6f, first: agreed, ids: [ 804, 805, 806 ] }
   EE-INS-0807: { state: passed, fingerprint: 35f7a295e1d6, first: agreed, ids: [ 807, 808, 809 ] }
-  EE-INS-0810: { state: disputed, fingerprint: 550dbd835d09, first: agreed, ids: [], caught: "in every case, adding the coefficients of either equation gave the key" }
+  EE-INS-0810: { state: disputed, fingerprint: b29045309dfb, first: agreed, ids: [], caught: "in the first case, adding the coefficients of the second equation still gives the size of the key, and a note calls −7 smaller than −9" }
   EE-INS-0813: { state: passed, fingerprint: 94efc618a250, first: agreed, ids: [ 813 ] }
   EE-INS-0814: { state: passed, fingerprint: de72d0955af2, first: agreed, ids: [ 814 ] }
   EE-INS-0815: { state: passed, fingerprint: f4e23aa0d18d, first: agreed, ids: [ 815 ] }
   EE-INS-0901: { state: passed, fingerprint: 0829ca511ae4, first: agreed, ids: [ 901, 902, 903 ] }
   EE-INS-0904: { state: passed, fingerprint: a6a0e7c9cfc8, first: agreed, ids: [ 904, 905, 906 ] }
   EE-INS-0907: { state: passed, fingerprint: efa0a35f7674, first: agreed, ids: [ 907, 908, 909 ] }
-  EE-INS-0910: { state: disputed, fingerprint: 1a5f67b10ac5, first: agreed, ids: [], caught: "in the first case, the time constant times H also gave the key" }
+  EE-INS-0910: { state: passed, fingerprint: 185687a2d19b, first: agreed, ids: [ 910, 911, 912 ], caught: "in the first case, the time constant times H also gave the key" }
   EE-INS-0913: { state: passed, fingerprint: bf997018d4eb, first: agreed, ids: [ 913 ] }
   EE-INS-0914: { state: passed, fingerprint: a06436b54dbc, first: agreed, ids: [ 914 ] }
   EE-INS-0915: { state: passed, fingerprint: f9d79a0fd868, first: agreed, ids: [ 915 ] }
@@ -90,7 +90,7 @@ problems:
   EE-INS-1105: { state: passed, fingerprint: f17c5ed5a936, first: agreed, ids: [ 1105, 1106, 1107 ] }
   EE-INS-1108: { state: passed, fingerprint: dc7bf8651ea0, first: agreed, ids: [ 1108, 1109, 1110 ] }
   EE-INS-1111: { state: passed, fingerprint: 7653782dc00e, first: agreed, ids: [ 1111, 1112, 1113 ] }
-  EE-INS-1114: { state: disputed, fingerprint: 2ecb6e5fa7b7, first: agreed, ids: [], caught: "two notes told invented stories, and one was garbled" }
+  EE-INS-1114: { state: passed, fingerprint: c742192e31c8, first: agreed, ids: [ 1114 ], caught: "two notes told invented stories, and one was garbled" }
   EE-INS-1115: { state: passed, fingerprint: d441b66e2079, first: agreed, ids: [ 1115 ] }
   EE-INS-1116: { state: passed, fingerprint: 9788f0dbbaa2, first: agreed, ids: [ 1116 ] }
   EE-INS-1117: { state: passed, fingerprint: bf1f8eed991d, first: agreed, ids: [ 1117 ] }
@@ -100,7 +100,7 @@ problems:
   EE-INS-1207: { state: passed, fingerprint: efb20dc5103e, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-INS-1210: { state: passed, fingerprint: d12d3ac8b414, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-INS-1213: { state: passed, fingerprint: b9d9d7183ffa, first: agreed, ids: [ 1213, 1214, 1215 ] }
-  EE-INS-1216: { state: disputed, fingerprint: 211466dc07cb, first: agreed, ids: [], caught: the peak is not just below the natural frequency for all damping under 0.707 }
+  EE-INS-1216: { state: passed, fingerprint: 618f539c532a, first: agreed, ids: [ 1216, 1217, 1218 ], caught: the peak is not just below the natural frequency for all damping under 0.707 }
   EE-INS-1219: { state: passed, fingerprint: "5e1840139499", first: agreed, ids: [ 1219 ] }
   EE-INS-1220: { state: passed, fingerprint: 93b0becfd92e, first: agreed, ids: [ 1220 ] }
   EE-INS-1301: { state: passed, fingerprint: c9ec28392a6a, first: agreed, ids: [ 1301, 1302, 1303 ] }
@@ -128,4 +128,5 @@ problems:
   EE-INS-1507: { state: passed, fingerprint: a0edbe074f15, first: agreed, ids: [ 1507 ] }
   EE-INS-1508: { state: passed, fingerprint: 5d95f3a19338, first: agreed, ids: [ 1508 ] }
   EE-INS-1509: { state: disputed, fingerprint: 3c416d9e9241, first: agreed, ids: [], caught: "the key was the only unconditional choice, among three strawmen" }
-  EE-INS-1510: { state: disputed, fingerprint: 1b5fd5168886, first: agreed, ids: [], caught: the wrong choices were strawmen }
+  EE-INS-1510: { state: disputed, fingerprint: fa69ffd46cc1, first: agreed, ids: [], caught: 'a note says that the reference list "weighs nothing", which reads as if the list did not matter' }
+  EE-INS-1511: { state: passed, fingerprint: ee1115893bb5, first: agreed, ids: [ 1511 ] }
