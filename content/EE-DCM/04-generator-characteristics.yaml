@@ -116,12 +116,13 @@ problems:
 
   - id: 416
     stem: >-
-      A shunt generator at rated speed shows 8 V with its field circuit open.
-      When the field circuit is closed, the reading falls to 3 V. What is wrong?
+      A shunt generator, driven at rated speed in its proper direction, shows 8 V
+      with its field circuit open. When the field circuit is closed, the reading
+      falls to 3 V. What is wrong?
     answer: 'The field leads are reversed at the armature'
     explain: |
       The 8 V comes from residual flux. For buildup, the current that it drives through the field must add to that flux.
-      A falling reading shows that the field mmf opposes the residual flux, so the field leads must be interchanged.
+      A falling reading shows that the field mmf opposes the residual flux. Either wrong rotation or reversed field leads can do this, and here the rotation is right.
     wrong:
       'The poles have lost their residual flux': 'Without residual flux there would be no 8 V to begin with.'
       'The field resistance is above critical': 'The voltage would then rise slightly, not fall.'

@@ -47,31 +47,6 @@ problems:
       2 * Pa: 'That assumes equal shares up to the rating of A, but the droops set the shares.'
 
   - stem: >-
-      A belt-driven shunt generator runs at {N1} and delivers {I1} to a {V} bus.
-      The belt breaks, and the machine runs on as a motor, taking {I2} from the
-      bus. The armature has {Ra} and the field {Rf}. With constant flux, what is
-      its new speed?
-    cases:
-      607: { N1: 900 rpm, I1: 200 A, V: 240 V, I2: 16 A, Ra: 0.07 Ω, Rf: 60 Ω }
-      608: { N1: 1200 rpm, I1: 80 A, V: 250 V, I2: 7 A, Ra: 0.2 Ω, Rf: 125 Ω }
-      609: { N1: 1750 rpm, I1: 60 A, V: 125 V, I2: 6 A, Ra: 0.16 Ω, Rf: 50 Ω }
-    work:
-      If: V / Rf | A
-      Eg: V + (I1 + If) * Ra | V | 5sf
-      Em: V - (I2 - If) * Ra | V | 5sf
-      answer: N1 * Em / Eg | rpm
-    explain: |
-      The bus keeps the field excited, so speed is proportional to emf. The armature drop changes sign.
-      I~f~ = V / R~f~ = {V} / {Rf} = {If}
-      Generating: E~1~ = V + (I~1~ + I~f~)R~a~ = {V} + ({I1} + {If}) × {Ra} = {Eg}
-      Motoring: E~2~ = V − (I~2~ − I~f~)R~a~ = {V} − ({I2} − {If}) × {Ra} = {Em}
-      N~2~ = N~1~E~2~ / E~1~ = {N1} × {Em} / {Eg} = {answer}
-    wrong:
-      N1 * Eg / Em: 'That inverts the ratio of the emfs.'
-      N1 * Em / V: 'That takes the bus voltage as the emf while generating.'
-      N1 * I2 / I1: 'That scales the speed with the current, but speed follows the emf.'
-
-  - stem: >-
       The voltage of DC generator A falls linearly from {Va0} at no load to {Va1}
       at {Ia}. That of generator B falls from {Vb0} to {Vb1} at {Ib}. In
       parallel, at what total load do they carry equal currents?

@@ -165,9 +165,9 @@ problems:
 
   - id: 722
     stem: >-
-      A DC motor on a fixed supply develops its greatest mechanical power when
-      its back emf is half the supply voltage. Why are industrial motors not
-      rated at that point?
+      A DC shunt motor with a fixed supply and constant flux develops its
+      greatest mechanical power when its back emf is half the supply voltage. Why
+      are industrial shunt motors not rated at that point?
     answer: 'Half the armature input would become heat'
     explain: |
       With E = V / 2, the other half of the voltage is dropped in the armature resistance.

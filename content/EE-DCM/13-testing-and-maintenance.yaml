@@ -87,7 +87,7 @@ problems:
     wrong:
       Pe * t2 / t1: 'That forgets that the rotational loss also acts in the second run.'
       Pe * t1 / (t1 - t2): 'That is the whole retarding power in the second run, including the added load.'
-      Pe * (t1 - t2) / t2: 'That inverts the ratio of the times.'
+      Pe * (t1 - t2) / t2: 'That turns the fraction upside down, multiplying by (t~1~ − t~2~) / t~2~.'
 
   - id: 1313
     stem: >-
@@ -130,14 +130,15 @@ problems:
     wrong:
       'A shorted coil at the pair that reads high': 'A shorted coil reads low, while its neighbors read normally.'
       'Open coils at the pairs that read zero': 'Those coils are sound, and read zero because no current reaches them.'
-      'A reversed coil at the pair that reads high': 'Crossed leads give a backward reading and do not stop the current.'
+      'A reversed coil at the pair that reads high': 'A reversed coil still conducts, so the other pairs in its path would not read zero.'
 
   - id: 1316
     stem: >-
-      To set the brushes of an interpole motor on neutral, a millivoltmeter is
-      connected across the brushes of the stationary, disconnected armature. A
-      small shunt field current is switched on and off as the brush rigging is
-      moved. What marks the neutral?
+      An interpole motor is stopped, isolated, locked out and tested for voltage.
+      Its shunt field is separated from the armature, and a millivoltmeter is
+      connected between brushes of opposite polarity. At each trial position of
+      the brushes, a small field current from a test battery is switched on and
+      off. What marks the neutral position?
     answer: 'The meter kicks least'
     explain: |
       The changing field flux induces a voltage in the armature coils by transformer action.
