@@ -31,7 +31,7 @@ problems:
   EE-DCM-0407: { state: passed, fingerprint: cc87f794bd26, first: agreed, ids: [ 407, 408, 409 ] }
   EE-DCM-0410: { state: passed, fingerprint: ac1bc4b0b226, first: agreed, ids: [ 410, 411, 412 ] }
   EE-DCM-0413: { state: passed, fingerprint: 3a65c0361e00, first: agreed, ids: [ 413, 414, 415 ] }
-  EE-DCM-0416: { state: disputed, fingerprint: f2d4770a7a38, first: agreed, ids: [], caught: "Wrong rotation gives the same symptom, so the field leads need not be at fault; the stem did not rule it out" }
+  EE-DCM-0416: { state: passed, fingerprint: ae0db5322fa0, first: agreed, ids: [ 416 ], caught: "Wrong rotation gives the same symptom, so the field leads need not be at fault; the stem did not rule it out" }
   EE-DCM-0417: { state: passed, fingerprint: 365fdd1418fa, first: agreed, ids: [ 417 ] }
   EE-DCM-0418: { state: passed, fingerprint: 1c2682ce9cdf, first: agreed, ids: [ 418 ] }
   EE-DCM-0419: { state: passed, fingerprint: a98be77d4813, first: agreed, ids: [ 419 ] }
@@ -60,7 +60,7 @@ problems:
   EE-DCM-0717: { state: passed, fingerprint: 20d928819293, first: agreed, ids: [ 717, 718, 719 ] }
   EE-DCM-0720: { state: passed, fingerprint: 9182a5f7c38b, first: agreed, ids: [ 720 ] }
   EE-DCM-0721: { state: passed, fingerprint: 29178bb05262, first: agreed, ids: [ 721 ] }
-  EE-DCM-0722: { state: disputed, fingerprint: e99b94eebb24, first: agreed, ids: [], caught: "Half the emf means half the no-load speed only at constant flux, but the stem covered any DC motor" }
+  EE-DCM-0722: { state: passed, fingerprint: c2aa72f5165c, first: agreed, ids: [ 722 ], caught: "Half the emf means half the no-load speed only at constant flux, but the stem covered any DC motor" }
   EE-DCM-0801: { state: passed, fingerprint: fd09d59a4c00, first: agreed, ids: [ 801, 802, 803, 804 ] }
   EE-DCM-0805: { state: passed, fingerprint: e3d4dc98dc40, first: agreed, ids: [ 805, 806, 807 ] }
   EE-DCM-0808: { state: passed, fingerprint: f31198ecbf60, first: agreed, ids: [ 808, 809, 810 ] }
@@ -105,8 +105,8 @@ problems:
   EE-DCM-1301: { state: passed, fingerprint: 4503e059cb56, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-DCM-1304: { state: passed, fingerprint: 7e71e79c0fa9, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-DCM-1307: { state: passed, fingerprint: 5d9566788ca2, first: agreed, ids: [ 1307, 1308, 1309 ] }
-  EE-DCM-1310: { state: disputed, fingerprint: 9bc6239b4ed1, first: agreed, ids: [], caught: "The note says the ratio of the times is inverted, which gives another number than the choice" }
+  EE-DCM-1310: { state: passed, fingerprint: 52a8078e01b0, first: agreed, ids: [ 1310, 1311, 1312 ], caught: "The note says the ratio of the times is inverted, which gives another number than the choice" }
   EE-DCM-1313: { state: passed, fingerprint: 6351f04feb5e, first: agreed, ids: [ 1313 ] }
   EE-DCM-1314: { state: passed, fingerprint: dbc57fe004b8, first: agreed, ids: [ 1314 ] }
-  EE-DCM-1315: { state: disputed, fingerprint: 4e413e54d540, first: agreed, ids: [], caught: The note confuses a reversed coil with crossed leads; a reversed coil reads normally in a DC drop test }
-  EE-DCM-1316: { state: disputed, fingerprint: 6bbc9c92023a, first: agreed, ids: [], caught: "Hands-on work at the brush rigging with the armature merely disconnected, without lockout or a test for voltage" }
+  EE-DCM-1315: { state: passed, fingerprint: ae14a61979ad, first: agreed, ids: [ 1315 ], caught: The note confuses a reversed coil with crossed leads; a reversed coil reads normally in a DC drop test }
+  EE-DCM-1316: { state: passed, fingerprint: 401e200a1dc4, first: agreed, ids: [ 1316 ], caught: "Hands-on work at the brush rigging with the armature merely disconnected, without lockout or a test for voltage" }
