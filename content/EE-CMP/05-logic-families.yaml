@@ -7,7 +7,7 @@ problems:
     cases:
       501: { VOH: 2.7 V, VOL: 0.5 V, VIH: 2.0 V, VIL: 0.8 V }
       502: { VOH: 3.84 V, VOL: 0.33 V, VIH: 3.15 V, VIL: 1.35 V }
-      503: { VOH: 2.9 V, VOL: 0.4 V, VIH: 2.0 V, VIL: 0.8 V }
+      503: { VOH: 2.4 V, VOL: 0.45 V, VIH: 2.0 V, VIL: 0.8 V }
     work:
       NH: VOH - VIH | V
       NL: VIL - VOL | V

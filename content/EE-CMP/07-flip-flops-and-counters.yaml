@@ -97,7 +97,7 @@ problems:
       receives {P} clock pulses, rolling over freely. What decimal count does it
       hold?
     cases:
-      709: { n: 4, S: 9, P: 52 }
+      709: { n: 4, S: 9, P: 53 }
       710: { n: 5, S: 21, P: 83 }
       711: { n: 6, S: 37, P: 150 }
     work:

@@ -113,9 +113,9 @@ problems:
       By then the instructions that follow it in memory have entered the pipeline, and they must be flushed.
       This is a control hazard, which branch prediction makes less costly.
     wrong:
-      'The working registers must be saved on the stack': 'A branch saves nothing. Registers are saved for calls and interrupts.'
+      'Registers must be saved on the stack before the branch': 'A branch saves nothing. Registers are saved for calls and interrupts.'
       'Two stages need the arithmetic unit at the same time': 'That is a structural hazard, which does not depend on a branch being taken.'
-      'The data cache must be written back to memory': 'A branch changes where code is fetched from and leaves cached data alone.'
+      'The branch instruction must be fetched a second time': 'The branch is already in the pipeline. It is the instruction at the target that must now be fetched.'
 
   - id: 1114
     stem: >-

@@ -108,9 +108,10 @@ problems:
 
   - id: 1413
     stem: >-
-      A pushbutton with a proper pull-up resistor drives an edge-triggered
-      input. The count is steady when the button is untouched, but one press
-      often adds three or four. Which software change cures this?
+      A microcontroller counts the presses of a pushbutton on an edge-triggered
+      input with a proper pull-up resistor. The count holds while the button is
+      untouched, but one press often adds three or four. Which software change
+      cures this?
     answer: 'Accept a level after it is steady for about 20 ms'
     explain: |
       Mechanical contacts bounce for a few milliseconds, and the processor is fast enough to see each rebound as an edge.

@@ -101,7 +101,7 @@ problems:
       is most likely wrong?
     answer: 'The DNS server address'
     explain: |
-      Reaching the server by number proves that the link, the addressing and the routing all work.
+      Reaching the server by number shows that the network path to it works.
       The one extra step in using a name is looking up its IP address, which the Domain Name System does.
     wrong:
       'The default gateway address': 'A wrong gateway would block the other subnet by number as well.'
