@@ -35,7 +35,7 @@ problems:
   EE-CMP-0406: { state: passed, fingerprint: f1d05f9e837c, first: agreed, ids: [ 406 ] }
   EE-CMP-0407: { state: passed, fingerprint: 7959058b2c7b, first: agreed, ids: [ 407 ] }
   EE-CMP-0408: { state: passed, fingerprint: 2a681cd2bb97, first: agreed, ids: [ 408 ] }
-  EE-CMP-0501: { state: disputed, fingerprint: 32e413758ffd, first: agreed, ids: [], caught: "In case 503 the key equals the given low output level, so skipping the subtraction still gives it" }
+  EE-CMP-0501: { state: passed, fingerprint: d8bfa6448af4, first: agreed, ids: [ 501, 502, 503 ], caught: "In case 503 the key equals the given low output level, so skipping the subtraction still gives it" }
   EE-CMP-0504: { state: passed, fingerprint: a688c1fd2634, first: agreed, ids: [ 504, 505, 506 ] }
   EE-CMP-0507: { state: passed, fingerprint: e049973f9a64, first: agreed, ids: [ 507, 508, 509 ] }
   EE-CMP-0510: { state: passed, fingerprint: 0ef3ee02c365, first: agreed, ids: [ 510 ] }
@@ -56,7 +56,7 @@ problems:
   EE-CMP-0704: { state: passed, fingerprint: d0ec8128b022, first: agreed, ids: [ 704 ] }
   EE-CMP-0705: { state: passed, fingerprint: 17ccd0fb18d2, first: agreed, ids: [ 705 ] }
   EE-CMP-0706: { state: passed, fingerprint: 02b36b534d81, first: agreed, ids: [ 706, 707, 708 ] }
-  EE-CMP-0709: { state: disputed, fingerprint: ef59ed2f12f5, first: agreed, ids: [], caught: "In case 709, pulses divided by bits (52 / 4) also gives the key" }
+  EE-CMP-0709: { state: passed, fingerprint: eeeb71fef223, first: agreed, ids: [ 709, 710, 711 ], caught: "In case 709, pulses divided by bits (52 / 4) also gives the key" }
   EE-CMP-0712: { state: passed, fingerprint: 878e6ae66980, first: agreed, ids: [ 712, 713, 714 ] }
   EE-CMP-0715: { state: passed, fingerprint: 92e6a8e15088, first: agreed, ids: [ 715 ] }
   EE-CMP-0716: { state: passed, fingerprint: 3601cc87e798, first: agreed, ids: [ 716 ] }
@@ -92,7 +92,7 @@ problems:
   EE-CMP-1110: { state: passed, fingerprint: 24b65507ca62, first: agreed, ids: [ 1110 ] }
   EE-CMP-1111: { state: passed, fingerprint: 61de573f5ac2, first: agreed, ids: [ 1111 ] }
   EE-CMP-1112: { state: passed, fingerprint: 2a32aa03b5c4, first: agreed, ids: [ 1112 ] }
-  EE-CMP-1113: { state: disputed, fingerprint: d634dacdeeb8, first: agreed, ids: [], caught: The key is the only choice that echoes the stem's words fetch and branch }
+  EE-CMP-1113: { state: passed, fingerprint: e70c5f1188e4, first: agreed, ids: [ 1113 ], caught: The key is the only choice that echoes the stem's words fetch and branch }
   EE-CMP-1114: { state: passed, fingerprint: 415fd8a3b8f2, first: agreed, ids: [ 1114 ] }
   EE-CMP-1115: { state: passed, fingerprint: 5ba0de32122c, first: agreed, ids: [ 1115 ] }
   EE-CMP-1116: { state: passed, fingerprint: ae442fc39c29, first: agreed, ids: [ 1116 ] }
@@ -119,14 +119,14 @@ problems:
   EE-CMP-1410: { state: passed, fingerprint: fe0ff7d19489, first: agreed, ids: [ 1410 ] }
   EE-CMP-1411: { state: passed, fingerprint: c0d85b2a88b3, first: agreed, ids: [ 1411 ] }
   EE-CMP-1412: { state: passed, fingerprint: 2061cb617461, first: agreed, ids: [ 1412 ] }
-  EE-CMP-1413: { state: disputed, fingerprint: 4d3d8acfa1e1, first: agreed, ids: [], caught: The stem speaks of the count without saying that anything counts }
+  EE-CMP-1413: { state: passed, fingerprint: f7d126b8f2db, first: agreed, ids: [ 1413 ], caught: The stem speaks of the count without saying that anything counts }
   EE-CMP-1414: { state: passed, fingerprint: 4fcce25e5870, first: agreed, ids: [ 1414 ] }
   EE-CMP-1501: { state: passed, fingerprint: 7deef4518395, first: agreed, ids: [ 1501, 1502, 1503 ] }
   EE-CMP-1504: { state: passed, fingerprint: 401637f0bc79, first: agreed, ids: [ 1504, 1505, 1506 ] }
   EE-CMP-1507: { state: passed, fingerprint: f177fc928f7e, first: agreed, ids: [ 1507, 1508, 1509 ] }
   EE-CMP-1510: { state: passed, fingerprint: 4a8c5a2d8e73, first: agreed, ids: [ 1510 ] }
   EE-CMP-1511: { state: passed, fingerprint: bb6214bd9b82, first: agreed, ids: [ 1511 ] }
-  EE-CMP-1512: { state: disputed, fingerprint: 506dffef643e, first: agreed, ids: [], caught: Reaching one server by number does not prove that the mask and routing are all right }
+  EE-CMP-1512: { state: passed, fingerprint: e3eb950a994b, first: agreed, ids: [ 1512 ], caught: Reaching one server by number does not prove that the mask and routing are all right }
   EE-CMP-1513: { state: passed, fingerprint: 788259d860ff, first: agreed, ids: [ 1513 ] }
   EE-CMP-1514: { state: passed, fingerprint: 6da2e71f2499, first: agreed, ids: [ 1514 ] }
   EE-CMP-1515: { state: passed, fingerprint: db8d6d0ac489, first: agreed, ids: [ 1515 ] }
