@@ -23,26 +23,6 @@ problems:
       x0 - f / (x0 * exp(x0)): 'That treats the factor x as a constant, so that the derivative is xe^x^.'
 
   - stem: >-
-      The cube root of {N} is found by applying Newton's method to x³ − {N} = 0
-      with a first guess of {x0}. What is the estimate after two iterations?
-    cases:
-      305: { N: 55, x0: 3 }
-      306: { N: 19, x0: 2 }
-      307: { N: 115, x0: 4 }
-    close: true
-    work:
-      x1: (2 * x0 + N / x0^2) / 3 | 6sf
-      answer: (2 * x1 + N / x1^2) / 3 | 3dp
-    explain: |
-      The step x − (x³ − N) / (3x²) simplifies to (2x + N/x²) / 3, and is applied twice.
-      x~1~ = (2 × {x0} + {N} / {x0}²) / 3 = {x1}
-      x~2~ = (2 × {x1} + {N} / {x1}²) / 3 = {answer}
-    wrong:
-      x1: 'That is the estimate after one iteration.'
-      cbrt(N): 'That is the exact cube root, which two iterations have not yet reached.'
-      x1 - (x1^3 - N) / (3 * x0^2): 'That reuses the slope at {x0} in the second iteration.'
-
-  - stem: >-
       The secant method is used on f(x) = x ln x − {k} with x~0~ = {x0} and
       x~1~ = {x1}. What is x~2~?
     cases:

@@ -147,16 +147,16 @@ problems:
   - id: 418
     stem: >-
       In the equations of a long ladder network, each node voltage is coupled to
-      just the node before it and the node after it. Which direct method exploits
-      this to solve n equations in a time proportional to n?
+      just the node before it and the node after it. Which method solves the n
+      equations exactly, apart from round-off, in a time proportional to n?
     answer: 'The Thomas algorithm'
     explain: |
       The matrix is tridiagonal: its entries lie on the main diagonal and the two beside it.
       Elimination then has one entry to remove in each column, so one sweep down and one back give the solution.
     wrong:
       'Matrix inversion': 'The inverse of this matrix is full, with n² entries to compute.'
-      'The power method': 'That is an iteration for an eigenvalue, not a solver of linear equations.'
-      "Bairstow's method": 'That finds the quadratic factors of a polynomial.'
+      'The Gauss-Seidel method': 'One sweep takes a time proportional to n, but the sweeps only approach the solution.'
+      'The Gauss-Jordan method': 'Clearing above each pivot fills in the next column, so the work grows at least as n².'
 
   - id: 419
     stem: >-

@@ -151,6 +151,6 @@ problems:
       The inverse has the same eigenvectors, with eigenvalues 1/(λ − 5): −1/4, −1, 1/2 and 1/7.
       The largest in size is −1, so shifted inverse iteration finds the eigenvalue nearest the shift.
     wrong:
-      'λ = 1': 'Inverse iteration finds the smallest eigenvalue when no shift is used.'
+      'λ = 1': 'That is the eigenvalue nearest zero, which inverse iteration finds when no shift is used.'
       'λ = 7': 'That gives the largest positive value, 1/2, but dominance goes by absolute value.'
       'λ = 12': 'That is what the power method finds when it is applied to A itself.'

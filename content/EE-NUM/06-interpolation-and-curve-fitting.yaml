@@ -23,9 +23,9 @@ problems:
       A second-degree Lagrange polynomial passes through ({x0}, {y0}),
       ({x1}, {y1}) and ({x2}, {y2}). What is its value at x = {x}?
     cases:
-      604: { x0: 2, y0: 3, x1: 4, y1: 8, x2: 7, y2: 29, x: 5 }
+      604: { x0: 2, y0: 3, x1: 4, y1: 8, x2: 7, y2: 29, x: 6 }
       605: { x0: 1, y0: 6, x1: 3, y1: 7, x2: 8, y2: 34, x: 7 }
-      606: { x0: 2, y0: 6, x1: 5, y1: 11, x2: 9, y2: 38, x: 6 }
+      606: { x0: 2, y0: 6, x1: 5, y1: 11, x2: 9, y2: 38, x: 8 }
     work:
       L0: (x - x1) * (x - x2) / ((x0 - x1) * (x0 - x2)) | 5sf
       L1: (x - x0) * (x - x2) / ((x1 - x0) * (x1 - x2)) | 5sf
@@ -180,9 +180,8 @@ problems:
 
   - id: 624
     stem: >-
-      Five points are to be interpolated by one polynomial, and a sixth may be
-      added later. What advantage has Newton's divided-difference form over
-      Lagrange's form?
+      Five points are to be interpolated by one polynomial. What advantage has
+      Newton's divided-difference form over Lagrange's form?
     answer: 'A new point just adds one more term'
     explain: |
       Just one polynomial of degree four or less passes through five points, so both forms give the same curve.

@@ -70,13 +70,13 @@ problems:
     cases:
       710: { D1: 3.342, D2: 3.009 }
       711: { D1: 9.587, D2: 8.395 }
-      712: { D1: 7.104, D2: 5.368 }
+      712: { D1: 15.960, D2: 13.890 }
     work:
       E: D1 - D2
       answer: D2 - E | 3dp
     explain: |
-      The error of a forward difference is proportional to h, so halving the step removes half of it and leaves as much again.
-      Error left = D(h) − D(h/2) = {D1} − {D2} = {E}
+      The leading error of a forward difference is proportional to h. Halving the step halves it, so the error left is about equal to the change between the two estimates.
+      Error left ≈ D(h) − D(h/2) = {D1} − {D2} = {E}
       Improved value = D(h/2) − error left = {D2} − {E} = {answer}
     wrong:
       (4 * D2 - D1) / 3: 'That uses the weights 4/3 and −1/3, which suit a central difference with error proportional to h².'

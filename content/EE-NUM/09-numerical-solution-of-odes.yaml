@@ -117,7 +117,7 @@ problems:
     wrong:
       2 / slow: 'That uses the slow mode, but the fast one becomes unstable first.'
       1 / fast: 'Above that step the fast mode alternates in sign, but it still decays up to twice that step.'
-      2 / sqrt(b): 'That uses the undamped natural frequency, √{b}, instead of the larger root.'
+      2 / sqrt(b): 'That uses the undamped natural frequency, √{b}, instead of the decay rate of the fast mode.'
 
   - stem: >-
       For y′ = x + y, the values y(0) = {y0} and y({h}) = {y1} are known. What

@@ -114,7 +114,7 @@ problems:
     answer: 'It becomes twice as wide and half as tall'
     explain: |
       By the scaling property, x(2t) transforms to X(ω/2) / 2.
-      The first null lies at the reciprocal of the pulse length, and the value at zero frequency is the area of the pulse.
+      For a pulse of length τ, the first null lies at f = 1/τ, or ω = 2π/τ, and the value at zero frequency is the area of the pulse.
     wrong:
       'It becomes half as wide and twice as tall': 'That is the effect of doubling the length of the pulse.'
       'It becomes half as wide and half as tall': 'Compressing a signal in time spreads its spectrum.'

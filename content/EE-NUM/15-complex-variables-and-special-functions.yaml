@@ -8,13 +8,14 @@ problems:
       1502: { a: 2, b: 7, x: 3, y: 4 }
       1503: { a: 4, b: 3, x: 2, y: 5 }
     work:
+      a2: 2 * a
       ux: 2 * a * x + b * y
       uy: b * x - 2 * a * y
       answer: ux - j * uy | complex
     explain: |
       The derivative is u~x~ + iv~x~, and the Cauchy-Riemann equations give v~x~ = −u~y~.
-      u~x~ = 2 × {a} × {x} + {b} × {y} = {ux}
-      u~y~ = {b} × {x} − 2 × {a} × {y} = {uy}
+      u~x~ = {a2}x + {b}y = {a2} × {x} + {b} × {y} = {ux}
+      u~y~ = {b}x − {a2}y = {b} × {x} − {a2} × {y} = {uy}
       f′(z) = u~x~ − iu~y~ = {answer}
     wrong:
       ux + j * uy: 'That takes v~x~ = u~y~, missing the minus sign in the Cauchy-Riemann equations.'
