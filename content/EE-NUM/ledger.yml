@@ -24,7 +24,7 @@ problems:
   EE-NUM-0311: { state: passed, fingerprint: 102fd750e06d, first: agreed, ids: [ 311, 312, 313 ] }
   EE-NUM-0314: { state: passed, fingerprint: 9b46e607a826, first: agreed, ids: [ 314, 315, 316 ] }
   EE-NUM-0317: { state: passed, fingerprint: 76530011b1f5, first: agreed, ids: [ 317, 318, 319 ] }
-  EE-NUM-0320: { state: disputed, fingerprint: 422561be64e9, first: agreed, ids: [], caught: "the secant almost lies on the curve in the figure, so it can be read as a tangent" }
+  EE-NUM-0320: { state: passed, fingerprint: 92269e311db3, first: agreed, ids: [ 320 ], caught: "the secant almost lies on the curve in the figure, so it can be read as a tangent" }
   EE-NUM-0321: { state: passed, fingerprint: 503f655c29eb, first: agreed, ids: [ 321 ] }
   EE-NUM-0322: { state: passed, fingerprint: a9eeab1a4780, first: agreed, ids: [ 322 ] }
   EE-NUM-0323: { state: passed, fingerprint: 897cc47ef3d0, first: agreed, ids: [ 323 ] }
@@ -37,7 +37,7 @@ problems:
   EE-NUM-0413: { state: passed, fingerprint: 76e1e2478e0a, first: agreed, ids: [ 413, 414, 415 ] }
   EE-NUM-0416: { state: passed, fingerprint: 986343b476fa, first: agreed, ids: [ 416 ] }
   EE-NUM-0417: { state: passed, fingerprint: 3b8d41628700, first: agreed, ids: [ 417 ] }
-  EE-NUM-0418: { state: disputed, fingerprint: f1f109c6c739, first: agreed, ids: [], caught: "two wrong choices are not solvers of linear equations at all, so the key stands out" }
+  EE-NUM-0418: { state: passed, fingerprint: c9e8a7087be3, first: agreed, ids: [ 418 ], caught: "two wrong choices are not solvers of linear equations at all, so the key stands out" }
   EE-NUM-0419: { state: passed, fingerprint: a847606ff242, first: agreed, ids: [ 419 ] }
   EE-NUM-0501: { state: passed, fingerprint: 322fe58ac8c4, first: agreed, ids: [ 501, 502, 503 ] }
   EE-NUM-0504: { state: passed, fingerprint: e7dd86e48c83, first: agreed, ids: [ 504, 505, 506 ] }
@@ -46,9 +46,9 @@ problems:
   EE-NUM-0513: { state: passed, fingerprint: b5364f0a96cb, first: agreed, ids: [ 513, 514, 515 ] }
   EE-NUM-0516: { state: passed, fingerprint: 94826e7ef8b9, first: agreed, ids: [ 516 ] }
   EE-NUM-0517: { state: passed, fingerprint: be6a366eec0e, first: agreed, ids: [ 517 ] }
-  EE-NUM-0518: { state: disputed, fingerprint: 1f683ca3fb88, first: agreed, ids: [], caught: a note says inverse iteration finds the smallest eigenvalue; it is the smallest in absolute value }
+  EE-NUM-0518: { state: passed, fingerprint: 5686e41f94cb, first: agreed, ids: [ 518 ], caught: a note says inverse iteration finds the smallest eigenvalue; it is the smallest in absolute value }
   EE-NUM-0601: { state: passed, fingerprint: 6f6b3e9aa405, first: agreed, ids: [ 601, 602, 603 ] }
-  EE-NUM-0604: { state: disputed, fingerprint: 9e844f9af251, first: agreed, ids: [], caught: "the middle weight is exactly 1 in two cases, so skipping it still gives the key" }
+  EE-NUM-0604: { state: passed, fingerprint: d62c611f7f9a, first: agreed, ids: [ 604, 605, 606 ], caught: "the middle weight is exactly 1 in two cases, so skipping it still gives the key" }
   EE-NUM-0607: { state: passed, fingerprint: d62a34fd3105, first: agreed, ids: [ 607, 608, 609 ] }
   EE-NUM-0610: { state: passed, fingerprint: d687c857430c, first: agreed, ids: [ 610, 611, 612 ] }
   EE-NUM-0613: { state: passed, fingerprint: 4b1eec3825cc, first: agreed, ids: [ 613, 614, 615 ] }
@@ -56,12 +56,12 @@ problems:
   EE-NUM-0619: { state: passed, fingerprint: 4e849090a149, first: agreed, ids: [ 619, 620, 621 ] }
   EE-NUM-0622: { state: passed, fingerprint: 662f9796bfb8, first: agreed, ids: [ 622 ] }
   EE-NUM-0623: { state: passed, fingerprint: fff6bd135ca9, first: agreed, ids: [ 623 ] }
-  EE-NUM-0624: { state: disputed, fingerprint: 119b5122d559, first: agreed, ids: [], caught: the key is the only choice that echoes the stem's added point }
+  EE-NUM-0624: { state: passed, fingerprint: 31d5e494ea51, first: agreed, ids: [ 624 ], caught: the key is the only choice that echoes the stem's added point }
   EE-NUM-0625: { state: passed, fingerprint: cf3084e380c9, first: agreed, ids: [ 625 ] }
   EE-NUM-0701: { state: passed, fingerprint: 623b6e108f4f, first: agreed, ids: [ 701, 702, 703 ] }
   EE-NUM-0704: { state: passed, fingerprint: 2b56a4edae76, first: agreed, ids: [ 704, 705, 706 ] }
   EE-NUM-0707: { state: passed, fingerprint: f1c488f7fd38, first: agreed, ids: [ 707, 708, 709 ] }
-  EE-NUM-0710: { state: disputed, fingerprint: 3f0b1843773b, first: agreed, ids: [], caught: error stated as exactly proportional to h; in one case the coarse estimate is off by 96% }
+  EE-NUM-0710: { state: passed, fingerprint: dce68dc2ca88, first: agreed, ids: [ 710, 711, 712 ], caught: error stated as exactly proportional to h; in one case the coarse estimate is off by 96% }
   EE-NUM-0713: { state: passed, fingerprint: e3fb1b368ff7, first: agreed, ids: [ 713 ] }
   EE-NUM-0714: { state: passed, fingerprint: 13372559498c, first: agreed, ids: [ 714 ] }
   EE-NUM-0801: { state: passed, fingerprint: c7040ed13b99, first: agreed, ids: [ 801, 802, 803, 804 ] }
@@ -78,7 +78,7 @@ problems:
   EE-NUM-0905: { state: passed, fingerprint: 9799a1734b8e, first: agreed, ids: [ 905, 906, 907 ] }
   EE-NUM-0908: { state: passed, fingerprint: 7dbb65a8bfec, first: agreed, ids: [ 908, 909, 910 ] }
   EE-NUM-0911: { state: passed, fingerprint: 5c7d0f42f004, first: agreed, ids: [ 911, 912, 913 ] }
-  EE-NUM-0914: { state: disputed, fingerprint: ade05b14eb89, first: agreed, ids: [], caught: "a note calls the fast mode the larger root, but both roots are negative and the larger is the slow one" }
+  EE-NUM-0914: { state: passed, fingerprint: 4b07a26ccd89, first: agreed, ids: [ 914, 915, 916 ], caught: "a note calls the fast mode the larger root, but both roots are negative and the larger is the slow one" }
   EE-NUM-0917: { state: passed, fingerprint: 180ee4b0d6e6, first: agreed, ids: [ 917, 918, 919 ] }
   EE-NUM-0920: { state: passed, fingerprint: df7ea05d9c92, first: agreed, ids: [ 920, 921, 922 ] }
   EE-NUM-0923: { state: passed, fingerprint: e8dad20f4815, first: agreed, ids: [ 923 ] }
@@ -113,7 +113,7 @@ problems:
   EE-NUM-1307: { state: passed, fingerprint: "6e6179672671", first: agreed, ids: [ 1307, 1308, 1309 ] }
   EE-NUM-1310: { state: passed, fingerprint: 2036079029ff, first: agreed, ids: [ 1310, 1311, 1312 ] }
   EE-NUM-1313: { state: passed, fingerprint: 61411b6e89c7, first: agreed, ids: [ 1313, 1314, 1315 ] }
-  EE-NUM-1316: { state: disputed, fingerprint: b88ffbc51413, first: agreed, ids: [], caught: "the first null is put at 1/length straight after X(ω); that holds in hertz, not for ω" }
+  EE-NUM-1316: { state: passed, fingerprint: 556fae614d91, first: agreed, ids: [ 1316 ], caught: "the first null is put at 1/length straight after X(ω); that holds in hertz, not for ω" }
   EE-NUM-1317: { state: passed, fingerprint: 8b62d9401b0c, first: agreed, ids: [ 1317 ] }
   EE-NUM-1318: { state: passed, fingerprint: 77dd000b8b32, first: agreed, ids: [ 1318 ] }
   EE-NUM-1401: { state: passed, fingerprint: 74e33428ffd2, first: agreed, ids: [ 1401, 1402, 1403 ] }
@@ -124,7 +124,7 @@ problems:
   EE-NUM-1414: { state: passed, fingerprint: 57ebfda9a85f, first: agreed, ids: [ 1414 ] }
   EE-NUM-1415: { state: passed, fingerprint: ea7c7f78f1ef, first: agreed, ids: [ 1415 ] }
   EE-NUM-1416: { state: passed, fingerprint: af96ef428683, first: agreed, ids: [ 1416 ] }
-  EE-NUM-1501: { state: disputed, fingerprint: 890093ecbafc, first: agreed, ids: [], caught: the working substitutes into partial derivatives that it never states }
+  EE-NUM-1501: { state: passed, fingerprint: 824e1c14f1c0, first: agreed, ids: [ 1501, 1502, 1503 ], caught: the working substitutes into partial derivatives that it never states }
   EE-NUM-1504: { state: passed, fingerprint: 98b0cfc94687, first: agreed, ids: [ 1504, 1505, 1506 ] }
   EE-NUM-1507: { state: passed, fingerprint: 4ec49d515e79, first: agreed, ids: [ 1507, 1508, 1509 ] }
   EE-NUM-1510: { state: passed, fingerprint: 61ac62cad96f, first: agreed, ids: [ 1510 ] }
