@@ -64,7 +64,7 @@ problems:
     wrong:
       r: 'That is the discount rate, which is based on the face of the note.'
       D / P: 'That is the rate for {m} months, not for a year.'
-      D / (F + D) * 12 / m: 'That adds the discount to the face of the note instead of deducting it.'
+      r / (1 - r): 'That uses d / (1 − d), which holds for a note due in one year, not in {m} months.'
 
   - stem: >-
       A cable supplier's invoice is due in {n} days, but {c} may be deducted if it
@@ -95,9 +95,9 @@ problems:
       before tax?
     const: { t: 20% }
     cases:
-      213: { P: ₱400000, N: ₱12840, m: 9 }
-      214: { P: ₱750000, N: ₱19400, m: 8 }
-      215: { P: ₱240000, N: ₱6888, m: 7 }
+      213: { P: ₱400000, N: ₱12000, m: 9 }
+      214: { P: ₱750000, N: ₱15000, m: 8 }
+      215: { P: ₱240000, N: ₱7000, m: 7 }
     work:
       d: t
       I: N / (1 - d) | ₱

@@ -136,19 +136,6 @@ problems:
       F / (1 + x): 'That discounts at simple interest.'
       F * exp(-r): 'That leaves the time out of the exponent, which discounts for one year.'
 
-  - id: 319
-    stem: >-
-      Suppose prices never change and payment is certain. Why is ₱10,000 today
-      still worth more than ₱10,000 a year from now?
-    answer: 'It can earn a return during the year'
-    explain: |
-      Money has time value because capital is productive: a sum in hand can be lent or invested.
-      Inflation and risk raise interest rates further, but interest exists without them.
-    wrong:
-      'It will buy fewer goods after a year': 'With steady prices, the same sum buys the same goods.'
-      'It avoids the chance of a default': 'The later payment is certain, so there is no such risk to avoid.'
-      'It depreciates on the books each year': 'Depreciation applies to assets that wear out or become obsolete, not to cash.'
-
   - id: 320
     stem: >-
       At a fixed rate of compound interest, a fund doubles in 9 years. How long

@@ -18,7 +18,7 @@ problems:
     wrong:
       12 * i: 'That is the nominal annual rate, which ignores compounding.'
       exp(12 * i) - 1: 'That compounds continuously instead of monthly.'
-      (1 + i)^12: 'That is the growth factor for a year, with the principal not yet subtracted.'
+      (1 + i / 12)^12 - 1: 'That divides the rate by 12, though it is already the rate for one month.'
 
   - stem: >-
       A lender charges {r} compounded semiannually and wants to switch to monthly
@@ -42,7 +42,7 @@ problems:
     wrong:
       g - 1: 'That is the effective annual rate, not the nominal rate compounded monthly.'
       2 * ((1 + r / 12)^6 - 1): 'That converts the other way, from monthly to semiannual compounding.'
-      r: 'The same nominal rate earns more when it is compounded more often.'
+      12 * ((1 + r)^(1 / 12) - 1): 'That takes {r} as the effective annual rate, though it is compounded semiannually.'
 
   - stem: >-
       An investment of {P} grows to {F} in {n} years, while inflation averages {f}

@@ -187,9 +187,9 @@ problems:
 
   - id: 923
     stem: >-
-      Transformer X costs more than transformer Y but has lower yearly losses.
-      They have equal lives, no salvage value, and equal present worths of cost.
-      Which change makes Y the better buy?
+      Transformer X costs more than transformer Y but has lower losses at every
+      load. They have equal lives, no salvage value, and equal present worths of
+      cost. Which change makes Y the better buy?
     answer: 'A higher interest rate'
     explain: |
       X trades extra money now for savings later, and at present the two just balance.
@@ -197,7 +197,7 @@ problems:
     wrong:
       'A higher energy price': 'That makes the losses saved by X worth more.'
       'A longer life for both': 'That gives X more years of savings for the same extra price.'
-      'A higher load factor': 'Longer hours at heavy load raise the losses, which does not help the less efficient unit.'
+      'More hours in service a year': 'X loses less in every hour of service, so more hours add to its savings.'
 
   - id: 924
     stem: >-

@@ -85,13 +85,13 @@ problems:
 
   - stem: >-
       A rooftop solar array costs {C}. It yields {E} a year, all of which replaces
-      energy bought at {c}, and its upkeep is {M} a year. It will be sold for {S}
-      after 20 years. What is its simple payback period?
+      energy bought at {c}, and its upkeep is {M} a year. It lasts 20 years, with
+      no salvage value. What is its simple payback period?
     choice: '{answer} years'
     cases:
-      1013: { C: ₱1150000, E: 27000 kWh, c: ₱10.50/kWh, M: ₱24000, S: ₱70000 }
-      1014: { C: ₱340000, E: 6800 kWh, c: ₱11.50/kWh, M: ₱9000, S: ₱25000 }
-      1015: { C: ₱2700000, E: 66000 kWh, c: ₱8.80/kWh, M: ₱65000, S: ₱180000 }
+      1013: { C: ₱1150000, E: 27000 kWh, c: ₱10.50/kWh, M: ₱24000 }
+      1014: { C: ₱340000, E: 6800 kWh, c: ₱11.50/kWh, M: ₱9000 }
+      1015: { C: ₱2700000, E: 66000 kWh, c: ₱8.80/kWh, M: ₱65000 }
     work:
       G: E * c | ₱
       N: G - M | ₱
@@ -102,7 +102,7 @@ problems:
       Payback = first cost / net saving = {C} / {N} = {answer} years
     wrong:
       C / G: 'That leaves out the upkeep.'
-      (C - S) / N: 'That deducts the resale value, which arrives long after the cost is recovered.'
+      C / (N - C / 20): 'That also deducts straight-line depreciation from the saving, though it is not a payment of cash.'
       C / (G + M): 'That adds the upkeep to the saving instead of deducting it.'
 
   - stem: >-
@@ -112,7 +112,7 @@ problems:
     figure: uneven-savings
     choice: '{answer} years'
     cases:
-      1016: { P: ₱400000, A1: ₱120000, A2: ₱140000, A3: ₱170000, A4: ₱190000, i: 12% }
+      1016: { P: ₱420000, A1: ₱120000, A2: ₱140000, A3: ₱170000, A4: ₱190000, i: 12% }
       1017: { P: ₱650000, A1: ₱180000, A2: ₱230000, A3: ₱255000, A4: ₱310000, i: 15% }
       1018: { P: ₱270000, A1: ₱75000, A2: ₱95000, A3: ₱125000, A4: ₱140000, i: 11% }
     work:
@@ -128,7 +128,7 @@ problems:
     wrong:
       2 + (P - A1 - A2) / A3: 'That is the simple payback, with no discounting.'
       3 + (P - V) / A4: 'That does not discount the saving of year 4.'
-      4 + (P - V) / W: 'That adds the fraction of year 4 to four whole years instead of three.'
+      3 + (V + W - P) / W: 'That interpolates with the surplus at the end of year 4 instead of the shortfall at its start.'
 
   - stem: >-
       A town's flood pumping station costs {C}, lasts {n} years with no salvage
@@ -215,7 +215,7 @@ problems:
       Payback measures how fast the money comes back, not how much is gained in all.
       The seven further years of savings lie beyond the payback date, so a measure such as present worth is needed to count them.
     wrong:
-      'It ignores interest on the unrecovered cost': 'Simple payback does, but with interest included these two would still tie.'
+      'It ignores interest on the unrecovered cost': 'Simple payback does, but over the 3 years of recovery that interest is the same for both.'
       'It ignores the rise of prices during recovery': 'Inflation in the first 3 years affects both projects alike.'
       'It ignores the scale of the first investment': 'The two first costs are equal, so scale cannot separate them.'
 

@@ -178,7 +178,7 @@ problems:
 
   - id: 1324
     stem: >-
-      A profitable firm pays income tax at a constant rate. Why does it gain by
+      A profitable firm pays income tax at a constant rate. What is the effect of
       using accelerated instead of straight-line depreciation for tax, over the
       same life and to the same salvage value?
     answer: 'It pays the same total tax, but pays it later'
@@ -186,15 +186,15 @@ problems:
       Both methods deduct the same total, the cost less salvage.
       Larger early deductions move tax from the early years to the later ones, which lowers its present worth.
     wrong:
-      'It pays less total tax over the whole life': 'The total deduction and the tax rate are the same, so the total tax is too.'
-      'It shows more taxable income early on': 'Larger early deductions lower the taxable income of those years.'
-      'It can resell the asset at a higher price': 'Market value does not depend on how the books are kept.'
+      'It pays a smaller total tax, and pays it later': 'The tax does come later, but the total deduction and the rate are the same, so the total tax is too.'
+      'It pays the same total tax, but pays it sooner': 'It is the deductions that come sooner, and they lower the tax of the early years.'
+      'It pays a smaller total tax, but pays it sooner': 'The total deduction is unchanged, and taking it sooner puts the tax off.'
 
   - id: 1325
     stem: >-
-      A corporation is wound up and its assets are sold. In what order are its
-      bondholders, common stockholders and stockholders preferred as to assets
-      paid?
+      A corporation has issued common stock, bonds, and stock that is preferred as
+      to assets. It is wound up and its assets are sold. In what order are the
+      holders paid?
     answer: 'Bondholders, preferred, common'
     explain: |
       Bondholders are creditors, and debts are settled before the owners receive anything.
