@@ -13,9 +13,9 @@ problems:
   EE-ECO-0117: { state: passed, fingerprint: a3495fbdb458, first: agreed, ids: [ 117 ] }
   EE-ECO-0201: { state: passed, fingerprint: e5a962643686, first: agreed, ids: [ 201, 202, 203 ] }
   EE-ECO-0204: { state: passed, fingerprint: c38101ead7bb, first: agreed, ids: [ 204, 205, 206 ] }
-  EE-ECO-0207: { state: disputed, fingerprint: 0dd10ad8930a, first: agreed, ids: [], caught: "the key is the only choice above the discount rate, so it needs no working" }
+  EE-ECO-0207: { state: passed, fingerprint: 8750ace5ec28, first: agreed, ids: [ 207, 208, 209 ], caught: "the key is the only choice above the discount rate, so it needs no working" }
   EE-ECO-0210: { state: passed, fingerprint: 26084268f908, first: agreed, ids: [ 210, 211, 212 ] }
-  EE-ECO-0213: { state: disputed, fingerprint: b4f4437c679b, first: agreed, ids: [], caught: the key is the only rate that looks like a quoted one }
+  EE-ECO-0213: { state: passed, fingerprint: 8da2ca48620d, first: agreed, ids: [ 213, 214, 215 ], caught: the key is the only rate that looks like a quoted one }
   EE-ECO-0216: { state: passed, fingerprint: 81d30bb28fd1, first: agreed, ids: [ 216 ] }
   EE-ECO-0301: { state: passed, fingerprint: 72b91f1e1427, first: agreed, ids: [ 301, 302, 303 ] }
   EE-ECO-0304: { state: passed, fingerprint: 966e68a4fe77, first: agreed, ids: [ 304, 305, 306 ] }
@@ -25,8 +25,8 @@ problems:
   EE-ECO-0316: { state: passed, fingerprint: cf1e4be7e8f0, first: agreed, ids: [ 316, 317, 318 ] }
   EE-ECO-0319: { state: disputed, fingerprint: ab429b662833, first: agreed, ids: [], caught: "too trivial: the stem itself denies two choices and the third is a strawman" }
   EE-ECO-0320: { state: passed, fingerprint: 6e2fb47d5566, first: agreed, ids: [ 320 ] }
-  EE-ECO-0401: { state: disputed, fingerprint: b6d5a9f9e4e4, first: agreed, ids: [], caught: "one choice is the key plus 100%, which points at the key" }
-  EE-ECO-0404: { state: disputed, fingerprint: 4508c358ff4a, first: agreed, ids: [], caught: "the key is the only choice below the given rate, so it needs no working" }
+  EE-ECO-0401: { state: passed, fingerprint: 3b48e3578654, first: agreed, ids: [ 401, 402, 403 ], caught: "one choice is the key plus 100%, which points at the key" }
+  EE-ECO-0404: { state: passed, fingerprint: 224a35406969, first: agreed, ids: [ 404, 405, 406 ], caught: "the key is the only choice below the given rate, so it needs no working" }
   EE-ECO-0407: { state: passed, fingerprint: 43e3fd5bb371, first: agreed, ids: [ 407, 408, 409 ] }
   EE-ECO-0410: { state: passed, fingerprint: 6466bfd8d34e, first: agreed, ids: [ 410, 411, 412 ] }
   EE-ECO-0413: { state: passed, fingerprint: d0cbfef09e2c, first: agreed, ids: [ 413, 414, 415 ] }
@@ -77,19 +77,19 @@ problems:
   EE-ECO-0916: { state: passed, fingerprint: a5e85e4244c3, first: agreed, ids: [ 916, 917, 918 ] }
   EE-ECO-0919: { state: passed, fingerprint: 29474f1dd9bb, first: agreed, ids: [ 919, 920, 921 ] }
   EE-ECO-0922: { state: passed, fingerprint: b2c23d22f607, first: agreed, ids: [ 922 ] }
-  EE-ECO-0923: { state: disputed, fingerprint: ab592c252bd1, first: agreed, ids: [], caught: a higher load factor also favors Y if X has the lower core loss but the higher copper loss }
+  EE-ECO-0923: { state: passed, fingerprint: 5004af5d5929, first: agreed, ids: [ 923 ], caught: a higher load factor also favors Y if X has the lower core loss but the higher copper loss }
   EE-ECO-0924: { state: passed, fingerprint: 15214465fb6f, first: agreed, ids: [ 924 ] }
   EE-ECO-1001: { state: passed, fingerprint: 9b8b4474d807, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-ECO-1004: { state: passed, fingerprint: 8dff3e7d7b1e, first: agreed, ids: [ 1004, 1005, 1006 ] }
   EE-ECO-1007: { state: passed, fingerprint: 84f7435f3a30, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-ECO-1010: { state: passed, fingerprint: a30c8963f2c4, first: agreed, ids: [ 1010, 1011, 1012 ] }
-  EE-ECO-1013: { state: disputed, fingerprint: 8d69bdf97a06, first: agreed, ids: [], caught: "local textbooks deduct salvage value in the payout period, so a second choice can be defended" }
-  EE-ECO-1016: { state: disputed, fingerprint: dc84e3008a3e, first: agreed, ids: [], caught: one choice lies beyond the last cash flow and repeats the decimals of the key }
+  EE-ECO-1013: { state: passed, fingerprint: 5599055aff9b, first: agreed, ids: [ 1013, 1014, 1015 ], caught: "local textbooks deduct salvage value in the payout period, so a second choice can be defended" }
+  EE-ECO-1016: { state: passed, fingerprint: 3d42f026dc38, first: agreed, ids: [ 1016, 1017, 1018 ], caught: one choice lies beyond the last cash flow and repeats the decimals of the key }
   EE-ECO-1019: { state: passed, fingerprint: 947eecf1f3e6, first: agreed, ids: [ 1019, 1020, 1021 ] }
   EE-ECO-1022: { state: passed, fingerprint: dc9fbba3bdd3, first: agreed, ids: [ 1022, 1023, 1024 ] }
   EE-ECO-1025: { state: passed, fingerprint: 08d09af5b16f, first: agreed, ids: [ 1025 ] }
   EE-ECO-1026: { state: passed, fingerprint: 8fde6999a386, first: agreed, ids: [ 1026 ] }
-  EE-ECO-1027: { state: disputed, fingerprint: 9c6d879eefd1, first: agreed, ids: [], caught: "the note that discounted paybacks would tie is false at 20% or more, where the shorter project never pays back" }
+  EE-ECO-1027: { state: passed, fingerprint: 4c0de6e346bc, first: agreed, ids: [ 1027 ], caught: "the note that discounted paybacks would tie is false at 20% or more, where the shorter project never pays back" }
   EE-ECO-1028: { state: passed, fingerprint: d519c02e8658, first: agreed, ids: [ 1028 ] }
   EE-ECO-1101: { state: passed, fingerprint: 83413d2fb8ff, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-ECO-1104: { state: passed, fingerprint: e641009b050c, first: agreed, ids: [ 1104, 1105, 1106 ] }
@@ -117,6 +117,6 @@ problems:
   EE-ECO-1319: { state: passed, fingerprint: 6a12699b0996, first: agreed, ids: [ 1319, 1320, 1321 ] }
   EE-ECO-1322: { state: passed, fingerprint: dcf46959cc7a, first: agreed, ids: [ 1322 ] }
   EE-ECO-1323: { state: passed, fingerprint: 64feadddea73, first: agreed, ids: [ 1323 ] }
-  EE-ECO-1324: { state: disputed, fingerprint: 5ab881f47384, first: agreed, ids: [], caught: "the key is the only qualified choice, beside two strawmen" }
-  EE-ECO-1325: { state: disputed, fingerprint: 8f330fb8a2b3, first: agreed, ids: [], caught: 'garbled stem: "stockholders preferred as to assets paid"' }
+  EE-ECO-1324: { state: passed, fingerprint: 868f143523f6, first: agreed, ids: [ 1324 ], caught: "the key is the only qualified choice, beside two strawmen" }
+  EE-ECO-1325: { state: passed, fingerprint: 11d29c456079, first: agreed, ids: [ 1325 ], caught: 'garbled stem: "stockholders preferred as to assets paid"' }
   EE-ECO-1326: { state: passed, fingerprint: "0385230182e4", first: agreed, ids: [ 1326 ] }
