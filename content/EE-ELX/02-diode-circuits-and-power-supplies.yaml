@@ -1,7 +1,7 @@
 skill: Diode circuits and power supplies
 problems:
   - stem: >-
-      A {V} rms, {f} secondary feeds a bridge rectifier with a {C} filter
+      A secondary of {V} rms at {f} feeds a bridge rectifier with a {C} filter
       capacitor and a steady {I} load. Each diode drops {VD}. Assuming
       sawtooth ripple with instant recharging, what is the average output
       voltage?
@@ -95,10 +95,10 @@ problems:
       2 * Vm + VD: 'That adds the diode drop, which in fact reduces the capacitor voltage.'
 
   - stem: >-
-      A linear regulator holds {Vr} across {R1}, connected from its output to
-      its adjust pin, and {R2} joins that pin to ground. It delivers {I} in
-      all from a {Vi} input. Neglecting the adjust-pin current, what power
-      does the regulator dissipate?
+      A linear regulator holds {Vr} across R~1~ = {R1}, connected from its
+      output to its adjust pin, and R~2~ = {R2} joins that pin to ground. Its
+      input is {Vi} and its total output current is {I}. Neglecting the
+      adjust-pin current, what power does the regulator dissipate?
     const: { Vr: 1.25 V }
     cases:
       213: { R1: 240 Ω, R2: 1500 Ω, I: 0.7 A, Vi: 15 V }

@@ -65,7 +65,7 @@ problems:
       The current pulses contain a fundamental and many harmonics.
       A parallel LC tank has a high impedance at the fundamental alone, and its stored energy carries the voltage between pulses.
     wrong:
-      'A second transistor supplies the rest of each cycle': 'That is push-pull class B; a class C stage works with one device.'
+      'A second transistor supplies the rest of each cycle': 'That describes push-pull class B. Even two class C transistors would leave gaps between their pulses.'
       'Negative feedback fills in the gaps between the pulses': 'Feedback cannot act through a transistor that is cut off.'
       'A standing bias current flows in between the pulses': 'Class C is biased beyond cutoff and has no standing current.'
 

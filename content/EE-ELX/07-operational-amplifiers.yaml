@@ -171,5 +171,5 @@ problems:
       Seen from the input, the diode drop is divided by the open-loop gain.
     wrong:
       'The op-amp holds the diode in reverse breakdown': 'The diode still conducts forward and blocks in reverse.'
-      'The input offset voltage cancels the diode drop': 'The offset is a few millivolts at most, and is an error of either sign.'
+      'The input offset voltage cancels the diode drop': 'The offset is far smaller than a diode drop, and is an error of either sign.'
       'The feedback keeps the diode on for the whole cycle': 'A diode that never turned off would not rectify.'

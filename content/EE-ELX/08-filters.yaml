@@ -47,8 +47,8 @@ problems:
       20 * log10(1 + x^p): 'That applies 20 log to a ratio of powers.'
 
   - stem: >-
-      An inverting stage has an ideal op-amp, a {Rf} feedback resistor and an
-      input branch of {R} in series with {C}. What is the magnitude of its
+      An inverting stage has an ideal op-amp, a feedback resistor of {Rf} and
+      an input branch of {R} in series with {C}. What is the magnitude of its
       voltage gain at {f}?
     cases:
       807: { Rf: 82 kΩ, R: 10 kΩ, C: 47 nF, f: 500 Hz }

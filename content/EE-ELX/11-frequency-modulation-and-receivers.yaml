@@ -1,8 +1,8 @@
 skill: Frequency modulation and receivers
 problems:
   - stem: >-
-      An FM modulator with a sensitivity of {k} is driven by a {fm} tone of {V}
-      peak. By Carson’s rule, what bandwidth does the signal occupy?
+      An FM modulator with a sensitivity of {k} is driven by a tone of {V}
+      peak at {fm}. By Carson’s rule, what bandwidth does the signal occupy?
     cases:
       1101: { k: 15 kHz/V, fm: 11 kHz, V: 4 V }
       1102: { k: 1.5 kHz/V, fm: 2.8 kHz, V: 3.2 V }
@@ -20,7 +20,7 @@ problems:
       2 * fm: 'That is the bandwidth of AM with the same tone.'
 
   - stem: >-
-      A {f0} carrier is frequency modulated by a {fm} tone with a peak
+      A {f0} carrier is frequency modulated by a tone of {fm}, with a peak
       deviation of {d}. It passes through a ×{n} frequency multiplier and is
       then mixed down to {f2}. What is the modulation index at the output?
     cases:

@@ -20,7 +20,7 @@ problems:
     wrong:
       R / (R + RL): 'That takes P/I^2^ as the radiation resistance, but it already includes the losses.'
       RL / R: 'That is the share of the power lost as heat.'
-      1 - RL / Rr: 'That measures the loss against the radiated power instead of the input power.'
+      1 - RL / Rr: 'That is 1 − R~loss~/R~rad~, but the loss must be divided by the whole feed resistance.'
 
   - stem: >-
       A {f} link spans {d} of free space between two antennas, each with a gain
