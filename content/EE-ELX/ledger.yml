@@ -10,11 +10,11 @@ problems:
   EE-ELX-0112: { state: passed, fingerprint: c38040d63d1b, first: agreed, ids: [ 112 ] }
   EE-ELX-0113: { state: passed, fingerprint: 3073aef3d55f, first: agreed, ids: [ 113 ] }
   EE-ELX-0114: { state: passed, fingerprint: f3f2a733bfbd, first: agreed, ids: [ 114 ] }
-  EE-ELX-0201: { state: disputed, fingerprint: 6fa021cef97e, first: agreed, ids: [], caught: One case reads "A 18 V". }
+  EE-ELX-0201: { state: passed, fingerprint: e5a2c1292f52, first: agreed, ids: [ 201, 202, 203 ], caught: One case reads "A 18 V". }
   EE-ELX-0204: { state: passed, fingerprint: d966b1a84b6c, first: agreed, ids: [ 204, 205, 206 ] }
   EE-ELX-0207: { state: passed, fingerprint: 2b5bd38276ff, first: agreed, ids: [ 207, 208, 209 ] }
   EE-ELX-0210: { state: passed, fingerprint: 55325d31b814, first: agreed, ids: [ 210, 211, 212 ] }
-  EE-ELX-0213: { state: disputed, fingerprint: 8326f5f5b4e4, first: agreed, ids: [], caught: 'One case reads "a 18 V", and the working uses R1 and R2, which the stem never names.' }
+  EE-ELX-0213: { state: passed, fingerprint: d26d8e9e9c6f, first: agreed, ids: [ 213, 214, 215 ], caught: 'One case reads "a 18 V", and the working uses R1 and R2, which the stem never names.' }
   EE-ELX-0216: { state: passed, fingerprint: d384c4115924, first: agreed, ids: [ 216 ] }
   EE-ELX-0217: { state: passed, fingerprint: f4d715a0583d, first: agreed, ids: [ 217 ] }
   EE-ELX-0218: { state: passed, fingerprint: c515c0d7dcdd, first: agreed, ids: [ 218 ] }
@@ -41,7 +41,7 @@ problems:
   EE-ELX-0601: { state: passed, fingerprint: ca6795602a1a, first: agreed, ids: [ 601, 602, 603 ] }
   EE-ELX-0604: { state: passed, fingerprint: 8c521d605ab8, first: agreed, ids: [ 604, 605, 606 ] }
   EE-ELX-0607: { state: passed, fingerprint: 5a7a08bfc286, first: agreed, ids: [ 607 ] }
-  EE-ELX-0608: { state: disputed, fingerprint: "757123833898", first: agreed, ids: [], caught: "A note implies that class C always has one device, but push-pull class C stages exist." }
+  EE-ELX-0608: { state: passed, fingerprint: c224fec83321, first: agreed, ids: [ 608 ], caught: "A note implies that class C always has one device, but push-pull class C stages exist." }
   EE-ELX-0609: { state: passed, fingerprint: 1857e92976f2, first: agreed, ids: [ 609 ] }
   EE-ELX-0610: { state: passed, fingerprint: 2a6524dcde26, first: agreed, ids: [ 610 ] }
   EE-ELX-0611: { state: passed, fingerprint: adf36d9fca0a, first: agreed, ids: [ 611 ] }
@@ -53,10 +53,10 @@ problems:
   EE-ELX-0716: { state: passed, fingerprint: bd81232ad6e3, first: agreed, ids: [ 716, 717, 718 ] }
   EE-ELX-0719: { state: passed, fingerprint: f387fa1641b6, first: agreed, ids: [ 719 ] }
   EE-ELX-0720: { state: passed, fingerprint: c4beced9c2be, first: agreed, ids: [ 720 ] }
-  EE-ELX-0721: { state: disputed, fingerprint: 2a9481e6c8ce, first: agreed, ids: [], caught: "A note caps op-amp offset at a few millivolts, which common FET-input types exceed." }
+  EE-ELX-0721: { state: passed, fingerprint: fccb17f05dfc, first: agreed, ids: [ 721 ], caught: "A note caps op-amp offset at a few millivolts, which common FET-input types exceed." }
   EE-ELX-0801: { state: passed, fingerprint: 7ffee2d8fc2e, first: agreed, ids: [ 801, 802, 803 ] }
   EE-ELX-0804: { state: passed, fingerprint: 59e522a97198, first: agreed, ids: [ 804, 805, 806 ] }
-  EE-ELX-0807: { state: disputed, fingerprint: 5c40fe9bf4ee, first: agreed, ids: [], caught: One case reads "a 82 kΩ". }
+  EE-ELX-0807: { state: passed, fingerprint: 93528d550dfe, first: agreed, ids: [ 807, 808, 809 ], caught: One case reads "a 82 kΩ". }
   EE-ELX-0810: { state: passed, fingerprint: 3f3c74f3522d, first: agreed, ids: [ 810 ] }
   EE-ELX-0811: { state: passed, fingerprint: f79403b7643f, first: agreed, ids: [ 811 ] }
   EE-ELX-0812: { state: passed, fingerprint: 24daff2bb4c6, first: agreed, ids: [ 812 ] }
@@ -73,8 +73,8 @@ problems:
   EE-ELX-1010: { state: passed, fingerprint: 2c894578a8b7, first: agreed, ids: [ 1010 ] }
   EE-ELX-1011: { state: passed, fingerprint: 42ef52c55c78, first: agreed, ids: [ 1011 ] }
   EE-ELX-1012: { state: passed, fingerprint: f73868088bde, first: agreed, ids: [ 1012 ] }
-  EE-ELX-1101: { state: disputed, fingerprint: f5f69fced818, first: agreed, ids: [], caught: One case reads "a 11 kHz". }
-  EE-ELX-1104: { state: disputed, fingerprint: 1ea99f4be0b3, first: agreed, ids: [], caught: One case reads "a 11 kHz". }
+  EE-ELX-1101: { state: passed, fingerprint: 16cfbf0c8e3c, first: agreed, ids: [ 1101, 1102, 1103 ], caught: One case reads "a 11 kHz". }
+  EE-ELX-1104: { state: passed, fingerprint: 9398498ecb88, first: agreed, ids: [ 1104, 1105, 1106 ], caught: One case reads "a 11 kHz". }
   EE-ELX-1107: { state: passed, fingerprint: ba01e96c44c8, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-ELX-1110: { state: passed, fingerprint: 8e8cd9692705, first: agreed, ids: [ 1110 ] }
   EE-ELX-1111: { state: passed, fingerprint: 2f968ca66558, first: agreed, ids: [ 1111 ] }
@@ -101,7 +101,7 @@ problems:
   EE-ELX-1413: { state: passed, fingerprint: b936d322795b, first: agreed, ids: [ 1413 ] }
   EE-ELX-1414: { state: passed, fingerprint: 76ee14fc1b06, first: agreed, ids: [ 1414 ] }
   EE-ELX-1415: { state: passed, fingerprint: 0319b081c7b9, first: agreed, ids: [ 1415 ] }
-  EE-ELX-1501: { state: disputed, fingerprint: "798342965966", first: agreed, ids: [], caught: "One note describes loss over radiated power, but its number is 100% minus that ratio." }
+  EE-ELX-1501: { state: passed, fingerprint: 214858a9dd8b, first: agreed, ids: [ 1501, 1502, 1503 ], caught: "One note describes loss over radiated power, but its number is 100% minus that ratio." }
   EE-ELX-1504: { state: passed, fingerprint: 6b1989104b43, first: agreed, ids: [ 1504, 1505, 1506 ] }
   EE-ELX-1507: { state: passed, fingerprint: 54c989650b8b, first: agreed, ids: [ 1507, 1508, 1509 ] }
   EE-ELX-1510: { state: passed, fingerprint: 2edf02b1a7f0, first: agreed, ids: [ 1510, 1511, 1512 ] }
