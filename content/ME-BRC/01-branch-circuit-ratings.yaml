@@ -36,7 +36,7 @@ problems:
       closes. Which load must you treat as a continuous load?
     answer: 'The lights over the sales floor'
     explain: |
-      A load is continuous when it draws its full current for hours without a break.
+      A load is continuous when its maximum current is expected to last for three hours or more.
       Such a load brings the breaker and terminals to their highest temperature, so its circuit needs an extra margin.
     wrong:
       'The hand dryer in the restroom': 'It is wired in permanently, but runs for seconds at a time.'
@@ -87,17 +87,18 @@ problems:
 
   - id: 108
     stem: >-
-      A helper wants to put all the ordinary ceiling lights of a house on one
-      40 A breaker. He will use circuit wire that is good for 40 A. Why is this
-      still unsafe?
-    answer: 'The lampholders and their thin leads are poorly protected'
+      The fixed ceiling lights of a dry warehouse will share one 30 A branch
+      circuit. The wire and the breaker are large enough for the load. What else
+      does a lighting circuit of this rating require?
+    answer: 'A heavy-duty lampholder in each light'
     explain: |
-      The branch breaker also protects the sockets and the small wires inside each luminaire.
-      A fault there could burn them before a large breaker trips, so house lights go on small circuits.
+      The branch breaker also protects the lampholders. A fault could burn an ordinary one before a large breaker trips.
+      So ordinary lampholders stay on 15 A and 20 A circuits, and larger circuits need the heavy-duty type.
     wrong:
-      'The larger wire forces too much current through each lamp': 'Each lamp draws the current set by its own rating and the voltage.'
-      'The larger wire drops more voltage than a small one': 'A larger wire has less resistance, so it drops less voltage.'
-      'The breaker overheats when its load is too light': 'A lightly loaded breaker runs cool.'
+      'A separate wall switch for each light': 'A switch gives no protection in a fault, and one switch may control many lights.'
+      'Ground-fault protection for the circuit': 'That need does not come from the 30 A rating, and it would not make an ordinary lampholder acceptable.'
+      'Rigid steel conduit for the whole run': 'The wiring method depends on the location, not on the 30 A rating.'
+    source: 'Based on NEC Article 210'
 
   - stem: |-
       A {V} single-phase drying oven takes {P} and has no motor. It is a continuous load, counted at 125%, on its own circuit. What is the smallest ordinary breaker allowed?

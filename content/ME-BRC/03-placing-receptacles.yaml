@@ -39,7 +39,7 @@ problems:
       ceil(P / r): 'That puts one every {r}, but each receptacle covers {r} on both sides.'
       ceil(2 * (L + W) / s): 'That counts the doorway as wall space.'
       2 * ceil(L / s) + 2 * ceil(W / s): 'That takes each side of the room by itself, but the measurement runs around corners.'
-    source: 'PEC, Article 2.10'
+    source: 'Based on NEC Article 210'
 
   - stem: >-
       The kitchen shown has counter spaces A = {A}, B = {B} and C = {C}. Assume

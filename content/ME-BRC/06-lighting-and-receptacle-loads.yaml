@@ -52,7 +52,7 @@ problems:
       u * 2 * A2: 'That counts the open porch as floor area.'
       u * A1: 'That leaves out the upper floor.'
       u * 2 * A1: 'That takes the porch off both floors, but the room above it is enclosed.'
-    source: 'PEC 2017, Article 2.20'
+    source: 'Based on NEC Article 220'
 
   - stem: |-
       One building holds a store of {A1}, an office of {A2} and a warehouse of {A3}. What is its least general lighting load, before any other factor?
@@ -94,7 +94,7 @@ problems:
       '180 VA': 'That counts the box once, but the load goes by the number of straps.'
       '720 VA': 'That counts 180 VA for each half of each duplex.'
       '450 VA': 'That adds 25%, but general-use receptacles are not taken as a continuous load.'
-    source: 'PEC 2017, Article 2.20'
+    source: 'PEC 2017, Article 2.20; counting by strap is based on NEC Article 220'
 
   - id: 610
     stem: >-
@@ -112,10 +112,10 @@ problems:
     source: 'Based on NEC Article 220'
 
   - stem: >-
-      A {B}, {V} branch circuit in a workshop feeds a fixed {S} heater. General-use
-      duplex receptacles, at {Sr} for each outlet, will share the circuit. No
-      load is continuous. At most, how many duplex receptacles does the load
-      calculation allow?
+      A {B}, {V} branch circuit in a workshop feeds a fixed {S} hand dryer.
+      General-use duplex receptacles, at {Sr} for each outlet, will share the
+      circuit. No load is continuous, and each counts at 100%. At most, how many
+      duplex receptacles does the load calculation allow?
     const: { V: 230 V, Sr: 180 VA }
     cases:
       611: { B: 20 A, S: 1600 VA }
@@ -127,12 +127,12 @@ problems:
       x: R / Sr | 1dp
       answer: floor(x)
     explain: |
-      The heater and the receptacle allowances together must stay within the circuit rating.
+      The hand dryer and the receptacle allowances together must stay within the circuit rating.
       Capacity = I × V = {B} × {V} = {C}
       Left for receptacles = {C} − {S} = {R}
       Number = {R} ÷ {Sr} = {x}, rounded down to {answer}
     wrong:
-      floor(C / Sr): 'That leaves out the heater.'
+      floor(C / Sr): 'That leaves out the hand dryer.'
       ceil(x): 'That rounds up, which takes the load over the circuit rating.'
       floor((0.8 * C - S) / Sr): 'That holds the circuit to 80%, which is the limit for continuous loads.'
     source: 'PEC 2017, Article 2.20'
@@ -185,8 +185,9 @@ problems:
 
   - stem: >-
       A boutique has {n} separate lighting tracks, each {L} long. For the feeder,
-      assume {u} for every {s} of a track, or fraction of that length. What load
-      is counted for the tracks, before any continuous-load factor?
+      assume {u} for every {s} of a track, or fraction of that length. Count
+      each track by itself. What is the total load of the tracks, before any
+      continuous-load factor?
     const: { u: 150 VA, s: 0.6 m }
     cases:
       620: { n: 3, L: 3.2 m }
@@ -202,5 +203,5 @@ problems:
       Load = tracks × sections × {u} = {n} × {k} × {u} = {answer}
     wrong:
       n * floor(x) * u: 'That drops the leftover part of each track, which counts as a full section.'
-      n * L / s * u: 'That counts the leftover part by its length instead of as a full section.'
+      n * L / s * u: 'That uses the total length, but the leftover part of each track counts as a full section.'
       k * u: 'That is the load of one track.'

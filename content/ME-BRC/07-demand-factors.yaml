@@ -195,29 +195,3 @@ problems:
       k * (T + H): 'That applies the apartment factor to the shared loads too.'
       T + H: 'That leaves out the demand factor.'
       (1 - k) * T + H: 'That takes {df} off the load, but a demand factor is the share that is kept.'
-
-  - stem: >-
-      A warehouse of {A} has {S} of lighting installed. The table unit load is
-      {u}. The demand factors are 100% for the first {S1} and 50% for the rest.
-      What is the least lighting demand on the feeder, before any
-      continuous-load factor?
-    const: { S1: 12500 VA }
-    cases:
-      724: { A: 4200 m², S: 18700 VA }
-      725: { A: 5600 m², S: 27300 VA }
-      726: { A: 4850 m², S: 22900 VA }
-    work:
-      u: lightingLoad("warehouse") | VA/m²
-      M: u * A | VA
-      R: 0.5 * (S - S1) | VA
-      answer: S1 + R | VA
-    explain: |
-      The unit load is just a minimum, so a larger installed load takes its place. The factors allow for aisles that are dark.
-      Minimum = {u} × {A} = {M}, which is less than the installed {S}
-      Beyond the first block = 0.5 × ({S} − {S1}) = {R}
-      Demand = {S1} + {R} = {answer}
-    wrong:
-      M: 'That is the minimum by floor area, but the installed lighting is larger.'
-      0.5 * S: 'That takes all the lighting at 50%, including the first {S1}.'
-      R: 'That leaves out the first {S1}.'
-    source: 'PEC 2017, Article 2.20'

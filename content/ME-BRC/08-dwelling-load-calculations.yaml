@@ -165,7 +165,7 @@ problems:
       Fd: 0.75 * F | VA
       answer: Fd + C | VA
     explain: |
-      Heaters, dishwashers and pumps run briefly and seldom together. An air conditioner runs for hours, so it does not get this factor.
+      Water heaters, dishwashers and pumps seldom all run together. Air conditioners, space heaters, ranges and clothes dryers do not get this factor.
       Four appliances = (2 × {H}) + {D} + {W} = {F}
       Their demand = 0.75 × {F} = {Fd}
       Total = {Fd} + {C} = {answer}

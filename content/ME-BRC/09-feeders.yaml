@@ -113,18 +113,3 @@ problems:
       'It must take over the load if one line opens': 'The motors are not connected to the neutral, so it cannot replace a line.'
       'It must share current with the grounding wire': 'The grounding wire carries no current in normal use.'
     source: 'Based on NEC Article 215'
-
-  - id: 916
-    stem: >-
-      Before a feeder is installed, the inspector asks for a feeder diagram. It
-      already shows the floor area served and the size and type of wire. What
-      else must it show?
-    answer: 'The load before and after the demand factors used'
-    explain: |
-      The diagram lets the inspector repeat the sizing of the feeder.
-      For this he needs the total load, the demand factors and the load that remains after them.
-    wrong:
-      'The expected energy use in each month of the year': 'Kilowatt-hours set the bill, not the size of the wire.'
-      'The brand and price of the wire and the breaker': 'Those belong in the bill of materials and do not prove the size.'
-      'The insulation resistance of each of the wires': 'That is measured after the feeder has been installed.'
-    source: 'Based on NEC Article 215'

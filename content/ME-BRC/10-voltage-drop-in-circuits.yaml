@@ -21,7 +21,7 @@ problems:
       drops 1%. About how far from the panel may the heater be?
     const: { V: 230 V }
     cases:
-      1002: { I: 14 A, r: 6.2 Ω/km }
+      1002: { I: 13 A, r: 6.2 Ω/km }
       1003: { I: 19 A, r: 3.9 Ω/km }
       1004: { I: 26 A, r: 2.7 Ω/km }
     work:

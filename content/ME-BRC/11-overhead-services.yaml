@@ -51,7 +51,8 @@ problems:
     answer: '8.0 mm²'
     explain: |
       An overhead wire must hold its own weight and stand up to wind, as well as carry the load.
-      So a copper service drop is at least 8.0 mm², even where a smaller wire would carry the current.
+      So the copper drop to this house is at least 8.0 mm², although a smaller wire would carry the current.
+      A smaller, hard-drawn wire is allowed only for a limited load on a single branch circuit.
     wrong:
       '3.5 mm²': 'That wire could carry 18 A, but it is too weak for this service drop.'
       '5.5 mm²': 'That has enough ampacity, but it is below the minimum size.'
@@ -128,16 +129,16 @@ problems:
   - id: 1111
     stem: >-
       The overhead service wires to a farmhouse sag too low over a long span. A
-      large mango tree stands near the middle. Which way of raising them is
-      acceptable?
-    answer: 'Set a pole, clear of the tree, to hold them'
+      large, healthy mango tree stands near the middle. May its trunk be used to
+      hold the wires higher?
+    answer: 'No, they need a support such as a pole'
     explain: |
-      Trees may not support overhead service wires.
+      Trees may not support overhead service wires, however the wires are attached.
       They sway, grow and drop branches, which wears the insulation and can pull the wires down.
     wrong:
-      'Bolt a porcelain insulator to the tree trunk': 'An insulator does not stop the tree from moving or falling.'
-      'Hang them from a branch on a nylon rope': 'The tree is still the support, and the rope will rot in the sun.'
-      'Tie a steel messenger wire to the tree trunk': 'The messenger would still depend on the tree.'
+      'Yes, if they rest on porcelain insulators': 'An insulator does not stop the tree from moving or falling.'
+      'No, unless its branches are cut back': 'A trimmed tree still sways and grows, so it may not be the support.'
+      'Yes, if a steel messenger takes the pull': 'The messenger would still depend on the tree.'
     source: 'Based on NEC Article 230'
 
   - id: 1112

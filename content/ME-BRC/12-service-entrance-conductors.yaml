@@ -88,16 +88,16 @@ problems:
 
   - id: 1207
     stem: >-
-      Service conductors may be joined to the main switch with bolted or crimped
-      lugs, but not with lugs that depend on solder. Why?
-    answer: 'Fault current can melt the solder'
+      You are connecting copper service conductors to the main switch. Each of
+      these lugs is the right size for the wire. Which kind is not allowed there?
+    answer: 'A lug that holds the wire with solder'
     explain: |
-      Solder melts at a far lower temperature than copper.
-      A heavy current could free a live service wire inside the box, with no breaker ahead of it to trip.
+      Service conductors are joined to the disconnect by pressure connectors or clamps. The joint may not depend on solder.
+      Solder melts at a far lower temperature than copper, so a heavy current could free a live wire inside the box.
     wrong:
-      'Solder does not bond to copper': 'Solder bonds well to clean copper; its weakness is heat.'
-      'Solder makes the meter read low': 'The kind of joint has no effect on the meter.'
-      'A soldered lug cannot be taped': 'It can be insulated like any other joint.'
+      'A lug that holds the wire with a set screw': 'That is a pressure connector, and it is allowed when tightened to the right torque.'
+      'A lug that is crimped onto the wire': 'A crimp made with the right tool is an accepted pressure connection.'
+      'A lug with a bolted wire clamp': 'A clamp holds by pressure and has nothing that melts easily.'
     source: 'Based on NEC Article 230'
 
   - stem: >-

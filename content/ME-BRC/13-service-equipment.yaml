@@ -92,7 +92,7 @@ problems:
     stem: >-
       Service conductors with an ampacity of 220 A feed three grouped service
       breakers of 100 A each. The calculated load is 190 A, shared about equally.
-      Is this acceptable?
+      None of it is continuous. Is this acceptable?
     answer: 'Yes, the load is within the ampacity'
     explain: |
       With several service breakers, their ratings may add up to more than the ampacity of the service conductors.
@@ -100,7 +100,7 @@ problems:
     wrong:
       'Yes, the wires need to match just one breaker': 'The conductors carry all three loads, so they must cover the whole calculated load.'
       'No, the breakers add up to more than the ampacity': 'That sum may be larger, as long as the calculated load is not.'
-      'No, the load is over 80% of the ampacity': 'A calculated load may use the full ampacity; there is no general 80% limit.'
+      'No, the load is over 80% of the ampacity': 'The 80% limit is for continuous loads; this load may use the full ampacity.'
     source: 'Based on NEC Article 230'
 
   - id: 1308
