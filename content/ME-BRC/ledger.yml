@@ -4,11 +4,11 @@ retired: []
 problems:
   ME-BRC-0101: { state: passed, fingerprint: e801641c07f8, first: agreed, ids: [ 101 ] }
   ME-BRC-0102: { state: passed, fingerprint: 2cdf4cab9253, first: agreed, ids: [ 102 ] }
-  ME-BRC-0103: { state: disputed, fingerprint: dabede98a116, first: agreed, ids: [], caught: The explanation calls any load that runs for hours continuous; the definition needs three hours or more. }
+  ME-BRC-0103: { state: passed, fingerprint: 1e23c656b476, first: agreed, ids: [ 103 ], caught: The explanation calls any load that runs for hours continuous; the definition needs three hours or more. }
   ME-BRC-0104: { state: passed, fingerprint: 06da749a02d8, first: agreed, ids: [ 104 ] }
   ME-BRC-0105: { state: passed, fingerprint: c0b9e0310c21, first: agreed, ids: [ 105 ] }
   ME-BRC-0106: { state: passed, fingerprint: a221c6368789, first: agreed, ids: [ 106 ] }
-  ME-BRC-0108: { state: disputed, fingerprint: b73507fa049d, first: agreed, ids: [], caught: "Three strawmen: the key is the only reason that anyone could believe." }
+  ME-BRC-0108: { state: passed, fingerprint: 3c311f9d2f93, first: agreed, ids: [ 108 ], caught: "Three strawmen: the key is the only reason that anyone could believe." }
   ME-BRC-0109: { state: passed, fingerprint: d20bea364d2c, first: agreed, ids: [ 109, 110, 111 ] }
   ME-BRC-0112: { state: passed, fingerprint: 38ed03ca0ee0, first: agreed, ids: [ 112, 113, 114 ] }
   ME-BRC-0201: { state: passed, fingerprint: 1afe03f2ef43, first: agreed, ids: [ 201 ] }
@@ -23,7 +23,7 @@ problems:
   ME-BRC-0210: { state: passed, fingerprint: 88d39262fd24, first: agreed, ids: [ 210 ] }
   ME-BRC-0211: { state: passed, fingerprint: 8bcc2f92f733, first: agreed, ids: [ 211 ] }
   ME-BRC-0301: { state: passed, fingerprint: 677665917c98, first: agreed, ids: [ 301 ] }
-  ME-BRC-0302: { state: disputed, fingerprint: a0a98c0d3937, first: agreed, ids: [], caught: "The source cites the PEC, but the key rests on the NEC rule that wall space runs around corners." }
+  ME-BRC-0302: { state: passed, fingerprint: b359a886b072, first: agreed, ids: [ 302, 303, 304 ], caught: "The source cites the PEC, but the key rests on the NEC rule that wall space runs around corners." }
   ME-BRC-0305: { state: passed, fingerprint: e3c518480ae3, first: agreed, ids: [ 305, 306, 307 ] }
   ME-BRC-0308: { state: passed, fingerprint: 8d5ac558fdb4, first: agreed, ids: [ 308 ] }
   ME-BRC-0309: { state: passed, fingerprint: 95ee2f36d89b, first: agreed, ids: [ 309 ] }
@@ -49,14 +49,14 @@ problems:
   ME-BRC-0517: { state: passed, fingerprint: e82228874bcc, first: agreed, ids: [ 517 ] }
   ME-BRC-0601: { state: passed, fingerprint: bc7b192cb3d5, first: agreed, ids: [ 601 ] }
   ME-BRC-0602: { state: passed, fingerprint: ffc6efe28886, first: agreed, ids: [ 602 ] }
-  ME-BRC-0603: { state: disputed, fingerprint: a4369eabd43d, first: agreed, ids: [], caught: "The source cites PEC 2017, but the key rests on the NEC rule that leaves out open porches." }
+  ME-BRC-0603: { state: passed, fingerprint: 7db0b89fe701, first: agreed, ids: [ 603, 604, 605 ], caught: "The source cites PEC 2017, but the key rests on the NEC rule that leaves out open porches." }
   ME-BRC-0606: { state: passed, fingerprint: 7ffdd6f113d5, first: agreed, ids: [ 606, 607, 608 ] }
-  ME-BRC-0609: { state: disputed, fingerprint: 0f57ffb37fc5, first: agreed, ids: [], caught: "The source cites PEC 2017 alone, but counting by mounting strap comes from the NEC." }
+  ME-BRC-0609: { state: passed, fingerprint: 923fc1ac9382, first: agreed, ids: [ 609 ], caught: "The source cites PEC 2017 alone, but counting by mounting strap comes from the NEC." }
   ME-BRC-0610: { state: passed, fingerprint: c2d669e8a5e8, first: agreed, ids: [ 610 ] }
-  ME-BRC-0611: { state: disputed, fingerprint: d26a1be3a8a5, first: agreed, ids: [], caught: "A fixed heater is called noncontinuous, but fixed space, process and storage water heaters count at 125%." }
+  ME-BRC-0611: { state: passed, fingerprint: 5aa62fac3633, first: agreed, ids: [ 611, 612, 613 ], caught: "A fixed heater is called noncontinuous, but fixed space, process and storage water heaters count at 125%." }
   ME-BRC-0614: { state: passed, fingerprint: 04515b7d71e3, first: agreed, ids: [ 614, 615, 616 ] }
   ME-BRC-0617: { state: passed, fingerprint: 99088c06ca97, first: agreed, ids: [ 617, 618, 619 ] }
-  ME-BRC-0620: { state: disputed, fingerprint: c710153580ea, first: agreed, ids: [], caught: The stem does not clearly say to round each track by itself; adding the lengths first gives an offered wrong choice. }
+  ME-BRC-0620: { state: passed, fingerprint: 3de7ee4fa903, first: agreed, ids: [ 620, 621, 622 ], caught: The stem does not clearly say to round each track by itself; adding the lengths first gives an offered wrong choice. }
   ME-BRC-0701: { state: passed, fingerprint: cd59523756b6, first: agreed, ids: [ 701 ] }
   ME-BRC-0702: { state: passed, fingerprint: b5664950bab6, first: agreed, ids: [ 702 ] }
   ME-BRC-0703: { state: passed, fingerprint: 2d73bcdb0e2f, first: agreed, ids: [ 703, 704, 705 ] }
@@ -74,7 +74,7 @@ problems:
   ME-BRC-0809: { state: passed, fingerprint: 9f17a3eccc6c, first: agreed, ids: [ 809, 810, 811 ] }
   ME-BRC-0812: { state: passed, fingerprint: f75f344047fd, first: agreed, ids: [ 812 ] }
   ME-BRC-0813: { state: passed, fingerprint: 28df232615d5, first: agreed, ids: [ 813, 814, 815 ] }
-  ME-BRC-0816: { state: disputed, fingerprint: 2e8f0c112849, first: agreed, ids: [], caught: "The explanation gives the 75% factor to heaters in general, but space heaters are excluded." }
+  ME-BRC-0816: { state: passed, fingerprint: 5f5a3655be6c, first: agreed, ids: [ 816, 817, 818 ], caught: "The explanation gives the 75% factor to heaters in general, but space heaters are excluded." }
   ME-BRC-0819: { state: passed, fingerprint: 187e6d6ccc7e, first: agreed, ids: [ 819, 820, 821 ] }
   ME-BRC-0822: { state: passed, fingerprint: 6890ff759b32, first: agreed, ids: [ 822, 823, 824 ] }
   ME-BRC-0901: { state: passed, fingerprint: dc3d026717ee, first: agreed, ids: [ 901 ] }
@@ -85,7 +85,7 @@ problems:
   ME-BRC-0915: { state: passed, fingerprint: 7852d9fc63f8, first: agreed, ids: [ 915 ] }
   ME-BRC-0916: { state: disputed, fingerprint: f60932d6fb65, first: agreed, ids: [], caught: "Three strawmen: the key is the only choice that has to do with sizing." }
   ME-BRC-1001: { state: passed, fingerprint: b1b0de43885f, first: agreed, ids: [ 1001 ] }
-  ME-BRC-1002: { state: disputed, fingerprint: a28bb654f7e4, first: agreed, ids: [], caught: "The first case works out to 39.7 m, but rounding twice keys 39.8 m." }
+  ME-BRC-1002: { state: passed, fingerprint: 5d9a3c8460cc, first: agreed, ids: [ 1002, 1003, 1004 ], caught: "The first case works out to 39.7 m, but rounding twice keys 39.8 m." }
   ME-BRC-1005: { state: passed, fingerprint: 825519e29b79, first: agreed, ids: [ 1005, 1006, 1007 ] }
   ME-BRC-1008: { state: passed, fingerprint: 17143bb1eb60, first: agreed, ids: [ 1008, 1009, 1010 ] }
   ME-BRC-1011: { state: passed, fingerprint: 4de4781d9de9, first: agreed, ids: [ 1011, 1012, 1013 ] }
@@ -96,12 +96,12 @@ problems:
   ME-BRC-1101: { state: passed, fingerprint: 5133bbab5957, first: agreed, ids: [ 1101 ] }
   ME-BRC-1102: { state: passed, fingerprint: 7e03e7113d1a, first: agreed, ids: [ 1102 ] }
   ME-BRC-1103: { state: passed, fingerprint: 3f9276695b1e, first: agreed, ids: [ 1103 ] }
-  ME-BRC-1104: { state: disputed, fingerprint: 38f39299890c, first: agreed, ids: [], caught: "The explanation states the 8.0 mm² minimum with no exception, but a limited load on one branch circuit has one." }
+  ME-BRC-1104: { state: passed, fingerprint: b584be5dedc5, first: agreed, ids: [ 1104 ], caught: "The explanation states the 8.0 mm² minimum with no exception, but a limited load on one branch circuit has one." }
   ME-BRC-1105: { state: passed, fingerprint: d01a6ca2f0db, first: agreed, ids: [ 1105, 1106, 1107 ] }
   ME-BRC-1108: { state: passed, fingerprint: 9a37872051de, first: agreed, ids: [ 1108 ] }
   ME-BRC-1109: { state: passed, fingerprint: d2cc55a9a30b, first: agreed, ids: [ 1109 ] }
   ME-BRC-1110: { state: passed, fingerprint: cbebfecef3b6, first: agreed, ids: [ 1110 ] }
-  ME-BRC-1111: { state: disputed, fingerprint: d748991e17e3, first: agreed, ids: [], caught: The key stands out as the only choice that does not use the tree. }
+  ME-BRC-1111: { state: passed, fingerprint: 46f582a8c81b, first: agreed, ids: [ 1111 ], caught: The key stands out as the only choice that does not use the tree. }
   ME-BRC-1112: { state: passed, fingerprint: 977c1ee8fdd5, first: agreed, ids: [ 1112 ] }
   ME-BRC-1201: { state: passed, fingerprint: 884aac254c8f, first: agreed, ids: [ 1201 ] }
   ME-BRC-1202: { state: passed, fingerprint: 7006442d4179, first: agreed, ids: [ 1202 ] }
@@ -109,7 +109,7 @@ problems:
   ME-BRC-1204: { state: passed, fingerprint: a714478f707c, first: agreed, ids: [ 1204 ] }
   ME-BRC-1205: { state: passed, fingerprint: 248c9a69e4ee, first: agreed, ids: [ 1205 ] }
   ME-BRC-1206: { state: passed, fingerprint: bb06bfbd2d60, first: agreed, ids: [ 1206 ] }
-  ME-BRC-1207: { state: disputed, fingerprint: 6516dbba5559, first: agreed, ids: [], caught: "Three strawmen: nobody thinks that solder cannot bond to copper, cannot be taped or slows the meter." }
+  ME-BRC-1207: { state: passed, fingerprint: ab137610b4d3, first: agreed, ids: [ 1207 ], caught: "Three strawmen: nobody thinks that solder cannot bond to copper, cannot be taped or slows the meter." }
   ME-BRC-1208: { state: passed, fingerprint: 74a61d2b84f1, first: agreed, ids: [ 1208, 1209, 1210 ] }
   ME-BRC-1301: { state: passed, fingerprint: 30a2e04fc6bc, first: agreed, ids: [ 1301 ] }
   ME-BRC-1302: { state: passed, fingerprint: c21930971bb6, first: agreed, ids: [ 1302 ] }
@@ -117,6 +117,6 @@ problems:
   ME-BRC-1304: { state: passed, fingerprint: 520615a39d5e, first: agreed, ids: [ 1304 ] }
   ME-BRC-1305: { state: passed, fingerprint: 90ef4923774f, first: agreed, ids: [ 1305 ] }
   ME-BRC-1306: { state: passed, fingerprint: 45e6758143e1, first: agreed, ids: [ 1306 ] }
-  ME-BRC-1307: { state: disputed, fingerprint: 5ec2f9b93085, first: agreed, ids: [], caught: "The stem does not say that the load is noncontinuous, so the 80% choice can be defended." }
+  ME-BRC-1307: { state: passed, fingerprint: 06649096bebe, first: agreed, ids: [ 1307 ], caught: "The stem does not say that the load is noncontinuous, so the 80% choice can be defended." }
   ME-BRC-1308: { state: passed, fingerprint: 4074999f1e90, first: agreed, ids: [ 1308 ] }
   ME-BRC-1309: { state: passed, fingerprint: 3f27a9a3cdc4, first: agreed, ids: [ 1309 ] }
