@@ -91,26 +91,6 @@ problems:
       A2 * d / (A1 + A2): 'That adds the area of the hole instead of subtracting it.'
       r * d / (R - r): 'That weights the two circles by their radii instead of their areas.'
 
-  - stem: >-
-      A section of area {A} has a moment of inertia of {I1} about an axis {d1}
-      from its centroid. What is its moment of inertia about a parallel axis
-      {d2} from the centroid, on the same side?
-    cases:
-      313: { A: 40 cm², I1: 1260 cm⁴, d1: 3 cm, d2: 7 cm }
-      314: { A: 65 cm², I1: 3400 cm⁴, d1: 4 cm, d2: 10 cm }
-      315: { A: 28 cm², I1: 536 cm⁴, d1: 2 cm, d2: 5 cm }
-    work:
-      Ic: I1 - A * d1^2 | cm⁴
-      answer: Ic + A * d2^2 | cm⁴
-    explain: |
-      The parallel-axis theorem works only to or from the centroidal axis, so go through that axis first.
-      I~c~ = I~1~ − Ad~1~² = {I1} − {A} × {d1}² = {Ic}
-      I~2~ = I~c~ + Ad~2~² = {Ic} + {A} × {d2}² = {answer}
-    wrong:
-      I1 + A * (d2 - d1)^2: 'That transfers directly between the two axes, but neither passes through the centroid.'
-      A * d2^2: 'That is the transfer term alone, without the centroidal moment of inertia.'
-      Ic: 'That is the moment of inertia about the centroidal axis.'
-
   - id: 316
     stem: >-
       The pin-jointed truss shown carries loads at joints B and C only.

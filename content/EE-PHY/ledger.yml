@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 313, 314, 315 ]
 problems:
   EE-PHY-0101: { state: passed, fingerprint: 9480dbf52560, first: agreed, ids: [ 101, 102, 103 ] }
   EE-PHY-0104: { state: passed, fingerprint: 04a953aed7cb, first: agreed, ids: [ 104, 105, 106 ] }
