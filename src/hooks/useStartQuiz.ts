@@ -1,17 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useApp } from '../context/AppContext';
-import type { Catalog } from '../domain/catalog';
 import { isOpen } from '../domain/quiz';
-import type { QuizRequest, QuizSession } from '../domain/records';
+import type { QuizRequest } from '../domain/records';
 import { summaryOf } from '../domain/wording';
 import { useConfirm } from './useConfirm';
 
-const discardWarning = (session: QuizSession, catalog: Catalog) => ({
-  title: 'Discard the paused quiz?',
-  message: `${summaryOf(session, catalog)}\n\nOnly one quiz can be paused at a time. To finish this one, cancel and continue it from Home.`,
-  action: 'Discard and start',
-});
+const ONLY_ONE =
+  'Only one quiz can be paused at a time. To finish this one, cancel and continue it from Home.';
+const MAY_BE_PAUSED =
+  'Some saved data could not be read yet. If you have a paused quiz, starting a new one discards it.';
 
 /** The one way to start a quiz. With `replace`, it takes the place of the current screen. */
 export function useStartQuiz(
@@ -22,6 +20,21 @@ export function useStartQuiz(
   const confirm = useConfirm();
   const isStarting = useRef(false);
 
+  async function mayDiscardPaused(): Promise<boolean> {
+    const session = quiz.getState().quiz?.session;
+    const ask = (message: string) =>
+      confirm({
+        title: 'Discard the paused quiz?',
+        message,
+        action: 'Discard and start',
+      });
+    if (!session) return !shell.getState().hasUnreadData || ask(MAY_BE_PAUSED);
+    return (
+      !isOpen(session) ||
+      ask(`${summaryOf(session, bank.catalog)}\n\n${ONLY_ONE}`)
+    );
+  }
+
   async function start(request: QuizRequest): Promise<void> {
     const drawn = quiz.draw(request);
     if (!drawn) return shell.showToast('No questions are left for this quiz.');
@@ -31,14 +44,7 @@ export function useStartQuiz(
     if (!first)
       return shell.showToast('These questions could not be opened. Try again.');
 
-    const live = quiz.getState().quiz;
-    if (
-      !navigation.isFocused() ||
-      (live &&
-        isOpen(live.session) &&
-        !(await confirm(discardWarning(live.session, bank.catalog))))
-    )
-      return;
+    if (!navigation.isFocused() || !(await mayDiscardPaused())) return;
     quiz.begin(drawn);
     navigation.dispatch(StackActions[how]('Quiz'));
   }

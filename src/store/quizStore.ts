@@ -5,6 +5,7 @@ import {
   answerQuestion,
   awaitsAnswer,
   currentAnswer,
+  isOpen,
   nextQuestion,
   type QuizContext,
   startQuiz,
@@ -86,8 +87,10 @@ export function createQuizStore(
       const before = store.getState();
       const stored = before.quiz ? null : await repository.getPausedSession();
       if (!stored || store.getState() !== before) return;
-      store.setState({ quiz: withStatus(stored, 'paused') });
-      apply(quiz => fitToBank(quiz, context()));
+      const quiz = fitToBank(withStatus(stored, 'paused'), context());
+      store.setState({ quiz });
+      // Trimming is saved only on resuming, so a passing downgrade costs the quiz nothing.
+      if (!isOpen(quiz.session)) progress.record(quiz);
     },
 
     draw: request => startQuiz(request, context()),

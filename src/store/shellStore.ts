@@ -8,6 +8,7 @@ const DOUBLE_TAP_MS = 300;
 export interface Shell {
   launch: 'opening' | 'ready' | 'bankFailed';
   hasNewerData: boolean;
+  hasUnreadData: boolean;
   toast: string | null;
   isShielded: boolean;
 }
@@ -22,6 +23,7 @@ export function createShellStore(): ShellStore {
   const store = createStore<Shell>(() => ({
     launch: 'opening',
     hasNewerData: false,
+    hasUnreadData: false,
     toast: null,
     isShielded: false,
   }));

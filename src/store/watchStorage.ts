@@ -16,7 +16,9 @@ export function watchStorage(
   async function retry(): Promise<void> {
     isRetryDue = false;
     await reload();
-    if (!isRetryDue) failures = 0;
+    if (isRetryDue) return;
+    failures = 0;
+    shell.setState({ hasUnreadData: false });
   }
 
   repository.onTrouble(trouble => {
@@ -33,6 +35,7 @@ export function watchStorage(
         if (isRetryDue) return;
         if (failures === 0)
           shell.showToast('Could not read some saved data. Trying again soon.');
+        shell.setState({ hasUnreadData: true });
         isRetryDue = true;
         setTimeout(
           retry,

@@ -134,3 +134,17 @@ test('a removed question is hidden at once, and its attempt keeps its score', as
   expect(screen.getByTestId('score')).toHaveTextContent('5 / 6');
   expect(button('Retry missed only')).toBeDisabled();
 });
+
+test('a passing downgrade leaves the paused quiz whole', async () => {
+  const services = await launch({ bankSource: fixtureBank({ version: 2 }) });
+  await start('ME-FEW');
+  await kill(services);
+  await launch({
+    ...services,
+    bankSource: fixtureBank({ without: ['ME-FEW-0006'] }),
+  });
+  expect(button('Continue quiz')).toHaveTextContent(/1 of 5/);
+  screen.unmount();
+  await launch(services);
+  expect(button('Continue quiz')).toHaveTextContent(/1 of 6/);
+});

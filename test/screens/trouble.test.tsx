@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import sample from '../storage/formats/format-1.json';
 import { reopen } from '../storage/reopen';
-import { choose, launch, leave, play, start, tap, wait } from './phone';
+import { choose, launch, leave, play, reply, start, tap, wait } from './phone';
 
 test('storage that fills in mid-quiz gets one message, and the next write saves what was missed', async () => {
   const { store, repository } = reopen();
@@ -26,6 +26,7 @@ test('a failed read at launch is said, tried again and erases nothing', async ()
   expect(screen.getByText(/Could not read/)).toBeOnTheScreen();
   expect(screen.getByTestId('exam-ME')).toHaveTextContent(/0 attempted/);
   await start('EE-BIG');
+  await reply('Discard and start');
   await play('+');
   await leave('Save as paused');
   expect(store.rows).toEqual(sample.rows);
@@ -39,7 +40,11 @@ test('a failed read at launch is said, tried again and erases nothing', async ()
 });
 
 test('data from a newer version gets a message that stays', async () => {
-  await launch({ repository: reopen({ format: '2' }).repository });
+  const services = await launch({
+    repository: reopen({ format: '2' }).repository,
+  });
+  screen.unmount();
+  await launch(services);
   await wait(10_000);
   expect(screen.getByText(/newer version/)).toBeOnTheScreen();
 });

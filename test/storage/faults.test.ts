@@ -117,3 +117,33 @@ test('data from a newer version is left untouched, even by Clear', async () => {
   expect(store.rows).toEqual(rows);
   expect(troubles).toEqual(['newerData']);
 });
+
+test('a damaged head, a damaged quiz and a failed read together cost only that quiz', async () => {
+  const [damaged, unreadable] = sample.contents.attempts.map(
+    ({ id }) => `history/0/quiz/${id}`,
+  );
+  const { store, repository } = reopen({
+    ...sample.rows,
+    head: '{',
+    [damaged]: '{',
+  });
+  store.isUnreadable = key => key === unreadable;
+  await contentsOf(repository);
+  store.isUnreadable = () => false;
+  expect((await contentsOf(repository)).attempts).toEqual(
+    sample.contents.attempts.slice(1),
+  );
+});
+
+test('a purge that meets a damaged list still purges', async () => {
+  const { store, repository } = reopen({
+    ...sample.rows,
+    'history/0/list/0': '{',
+  });
+  await repository.adoptBank({
+    version: 2,
+    has: id => id.startsWith('EE'),
+    opensWhole: async () => true,
+  });
+  expect(recountOf(store)).toEqual({ ...sample.contents.stats, 'ME-FEW': {} });
+});

@@ -29,7 +29,8 @@ const unlessUnreadable = <T>(work: Promise<T>, fallback: T): Promise<T> =>
 /** Runs reads and changes one at a time, on data whose format and head are known. */
 export class Database {
   docs: DocumentStore;
-  onTrouble: (trouble: Trouble) => void = () => {};
+  private onTrouble: (trouble: Trouble) => void = () => {};
+  private hasNewerData = false;
   private turn: Promise<unknown> = Promise.resolve();
   /** Changes made before the head could be read. */
   private readonly held: (() => void)[] = [];
@@ -47,6 +48,12 @@ export class Database {
 
   get history(): HistoryDocs {
     return historyDocs(this.head.era);
+  }
+
+  /** Android can make the screens anew over the same data, so a later listener is caught up. */
+  listen(listener: (trouble: Trouble) => void): void {
+    this.onTrouble = listener;
+    if (this.hasNewerData) listener('newerData');
   }
 
   updateHead(changes: Partial<Head>): void {
@@ -97,6 +104,7 @@ export class Database {
     if (!this.docs.peek(headDoc)) {
       if (((await this.docs.get(formatDoc)) ?? FORMAT) > FORMAT) {
         this.docs = this.documentsIn(NOWHERE);
+        this.hasNewerData = true;
         this.onTrouble('newerData');
       }
       await this.docs.load([headDoc, settingsDoc]);
@@ -108,7 +116,8 @@ export class Database {
 
   private documentsIn(store: KeyValueStore): DocumentStore {
     return new DocumentStore(store, this.now, (trouble, damagedKey) => {
-      if (damagedKey && isHistoryKey(damagedKey))
+      // Without a head, a rebuild is already under way.
+      if (damagedKey && isHistoryKey(damagedKey) && this.docs.peek(headDoc))
         this.updateHead({ needsRebuild: true });
       this.onTrouble(trouble);
     });

@@ -40,9 +40,7 @@ export function createAsyncStorageRepository(
   const sweep = () => db.run(undefined, () => sweepPastEras(db));
 
   return {
-    onTrouble(listener) {
-      db.onTrouble = listener;
-    },
+    onTrouble: listener => db.listen(listener),
 
     loadSettings: () => db.run(undefined, () => db.docs.get(settingsDoc)),
     saveSettings: changes =>

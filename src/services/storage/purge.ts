@@ -45,7 +45,8 @@ export async function purgeRemoved(
       isSaved = await db.commit();
     },
   );
-  if (!isSaved) return;
+  // Damage may have hidden some quizzes from this pass. It runs again after the rebuild.
+  if (!isSaved || db.head.needsRebuild) return;
 
   docs.put(bookmarksDoc, (await docs.get(bookmarksDoc)).filter(stays));
   topicIds.forEach(topicId =>
