@@ -4,7 +4,7 @@ import { Text } from '../atoms/Text';
 
 // In a spread row, a neighbour that would leave less than this moves to the next line.
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  words: { flexGrow: 1, flexBasis: 170 },
 });
 
 /** A title over a quieter line, filling the middle of a row. */

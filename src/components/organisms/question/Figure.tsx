@@ -24,7 +24,8 @@ export function Figure({
   alt: string;
 }): ReactElement {
   const palette = usePalette();
-  const asset = useApp().bank.figure(imageAsset);
+  const { bank, shell } = useApp();
+  const asset = bank.figure(imageAsset);
   const [isEnlarged, setEnlarged] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const fail = useCallback(() => setFailed(true), []);
@@ -35,7 +36,10 @@ export function Figure({
     <Touchable
       aria-label={`Figure: ${alt}`}
       aria-expanded={isEnlarged}
-      onPress={() => setEnlarged(!isEnlarged)}
+      onPress={() => {
+        shell.shieldTaps();
+        setEnlarged(!isEnlarged);
+      }}
       style={isEnlarged ? styles.enlarged : styles.fitted}
     >
       <View style={{ aspectRatio: asset.aspectRatio }}>

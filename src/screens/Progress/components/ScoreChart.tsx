@@ -14,8 +14,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     alignSelf: 'center',
-    aspectRatio: WIDTH / HEIGHT,
   },
+  plot: { aspectRatio: WIDTH / HEIGHT },
 });
 
 const yOf = (percent: number): number =>
@@ -42,53 +42,55 @@ export function ScoreChart({ percents }: { percents: number[] }): ReactElement {
       aria-label={`Scores in percent, oldest first: ${percents.join(', ')}`}
       style={styles.chart}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {[0, PAPER_FLOOR, PASS_MARK, 100].map(level => (
-          <G key={level}>
-            <Line
-              x1={PLOT.left - 4}
-              x2={WIDTH}
-              y1={yOf(level)}
-              y2={yOf(level)}
-              {...(level === PASS_MARK
-                ? { stroke: palette.correct, strokeDasharray: '4 4' }
-                : { stroke: palette.border })}
-            />
-            <Text
-              {...lettering}
-              x={PLOT.left - 10}
-              y={yOf(level) + 4}
-              textAnchor="end"
-            >{`${level}%`}</Text>
-          </G>
-        ))}
-        <Polyline
-          points={points.join(' ')}
-          fill="none"
-          stroke={palette.primary}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        {points.map(([x, y]) => (
-          <Circle
-            key={x}
-            cx={x}
-            cy={y}
-            r={3.5}
-            fill={palette.accent}
+      <View style={styles.plot}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          {[0, PAPER_FLOOR, PASS_MARK, 100].map(level => (
+            <G key={level}>
+              <Line
+                x1={PLOT.left - 4}
+                x2={WIDTH}
+                y1={yOf(level)}
+                y2={yOf(level)}
+                {...(level === PASS_MARK
+                  ? { stroke: palette.correct, strokeDasharray: '4 4' }
+                  : { stroke: palette.border })}
+              />
+              <Text
+                {...lettering}
+                x={PLOT.left - 10}
+                y={yOf(level) + 4}
+                textAnchor="end"
+              >{`${level}%`}</Text>
+            </G>
+          ))}
+          <Polyline
+            points={points.join(' ')}
+            fill="none"
             stroke={palette.primary}
-            strokeWidth={1.5}
+            strokeWidth={2}
+            strokeLinejoin="round"
           />
-        ))}
-        {percents.length > 1 && (
-          <Text {...lettering} x={PLOT.left} y={HEIGHT - 4}>
-            Older
+          {points.map(([x, y]) => (
+            <Circle
+              key={x}
+              cx={x}
+              cy={y}
+              r={3.5}
+              fill={palette.accent}
+              stroke={palette.primary}
+              strokeWidth={1.5}
+            />
+          ))}
+          {percents.length > 1 && (
+            <Text {...lettering} x={PLOT.left} y={HEIGHT - 4}>
+              Older
+            </Text>
+          )}
+          <Text {...lettering} x={WIDTH} y={HEIGHT - 4} textAnchor="end">
+            Latest
           </Text>
-        )}
-        <Text {...lettering} x={WIDTH} y={HEIGHT - 4} textAnchor="end">
-          Latest
-        </Text>
-      </Svg>
+        </Svg>
+      </View>
     </View>
   );
 }

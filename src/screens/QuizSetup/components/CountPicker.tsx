@@ -17,6 +17,8 @@ interface CountPickerProps {
   onChange(count: number): void;
 }
 
+const LABEL = 'Number of questions';
+
 const styles = StyleSheet.create({ slider: { flex: 1, height: size.touch } });
 
 export function CountPicker({
@@ -34,11 +36,9 @@ export function CountPicker({
 
   return (
     <Stack gap="xs">
-      <Row spread>
+      <Row spread aria-live="polite">
         <Heading title="Questions" />
-        <Text variant="number" aria-live="polite">
-          {hasSlider ? count : poolSize}
-        </Text>
+        <Text variant="number">{hasSlider ? count : poolSize}</Text>
       </Row>
       {hasSlider && (
         <Row>
@@ -49,7 +49,12 @@ export function CountPicker({
             onPress={() => onChange(stops[index - 1])}
           />
           <Slider
-            aria-label="Number of questions"
+            // The slider does not turn aria props into the phones' own, so it needs both.
+            accessibilityLabel={LABEL}
+            accessibilityValue={{ text: questionCount(count) }}
+            accessibilityUnits="questions"
+            accessibilityIncrements={stops.map(String)}
+            aria-label={LABEL}
             aria-valuemin={stops[0]}
             aria-valuemax={stops[last]}
             aria-valuenow={count}

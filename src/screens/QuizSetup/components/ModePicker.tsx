@@ -30,7 +30,7 @@ export function ModePicker({
     <Stack gap="sm">
       <Heading title="Mode" />
       <Chips label="Mode" options={OPTIONS} value={mode} onChange={onChange} />
-      <Text variant="caption" color="muted" aria-live="polite">
+      <Text variant="caption" color="muted">
         {EXPLANATIONS[mode]}
       </Text>
       {mode === 'vitali3' && best && (
