@@ -45,8 +45,8 @@ problems:
 
   - stem: >-
       A four-stroke diesel engine with a total displacement of {Vd} directly
-      drives a {p}-pole, {f} generator that is {eta} efficient. At a brake mean
-      effective pressure of {pm}, what is the electrical output?
+      drives a {f} generator that has {p} poles and is {eta} efficient. At a
+      brake mean effective pressure of {pm}, what is the electrical output?
     const: { f: 60 Hz }
     cases:
       407: { Vd: 0.193 m³, p: 10, eta: 96%, pm: 2200 kPa }

@@ -172,7 +172,7 @@ problems:
       The needle can then reduce the flow gently enough to avoid water hammer.
     wrong:
       'Deflect the jet quickly, and close the needle quickly': 'Stopping the long water column quickly could burst the penstock.'
-      'Deflect the jet slowly, and close the needle quickly': 'That checks the speed by causing severe water hammer.'
+      'Deflect the jet slowly, and close the needle quickly': 'Cutting the flow quickly would check the speed, but it would cause severe water hammer.'
       'Deflect the jet slowly, and close the needle slowly': 'The unloaded wheel would race toward runaway speed.'
 
   - id: 520

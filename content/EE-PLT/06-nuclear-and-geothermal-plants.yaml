@@ -90,9 +90,9 @@ problems:
     answer: 'Fission products keep decaying'
     explain: |
       The radioactive fragments of earlier fissions release heat, and control rods cannot stop that.
-      This decay heat is 6% to 7% of full power at shutdown and fades slowly, so an uncooled core could melt.
+      After a long run, this decay heat is 6% to 7% of full power at shutdown. It drops quickly at first, but about 0.5% remains a day later, enough to melt an uncooled core.
     wrong:
-      'Delayed neutrons keep the core critical': 'The rods hold the core subcritical, and the delayed neutrons die out within minutes.'
+      'Delayed neutrons keep heating the fuel': 'Delayed neutrons die out within minutes of the shutdown.'
       'The control rods react with the coolant': 'The rods absorb neutrons; they do not react chemically with the coolant.'
       'Unused U-235 splits spontaneously': 'Spontaneous fission of uranium is far too rare to give noticeable heat.'
 

@@ -139,16 +139,18 @@ problems:
 
   - id: 719
     stem: >-
-      Leaves completely shade one cell in a long series string of sunlit solar
-      modules. What does the bypass diode across that cell's group do?
-    answer: 'It carries the string current around the group'
+      In a long string of sunlit solar modules, all the cells are in series, and
+      each group of 20 has a bypass diode. Leaves completely shade one cell.
+      What happens to the string's current and voltage at its maximum power
+      point?
+    answer: 'Current is about the same; voltage falls by that of one group'
     explain: |
       A shaded cell cannot pass the current of the others, which would drive it into reverse bias and overheat it.
-      The diode conducts as soon as the group's voltage reverses, so the string loses just that group's voltage.
+      The diode conducts as soon as the group's voltage reverses, and carries the current around all 20 cells. The string loses that group's voltage.
     wrong:
-      'It blocks reverse current from the parallel strings': 'That is the job of a blocking diode, which is in series with the string.'
-      'It opens the string until the shade has passed': 'The diode is in parallel with the cells and cannot open the string.'
-      'It holds the group at its normal voltage': 'The bypassed group gives no voltage; it shows the small drop of the diode.'
+      'Current is about the same; voltage falls by that of one cell': 'The diode spans the whole group, so the 19 sunlit cells in it are bypassed too.'
+      'Current falls almost to zero; voltage is about the same': 'The shaded cell does not set the current, because the diode gives a path around it.'
+      'Current falls by the share of one group; voltage is about the same': 'That would hold for groups in parallel. Groups in series add voltage, not current.'
 
   - id: 720
     stem: >-

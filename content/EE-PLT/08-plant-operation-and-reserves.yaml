@@ -91,16 +91,17 @@ problems:
 
   - id: 813
     stem: >-
-      After a total grid blackout, why is a storage hydro plant usually started
-      before a coal-fired plant?
-    answer: 'It needs little auxiliary power to start'
+      After a total grid blackout, a storage hydro plant restarts by itself, but
+      a large coal-fired unit must wait for power from outside. What does the
+      coal unit chiefly need that power for?
+    answer: 'To run the motors of its pumps, fans and mills'
     explain: |
       A hydro unit needs just its gates, oil pumps and excitation, which a battery and a small diesel set can supply.
       A coal unit needs megawatts for its pumps, fans and mills, so it waits for power from a black-start plant.
     wrong:
-      'Its generators need no field excitation': 'They are synchronous machines and must be excited like any other.'
-      'It can be connected without any protection': 'Its protection must stay in service during a restoration.'
-      'Its speed holds steady without a governor': 'It depends on its governor to hold frequency as load is picked up.'
+      'To motor its generator up to synchronous speed': 'Steam brings the unit up to speed before it is connected to the grid.'
+      'To magnetize its generator through the stator': 'An induction generator needs that. A synchronous generator has its own DC field.'
+      'To give its governor a frequency to follow': 'The governor compares the shaft speed with its own set point and needs no grid signal.'
 
   - id: 814
     stem: >-
@@ -125,9 +126,9 @@ problems:
       With B open, the grid can backfeed the main and auxiliary transformers while the generator is at rest.
       The unit is then synchronized across B, with no transfer of the auxiliaries from a separate startup supply.
     wrong:
-      'Exporting power while the main transformer is out of service for repair': 'The main transformer is still the one path to the grid.'
+      'Running the auxiliaries from the generator during a main transformer fault': 'B must open to clear that fault, which also separates the generator from the auxiliaries.'
       'Clearing a main transformer fault without opening breaker A': 'The grid would go on feeding that fault through A.'
-      'Connecting the generator to the grid without synchronizing it': 'Voltage, frequency and phase must still match before B closes.'
+      'Exporting power to the grid during a fault in the auxiliary transformer': 'The tap has no breaker of its own, so both A and B must open to clear that fault.'
 
   - id: 816
     stem: >-

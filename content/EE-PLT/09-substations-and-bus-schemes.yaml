@@ -124,7 +124,7 @@ problems:
     wrong:
       'A more even loading of the transformers': 'They share the total load when the tie is closed.'
       'An unbroken supply if a transformer trips': 'Its section goes dead until the tie is closed.'
-      'A smaller dip when a motor starts': 'One transformer has more impedance than two in parallel, so the dip on its section is deeper.'
+      'A higher voltage at a starting motor': 'One transformer has more impedance than two in parallel, so the dip at the motor is deeper.'
 
   - id: 914
     stem: >-

@@ -99,7 +99,8 @@ problems:
     answer: 'Open both ends of that section, then close A and the tie'
     explain: |
       The faulted section must be cut off from both directions before anything is energized.
-      Breaker A then feeds T~1~, and T~2~ is fed from B through the tie while the cable is repaired.
+      Breaker A then feeds T~1~, and T~2~ is fed from B through the tie.
+      Before any repair, the section is locked out at both ends, tested for voltage and grounded.
     wrong:
       'Open the T~1~ end of that section, then close A and the tie': 'The tie would feed the fault from the T~2~ end and trip breaker B.'
       'Open both ends of that section, then close just the tie': 'T~1~ lies between A and the open section, so it would stay dead.'
@@ -111,10 +112,10 @@ problems:
       wye. It keeps the phase conductors and reconnects its 7.62 kV transformers
       from phase to neutral. For the same balanced load, what does the line loss
       become?
-    answer: 'About one-third of what it was'
+    answer: 'About 33% of what it was'
     explain: |
       The line voltage rises by √3 while each transformer still gets its rated voltage.
-      The same load then draws 1/√3 of the line current, and loss varies as the square of the current.
+      The same load then draws 1/√3 of the line current, and loss varies as the square of the current: (1/√3)² = 1/3, or about 33%.
     wrong:
       'About 58% of what it was': 'That is the ratio of the currents; loss goes with its square.'
       'About the same as it was': 'Each transformer draws the same current, but a line no longer carries the currents of two phases of the delta.'
@@ -123,8 +124,9 @@ problems:
   - id: 1113
     stem: >-
       A nearly unloaded transformer with a delta primary is fed through a long
-      underground cable. When its fused cutouts are closed one at a time, it
-      rumbles loudly and an arrester fails. Which practice prevents this?
+      underground cable. When the fused cutouts at the source end of the cable
+      are closed one at a time, the transformer rumbles loudly and an arrester
+      fails. Which practice prevents this?
     answer: 'Switching all three phases together'
     explain: |
       With one or two phases open, the cable capacitance is in series with the saturable magnetizing inductance.

@@ -13,12 +13,13 @@ problems:
       1203: { L1: 40 m, L2: 55 m, L3: 65 m, r: 0.87 Ω/km, I1: 22 A, I2: 16 A, I3: 12 A }
     work:
       M: (I1 + I2 + I3) * L1 + (I2 + I3) * L2 + I3 * L3 | A·m
-      rm: 2 * r | Ω/m
+      rk: 2 * r | Ω/km
+      rm: rk | Ω/m
       answer: M * rm | V | 2dp
     explain: |
       Each section carries all the loads beyond it, out along one wire and back along the other.
       ΣIL = ({I1} + {I2} + {I3}) × {L1} + ({I2} + {I3}) × {L2} + {I3} × {L3} = {M}
-      Loop resistance = 2 × {r} = {rm}
+      Loop resistance = 2 × {r} = {rk} = {rm}
       Drop = {M} × {rm} = {answer}
     wrong:
       M * r: 'That counts one wire and leaves out the return.'
