@@ -31,7 +31,7 @@ problems:
   EE-PLT-0318: { state: passed, fingerprint: 2528bcfbb12c, first: agreed, ids: [ 318 ] }
   EE-PLT-0401: { state: passed, fingerprint: e1dfa8ff8bf6, first: agreed, ids: [ 401, 402, 403 ] }
   EE-PLT-0404: { state: passed, fingerprint: 77dded58b78f, first: agreed, ids: [ 404, 405, 406 ] }
-  EE-PLT-0407: { state: disputed, fingerprint: d5e8647830df, first: agreed, ids: [], caught: one case reads "a 8-pole" }
+  EE-PLT-0407: { state: passed, fingerprint: ad4eda38e66f, first: agreed, ids: [ 407, 408, 409 ], caught: one case reads "a 8-pole" }
   EE-PLT-0410: { state: passed, fingerprint: 6f6c7085689d, first: agreed, ids: [ 410, 411, 412 ] }
   EE-PLT-0413: { state: passed, fingerprint: 3f39632f999f, first: agreed, ids: [ 413 ] }
   EE-PLT-0414: { state: passed, fingerprint: 0a9fa1080e02, first: agreed, ids: [ 414 ] }
@@ -45,13 +45,13 @@ problems:
   EE-PLT-0516: { state: passed, fingerprint: aa8129e58e17, first: agreed, ids: [ 516 ] }
   EE-PLT-0517: { state: passed, fingerprint: 473cef389f5b, first: agreed, ids: [ 517 ] }
   EE-PLT-0518: { state: passed, fingerprint: b874949ab21e, first: agreed, ids: [ 518 ] }
-  EE-PLT-0519: { state: disputed, fingerprint: 6047e4a996cc, first: agreed, ids: [], caught: a note says that water hammer is what checks the speed }
+  EE-PLT-0519: { state: passed, fingerprint: e0576cf356e7, first: agreed, ids: [ 519 ], caught: a note says that water hammer is what checks the speed }
   EE-PLT-0520: { state: passed, fingerprint: 87b2cf160501, first: agreed, ids: [ 520 ] }
   EE-PLT-0601: { state: passed, fingerprint: 5e80eaed98af, first: agreed, ids: [ 601, 602, 603 ] }
   EE-PLT-0604: { state: passed, fingerprint: dfef1e294478, first: agreed, ids: [ 604, 605, 606 ] }
   EE-PLT-0607: { state: passed, fingerprint: c962391af9dc, first: agreed, ids: [ 607, 608, 609 ] }
   EE-PLT-0610: { state: passed, fingerprint: 90c517a29025, first: agreed, ids: [ 610 ] }
-  EE-PLT-0611: { state: disputed, fingerprint: 3a68d04425d3, first: agreed, ids: [], caught: "decay heat falls quickly at first, not slowly from 6% to 7%; one wrong choice contradicts the stem" }
+  EE-PLT-0611: { state: passed, fingerprint: 18e451c4fc2f, first: agreed, ids: [ 611 ], caught: "decay heat falls quickly at first, not slowly from 6% to 7%; one wrong choice contradicts the stem" }
   EE-PLT-0612: { state: passed, fingerprint: f77e696e14ff, first: agreed, ids: [ 612 ] }
   EE-PLT-0613: { state: passed, fingerprint: a474d82a097e, first: agreed, ids: [ 613 ] }
   EE-PLT-0614: { state: passed, fingerprint: 6bd422734d43, first: agreed, ids: [ 614 ] }
@@ -62,7 +62,7 @@ problems:
   EE-PLT-0710: { state: passed, fingerprint: bdf8be7df470, first: agreed, ids: [ 710, 711, 712 ] }
   EE-PLT-0713: { state: passed, fingerprint: 9608606a2df6, first: agreed, ids: [ 713, 714, 715 ] }
   EE-PLT-0716: { state: passed, fingerprint: 43185eb7ca1e, first: agreed, ids: [ 716, 717, 718 ] }
-  EE-PLT-0719: { state: disputed, fingerprint: 0dbe52df1074, first: agreed, ids: [], caught: the name "bypass diode" in the stem gives the key away }
+  EE-PLT-0719: { state: passed, fingerprint: 0024c6b1257a, first: agreed, ids: [ 719 ], caught: the name "bypass diode" in the stem gives the key away }
   EE-PLT-0720: { state: passed, fingerprint: bab9ff64b6bd, first: agreed, ids: [ 720 ] }
   EE-PLT-0721: { state: passed, fingerprint: 7cd4eb4c214e, first: agreed, ids: [ 721 ] }
   EE-PLT-0722: { state: passed, fingerprint: 7e0e16c8b010, first: agreed, ids: [ 722 ] }
@@ -70,9 +70,9 @@ problems:
   EE-PLT-0804: { state: passed, fingerprint: 6d9e6221909f, first: agreed, ids: [ 804, 805, 806 ] }
   EE-PLT-0807: { state: passed, fingerprint: 415a3159c67f, first: agreed, ids: [ 807, 808, 809 ] }
   EE-PLT-0810: { state: passed, fingerprint: 0b2cf382d214, first: agreed, ids: [ 810, 811, 812 ] }
-  EE-PLT-0813: { state: disputed, fingerprint: 8514da6f113e, first: agreed, ids: [], caught: "three strawmen, and the key is the only qualified choice" }
+  EE-PLT-0813: { state: passed, fingerprint: 53289be52d17, first: agreed, ids: [ 813 ], caught: "three strawmen, and the key is the only qualified choice" }
   EE-PLT-0814: { state: passed, fingerprint: 520db9fab29f, first: agreed, ids: [ 814 ] }
-  EE-PLT-0815: { state: disputed, fingerprint: e5ac77ddccf2, first: agreed, ids: [], caught: "the key is the only choice that mentions the auxiliaries of the stem, beside two strawmen" }
+  EE-PLT-0815: { state: passed, fingerprint: 9a7f7fffec29, first: agreed, ids: [ 815 ], caught: "the key is the only choice that mentions the auxiliaries of the stem, beside two strawmen" }
   EE-PLT-0816: { state: passed, fingerprint: 2a1c7c6f91f3, first: agreed, ids: [ 816 ] }
   EE-PLT-0901: { state: passed, fingerprint: 1a6014a1c145, first: agreed, ids: [ 901, 902, 903 ] }
   EE-PLT-0904: { state: passed, fingerprint: 81b782d1ac2e, first: agreed, ids: [ 904, 905, 906 ] }
@@ -80,7 +80,7 @@ problems:
   EE-PLT-0910: { state: passed, fingerprint: f302440e4173, first: agreed, ids: [ 910 ] }
   EE-PLT-0911: { state: passed, fingerprint: 2db59594dbe6, first: agreed, ids: [ 911 ] }
   EE-PLT-0912: { state: passed, fingerprint: f86919798826, first: agreed, ids: [ 912 ] }
-  EE-PLT-0913: { state: disputed, fingerprint: 37fd4fceffcc, first: agreed, ids: [], caught: "a smaller motor-starting dip can be defended, since an open tie shields the other section" }
+  EE-PLT-0913: { state: passed, fingerprint: 17e3f5094454, first: agreed, ids: [ 913 ], caught: "a smaller motor-starting dip can be defended, since an open tie shields the other section" }
   EE-PLT-0914: { state: passed, fingerprint: a55351b11394, first: agreed, ids: [ 914 ] }
   EE-PLT-0915: { state: passed, fingerprint: 73fee172e525, first: agreed, ids: [ 915 ] }
   EE-PLT-1001: { state: passed, fingerprint: 9effac06145b, first: agreed, ids: [ 1001, 1002, 1003 ] }
@@ -97,10 +97,10 @@ problems:
   EE-PLT-1104: { state: passed, fingerprint: c1ce961c1d8a, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-PLT-1107: { state: passed, fingerprint: f835ea7c8662, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-PLT-1110: { state: passed, fingerprint: 08b2826a850f, first: agreed, ids: [ 1110 ] }
-  EE-PLT-1111: { state: disputed, fingerprint: a82e3bad144c, first: agreed, ids: [], caught: "the cable is repaired after switching alone, with no lockout, voltage test or grounding" }
-  EE-PLT-1112: { state: disputed, fingerprint: fe1af9b09113, first: agreed, ids: [], caught: the key is the only round fraction among percentages }
-  EE-PLT-1113: { state: disputed, fingerprint: 35d3da677a3e, first: agreed, ids: [], caught: "the stem does not put the cutouts at the source end of the cable, which the explanation needs" }
-  EE-PLT-1201: { state: disputed, fingerprint: b8c80c05972e, first: agreed, ids: [], caught: the loop resistance line hides the conversion from ohms per kilometer to ohms per meter }
+  EE-PLT-1111: { state: passed, fingerprint: 384f25b8e1f2, first: agreed, ids: [ 1111 ], caught: "the cable is repaired after switching alone, with no lockout, voltage test or grounding" }
+  EE-PLT-1112: { state: passed, fingerprint: f7594e660210, first: agreed, ids: [ 1112 ], caught: the key is the only round fraction among percentages }
+  EE-PLT-1113: { state: passed, fingerprint: f4ae5683e022, first: agreed, ids: [ 1113 ], caught: "the stem does not put the cutouts at the source end of the cable, which the explanation needs" }
+  EE-PLT-1201: { state: passed, fingerprint: e7ed80f9a952, first: agreed, ids: [ 1201, 1202, 1203 ], caught: the loop resistance line hides the conversion from ohms per kilometer to ohms per meter }
   EE-PLT-1204: { state: passed, fingerprint: 1ec00ac31a1e, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-PLT-1207: { state: passed, fingerprint: 1faab3f17bbb, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-PLT-1210: { state: passed, fingerprint: c4e93bd82afc, first: agreed, ids: [ 1210, 1211, 1212 ] }
