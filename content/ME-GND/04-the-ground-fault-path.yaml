@@ -145,7 +145,7 @@ problems:
     answer: 'The heater stops, and its case is live'
     explain: |
       With the return path broken, no current flows and the element drops no voltage.
-      Line voltage passes through the element and the jumper to the case. So a neutral must never stand in for the grounding wire.
+      Line voltage passes through the element and the jumper to the case. So never use the neutral to ground a receptacle.
     wrong:
       'The heater stops, and its case stays safe': 'The case is tied to the line through the jumper and the element.'
       'The heater runs, and its case is live': 'The case is live, but the load current has no path back.'

@@ -41,8 +41,8 @@ problems:
       Past that point it stays insulated from ground, so that load current keeps to the neutral wire.
     wrong:
       'In the subpanel nearest the rod': 'A short wire is good, but the neutral may not be grounded past the service disconnect.'
-      'In the larger subpanel': 'Size does not matter. Every subpanel is on the load side of the service.'
-      'In each of the subpanels': 'That would send neutral current through the grounding paths.'
+      'Anywhere past the service disconnect': 'That is the wrong side. The connection goes at the disconnect or ahead of it.'
+      'In the disconnect and each subpanel': 'That would send neutral current through the grounding paths.'
     source: 'Based on NEC Article 250'
 
   - id: 604
@@ -99,7 +99,7 @@ problems:
       Screws and sheet metal can loosen and heat up under steady current.
     wrong:
       'The branch breaker can no longer sense an overload': 'The breaker is in the line wire and still senses the whole load.'
-      'The load now gets the line-to-line voltage': 'The load is still connected between one line and the neutral.'
+      'The cabinet steel is now at the full line voltage': 'The bond holds the cabinet near the voltage of the neutral, as long as it stays tight.'
       'The load current must now return by the soil': 'The bonded cabinet leads it to the service neutral.'
     source: 'Based on NEC Article 200'
 

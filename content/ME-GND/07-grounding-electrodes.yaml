@@ -158,4 +158,4 @@ problems:
     wrong:
       Rp: 'That is the value for rods far apart. It leaves out the {k}.'
       Rp * (1 - k): 'That takes off {k}, but sharing soil raises the resistance.'
-      R1 / 2 * f: 'That halves the lower reading, as if both rods read {R1}.'
+      (R1 + R2) / 2 * f: 'That averages the two readings and adds {k}. Rods in parallel read less than either one alone.'

@@ -29,7 +29,7 @@ problems:
     answer: '14 mm²'
     explain: |
       The soil around a rod limits the current that the rod can pass.
-      A larger wire would gain nothing, so a wire that serves only a rod, pipe or plate need not follow the table upward.
+      A larger wire would gain nothing, so a wire that serves only a driven rod need not be larger than 14 mm² copper.
     wrong:
       '50 mm²': 'The full table size is for electrodes such as a buried metal water pipe.'
       '22 mm²': 'That is allowed, but it is larger than a rod needs.'
@@ -77,20 +77,6 @@ problems:
       'Aluminum is not allowed for any grounding wire': 'It is allowed where it is kept from soil and other corrosive conditions.'
       'Aluminum is magnetic and chokes surges': 'Aluminum is not magnetic. The choke effect comes from steel.'
       'A wire to a rod has to be insulated': 'A grounding electrode conductor may be bare, covered or insulated.'
-    source: 'Based on NEC Article 250'
-
-  - id: 808
-    stem: >-
-      Two separate copper wires must end on one ground rod, below the soil. Your
-      clamps are listed for direct burial and for one wire each. What should you do?
-    answer: 'Put each wire under a clamp of its own'
-    explain: |
-      A clamp grips reliably only the number of wires for which it was tested.
-      With an extra wire in it, one of them can work loose where nobody can see.
-    wrong:
-      'Twist both wires together under one clamp': 'Twisted or not, they are two wires in a clamp listed for one.'
-      'Clamp one wire and solder the other to it': 'A grounding connection must not depend on solder.'
-      'Hold the second wire with a steel hose clamp': 'A hose clamp is not listed for grounding.'
     source: 'Based on NEC Article 250'
 
   - id: 809

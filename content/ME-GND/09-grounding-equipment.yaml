@@ -66,7 +66,7 @@ problems:
       The two squares mark a double-insulated tool.
       If the working insulation fails, a second barrier still keeps the parts that you touch from becoming live.
     wrong:
-      'It has its case connected to the neutral': 'A case tied to the neutral could become live, so this is never done.'
+      'It has its case connected to the neutral': 'The case would become live if the neutral broke or the plug were reversed.'
       'It has a ground-fault device in its handle': 'The mark describes the insulation, not a tripping device.'
       'It has an isolating transformer built inside': 'The motor runs directly from the supply. The mark is not for a transformer.'
     source: 'Based on NEC Article 250'

@@ -11,8 +11,8 @@ problems:
       The thin tabs that hold the rings could burn away. A jumper carries the current around them.
     wrong:
       'A locknut inside and one outside': 'Ordinary locknuts are not enough at a service, and they grip only the rings.'
-      'A pair of large reducing washers': 'Reducing washers at a service need a jumper around them too.'
-      'A locknut with a plastic bushing': 'A plastic bushing protects the insulation, but bonds nothing.'
+      'A bonding locknut with a set screw': 'That serves where no rings remain. Here the current would still have to cross their thin tabs.'
+      'A plastic bushing, screwed tight': 'A plastic bushing protects the insulation, but bonds nothing.'
     source: 'Based on NEC Article 250'
 
   - id: 1102

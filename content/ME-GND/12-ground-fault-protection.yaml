@@ -28,20 +28,6 @@ problems:
       'Move the circuit neutral to the grounding bar': 'The return current would still miss the sensor.'
       'Change to a breaker of more amperes': 'It trips on unbalance, not on overload.'
 
-  - id: 1203
-    stem: >-
-      A GFCI receptacle must also protect two ordinary receptacles farther along
-      the circuit. The supply is on its LINE terminals. Where do the two outgoing
-      circuit wires go?
-    answer: 'Hot on LOAD, neutral on LOAD'
-    explain: |
-      The sensor lies between the LINE and LOAD terminals.
-      The current of the other receptacles must pass through it in both directions to be compared.
-    wrong:
-      'Hot on LINE, neutral on LINE': 'The other receptacles would work, but with no GFCI protection.'
-      'Hot on LOAD, neutral on LINE': 'The return current would miss the sensor, so any load there would trip it.'
-      'Hot on LINE, neutral on LOAD': 'Any load there would trip it, and the outgoing hot wire would stay live.'
-
   - stem: >-
       An office circuit has a {T} earth-leakage breaker. To avoid false trips, the
       normal leakage must not exceed {k} of that rating. The wiring leaks {w}, and

@@ -81,13 +81,15 @@ problems:
 
   - id: 1308
     stem: >-
-      A house has a surge protective device in its main panel. Against which event
-      should the owner NOT expect it to protect his appliances?
-    answer: 'Minutes of high voltage from a broken neutral'
+      A shop on a 400/230 V supply has a surge protective device in its main panel.
+      Each event below can raise the voltage on its appliances. Against which one
+      should the owner NOT expect the device to protect them?
+    answer: 'The service neutral breaks at the pole'
     explain: |
       A surge device can absorb a very large current, but only for a tiny fraction of a second.
-      A lasting overvoltage either passes below its clamping level or burns it out. That needs an overvoltage relay.
+      A broken neutral leaves a lasting overvoltage on the more lightly loaded phases.
+      That either stays below the clamping level or burns the device out. It calls for an overvoltage relay.
     wrong:
-      'A spike from lightning near the utility line': 'Such a brief surge is what the device is made for.'
-      'A spike from a large motor being switched off': 'Switching surges are brief, so the device can clamp them.'
-      'A spike from a fuse blowing on the utility line': 'That is a brief switching surge, which the device can clamp.'
+      'Lightning strikes near the utility line': 'That makes a brief surge, which is what the device is made for.'
+      'A large motor nearby is switched off': 'Switching surges are brief, so the device can clamp them.'
+      'A fast fuse cuts off a short circuit': 'The sudden cut makes a brief surge, which the device can clamp.'
