@@ -34,7 +34,7 @@ problems:
   ME-GND-0409: { state: passed, fingerprint: 7e7b43655809, first: agreed, ids: [ 409, 410, 411 ] }
   ME-GND-0412: { state: passed, fingerprint: f7e4c8e175fd, first: agreed, ids: [ 412, 413, 414 ] }
   ME-GND-0415: { state: passed, fingerprint: 350908f3a9de, first: agreed, ids: [ 415 ] }
-  ME-GND-0416: { state: disputed, fingerprint: 9f75b52aec11, first: agreed, ids: [], caught: "The explanation says a neutral never stands in for a grounding wire, but it does at the service" }
+  ME-GND-0416: { state: passed, fingerprint: 5e56807d29df, first: agreed, ids: [ 416 ], caught: "The explanation says a neutral never stands in for a grounding wire, but it does at the service" }
   ME-GND-0501: { state: passed, fingerprint: 157a06a4215e, first: agreed, ids: [ 501 ] }
   ME-GND-0502: { state: passed, fingerprint: 34ff528ad501, first: agreed, ids: [ 502 ] }
   ME-GND-0503: { state: passed, fingerprint: 49f9d2460d5b, first: agreed, ids: [ 503 ] }
@@ -45,11 +45,11 @@ problems:
   ME-GND-0508: { state: passed, fingerprint: 9b9d6b9802bb, first: agreed, ids: [ 508, 509, 510 ] }
   ME-GND-0601: { state: passed, fingerprint: fa7e9fafa8cd, first: agreed, ids: [ 601 ] }
   ME-GND-0602: { state: passed, fingerprint: cd7339049d8b, first: agreed, ids: [ 602 ] }
-  ME-GND-0603: { state: disputed, fingerprint: 33b0fbf17e1a, first: agreed, ids: [], caught: The key is the only choice that is not a subpanel }
+  ME-GND-0603: { state: passed, fingerprint: 174ad16b9124, first: agreed, ids: [ 603 ], caught: The key is the only choice that is not a subpanel }
   ME-GND-0604: { state: passed, fingerprint: 3e2ad8c126ee, first: agreed, ids: [ 604 ] }
   ME-GND-0605: { state: passed, fingerprint: 9cf0d88a0a50, first: agreed, ids: [ 605 ] }
   ME-GND-0606: { state: passed, fingerprint: 208c4631a29e, first: agreed, ids: [ 606 ] }
-  ME-GND-0607: { state: disputed, fingerprint: 4482233baee4, first: agreed, ids: [], caught: The key is the only choice that repeats the cabinet from the stem }
+  ME-GND-0607: { state: passed, fingerprint: 80221d93f4ec, first: agreed, ids: [ 607 ], caught: The key is the only choice that repeats the cabinet from the stem }
   ME-GND-0608: { state: passed, fingerprint: 7df3dd419556, first: agreed, ids: [ 608, 609, 610 ] }
   ME-GND-0701: { state: passed, fingerprint: b3531c31f7a7, first: agreed, ids: [ 701 ] }
   ME-GND-0702: { state: passed, fingerprint: 42b065b71feb, first: agreed, ids: [ 702 ] }
@@ -61,9 +61,9 @@ problems:
   ME-GND-0708: { state: passed, fingerprint: 6003dd02429e, first: agreed, ids: [ 708 ] }
   ME-GND-0709: { state: passed, fingerprint: ed2afca0c864, first: agreed, ids: [ 709 ] }
   ME-GND-0710: { state: passed, fingerprint: 4ddfb2473743, first: agreed, ids: [ 710 ] }
-  ME-GND-0711: { state: disputed, fingerprint: 945fb362be5f, first: agreed, ids: [], caught: "The note about halving the lower reading does not give its number, and it is not a real mistake" }
+  ME-GND-0711: { state: passed, fingerprint: a9f0fb05aa92, first: agreed, ids: [ 711, 712, 713 ], caught: "The note about halving the lower reading does not give its number, and it is not a real mistake" }
   ME-GND-0801: { state: passed, fingerprint: fe1f896ec26c, first: agreed, ids: [ 801, 802, 803 ] }
-  ME-GND-0804: { state: disputed, fingerprint: 63409e0d00da, first: agreed, ids: [], caught: "The explanation extends the rod rule to any pipe, but a water pipe needs the full table size" }
+  ME-GND-0804: { state: passed, fingerprint: 681131208be0, first: agreed, ids: [ 804 ], caught: "The explanation extends the rod rule to any pipe, but a water pipe needs the full table size" }
   ME-GND-0805: { state: passed, fingerprint: 0aaa3961c7c3, first: agreed, ids: [ 805 ] }
   ME-GND-0806: { state: passed, fingerprint: 2830c3db54c4, first: agreed, ids: [ 806 ] }
   ME-GND-0807: { state: passed, fingerprint: d2f0ec26b118, first: agreed, ids: [ 807 ] }
@@ -73,7 +73,7 @@ problems:
   ME-GND-0902: { state: passed, fingerprint: 3cc8a4068d4f, first: agreed, ids: [ 902 ] }
   ME-GND-0903: { state: passed, fingerprint: dc23dbeac991, first: agreed, ids: [ 903 ] }
   ME-GND-0904: { state: passed, fingerprint: 8161d7ecc78d, first: agreed, ids: [ 904 ] }
-  ME-GND-0905: { state: disputed, fingerprint: dbafee3872f9, first: agreed, ids: [], caught: "A note says a case is never tied to the neutral, but old range and dryer circuits allow it" }
+  ME-GND-0905: { state: passed, fingerprint: bcbb8c4ac2be, first: agreed, ids: [ 905 ], caught: "A note says a case is never tied to the neutral, but old range and dryer circuits allow it" }
   ME-GND-0906: { state: passed, fingerprint: 98d167df0b9d, first: agreed, ids: [ 906 ] }
   ME-GND-0907: { state: passed, fingerprint: 3b7b9ae66a35, first: agreed, ids: [ 907 ] }
   ME-GND-0908: { state: passed, fingerprint: 98a39de55a3d, first: agreed, ids: [ 908 ] }
@@ -83,7 +83,7 @@ problems:
   ME-GND-1008: { state: passed, fingerprint: 9d6cf1cc7a68, first: agreed, ids: [ 1008 ] }
   ME-GND-1009: { state: passed, fingerprint: d98ec3043c97, first: agreed, ids: [ 1009 ] }
   ME-GND-1010: { state: passed, fingerprint: e35ef09f0b9c, first: agreed, ids: [ 1010, 1011, 1012 ] }
-  ME-GND-1101: { state: disputed, fingerprint: bdef47638a24, first: agreed, ids: [], caught: The key is the only choice that repeats the word bond from the stem }
+  ME-GND-1101: { state: passed, fingerprint: 28aaabad3981, first: agreed, ids: [ 1101 ], caught: The key is the only choice that repeats the word bond from the stem }
   ME-GND-1102: { state: passed, fingerprint: 097eb4863d71, first: agreed, ids: [ 1102 ] }
   ME-GND-1103: { state: passed, fingerprint: 6d31bc269c8c, first: agreed, ids: [ 1103 ] }
   ME-GND-1104: { state: passed, fingerprint: 99a3342df150, first: agreed, ids: [ 1104 ] }
@@ -102,7 +102,7 @@ problems:
   ME-GND-1303: { state: passed, fingerprint: 830b7f07b1e7, first: agreed, ids: [ 1303, 1304, 1305 ] }
   ME-GND-1306: { state: passed, fingerprint: 8ce2393f6d59, first: agreed, ids: [ 1306 ] }
   ME-GND-1307: { state: passed, fingerprint: 3761827693a3, first: agreed, ids: [ 1307 ] }
-  ME-GND-1308: { state: disputed, fingerprint: 1eb9b77ac62a, first: agreed, ids: [], caught: The key is the only choice that is not a spike }
+  ME-GND-1308: { state: passed, fingerprint: b0dd4545be97, first: agreed, ids: [ 1308 ], caught: The key is the only choice that is not a spike }
   ME-GND-1401: { state: passed, fingerprint: 2cfbd7c2646a, first: agreed, ids: [ 1401 ] }
   ME-GND-1402: { state: passed, fingerprint: 3a1de3043dda, first: agreed, ids: [ 1402 ] }
   ME-GND-1403: { state: passed, fingerprint: bc38059873f4, first: agreed, ids: [ 1403 ] }
