@@ -40,7 +40,7 @@ problems:
     wrong:
       B - answer: 'That is the larger root, which needs layers with a negative number of conduits.'
       a - answer + 1: 'That is the number of conduits in the top layer.'
-      ceil(S / a): 'That fills every layer with {a} conduits, like the bottom one.'
+      ceil(S / a): 'That divides {S} by {a} and rounds up, as if every layer could hold as many as the bottom one.'
 
   - stem: >-
       What is the sum of all the multiples of {k} that lie between {A} and {B}?
@@ -117,7 +117,8 @@ problems:
     answer: '6n − 1'
     explain: |
       A term is the amount by which it raises the running sum: a~n~ = S~n~ − S~n−1~.
-      Here S~n−1~ = 3(n − 1)² + 2(n − 1) = 3n² − 4n + 1, so the terms are 5, 11, 17 and so on.
+      S~n−1~ = 3(n − 1)² + 2(n − 1) = 3n² − 4n + 1
+      a~n~ = (3n² + 2n) − (3n² − 4n + 1) = 6n − 1
     wrong:
       '6n + 2': 'That differentiates the sum, but n moves in whole steps.'
       '3n + 2': 'That divides the sum by n, which gives the mean of the terms.'

@@ -106,11 +106,11 @@ problems:
 
   - id: 1016
     stem: >-
-      For exactly which real x does the infinite geometric progression
-      1, (2x − 3), (2x − 3)², … have a finite sum?
+      For exactly which real x does the infinite series
+      1 + (2x − 3) + (2x − 3)² + (2x − 3)³ + … converge?
     answer: '1 < x < 2'
     explain: |
-      An infinite geometric progression has a sum only when its ratio lies strictly between −1 and 1.
+      The geometric series 1 + r + r² + … converges exactly when its ratio r lies strictly between −1 and 1.
       Add 3 throughout −1 < 2x − 3 < 1, then divide by 2.
     wrong:
       '−1 < x < 1': 'That puts the limits on x itself instead of on the ratio 2x − 3.'

@@ -37,7 +37,7 @@ problems:
       r = {p} × {n} / ({p} + 1) = {r}
       Term = C({n}, {r}) × {a}^{r}^ = {C} × {a}^{r}^ = {answer}
     wrong:
-      C * a^(n - r): 'That raises {a} to the power n − r, which belongs to x^{p}^.'
+      C * a^(n - r): 'That raises {a} to the power {n} − {r}, which belongs to x^{p}^.'
       C: 'That is the binomial coefficient, without the power of {a}.'
       a^r: 'That is the power of {a}, without the binomial coefficient.'
 

@@ -47,7 +47,7 @@ problems:
     cases:
       1207: { a: 4, b: 3, c: 2, d: 1, f: 5, g: 3, p: 2, q: 4, r: 7 }
       1208: { a: 3, b: 2, c: 5, d: 4, f: 6, g: 1, p: 2, q: 7, r: 3 }
-      1209: { a: 5, b: 4, c: 1, d: 2, f: 3, g: 4, p: 6, q: 2, r: 3 }
+      1209: { a: 5, b: 4, c: 3, d: 2, f: 3, g: 4, p: 6, q: 1, r: 3 }
     work:
       D: a * (f * r - g * q) - b * (d * r - g * p) + c * (d * q - f * p)
       M: b * r - c * q
@@ -57,7 +57,7 @@ problems:
       The inverse is the transposed matrix of cofactors over the determinant, so this entry uses the cofactor of row 2, column 1.
       M~21~ = {b} × {r} − {c} × {q} = {M}
       C~21~ = (−1)^2+1^ × {M} = {C}
-      Entry = C~21~ / det A = {C} / {D} = {answer}
+      Entry = C~21~ / det A = {answer}
     wrong:
       -(d * r - g * p) / D: 'That uses the cofactor of row 1, column 2, without transposing.'
       M / D: 'That uses the minor without the minus sign of its position.'

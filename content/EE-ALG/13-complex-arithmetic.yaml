@@ -63,7 +63,7 @@ problems:
     wrong:
       polar(r, -ref): 'That is the inverse tangent as a calculator gives it, in the fourth quadrant.'
       polar(r, ref): 'That is the reference angle, which ignores the negative real part.'
-      polar(r, 180 * deg + ref): 'That adds the reference angle to 180°, which lands in the third quadrant.'
+      polar(r, 180 * deg + ref): 'That is {ref} − 180°, a third-quadrant angle, which belongs to −{a} − {b}i.'
 
   - stem: >-
       What is the sum of {A} and {B}, in polar form?

@@ -27,7 +27,7 @@ problems:
   - stem: >-
       Which cube root of {R}∠{th} lies in the second quadrant?
     cases:
-      1404: { R: 216, th: 60° }
+      1404: { R: 216, th: 150° }
       1405: { R: 729, th: 105° }
       1406: { R: 1728, th: 135° }
     work:
@@ -41,9 +41,9 @@ problems:
       Angle of the first root = {th} / 3 = {first}
       Angle of the next = {first} + 120° = {ang}, so that root is {answer}
     wrong:
-      polar(r, first + 90 * deg): 'That spaces the roots 90° apart, as for fourth roots.'
+      polar(r, th): 'That takes the cube root of the modulus but leaves the angle unchanged.'
       polar(R / 3, ang): 'That divides the modulus by 3 instead of taking its cube root.'
-      polar(R / 3, first + 90 * deg): 'That divides the modulus by 3 and also spaces the roots 90° apart.'
+      polar(R / 3, th): 'That is one third of the number, not its cube root.'
 
   - stem: >-
       What is the principal value of ln({a} + {b}i)?
