@@ -65,28 +65,28 @@ problems:
   EE-ALG-0810: { state: passed, fingerprint: 7d48e803f67e, first: agreed, ids: [ 810 ] }
   EE-ALG-0811: { state: passed, fingerprint: 70fcf35296f8, first: agreed, ids: [ 811 ] }
   EE-ALG-0901: { state: passed, fingerprint: 0a4b47e2c197, first: agreed, ids: [ 901, 902, 903 ] }
-  EE-ALG-0904: { state: disputed, fingerprint: 6ca759e3a5ac, first: agreed, ids: [], caught: the note on full layers gives its number only after a rounding up that it does not state }
+  EE-ALG-0904: { state: passed, fingerprint: 83be3a91d284, first: agreed, ids: [ 904, 905, 906 ], caught: the note on full layers gives its number only after a rounding up that it does not state }
   EE-ALG-0907: { state: passed, fingerprint: 11379a76f2d3, first: agreed, ids: [ 907, 908, 909 ] }
   EE-ALG-0910: { state: passed, fingerprint: bbf2ff70c9ff, first: agreed, ids: [ 910, 911, 912 ] }
   EE-ALG-0913: { state: passed, fingerprint: 13f78ae6907b, first: agreed, ids: [ 913, 914, 915 ] }
-  EE-ALG-0916: { state: disputed, fingerprint: 46a646ee1bd7, first: agreed, ids: [], caught: the working skips the subtraction and never reaches the key }
+  EE-ALG-0916: { state: passed, fingerprint: 40ba57d91987, first: agreed, ids: [ 916 ], caught: the working skips the subtraction and never reaches the key }
   EE-ALG-0917: { state: passed, fingerprint: d11ae555441b, first: agreed, ids: [ 917 ] }
   EE-ALG-1001: { state: passed, fingerprint: be607672090a, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-ALG-1004: { state: passed, fingerprint: 679cbab6fd48, first: agreed, ids: [ 1004, 1005, 1006 ] }
   EE-ALG-1007: { state: passed, fingerprint: 93fbaaf215b1, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-ALG-1010: { state: passed, fingerprint: 00c2e3e08730, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-ALG-1013: { state: passed, fingerprint: 22424c412985, first: agreed, ids: [ 1013, 1014, 1015 ] }
-  EE-ALG-1016: { state: disputed, fingerprint: b0d933235e72, first: agreed, ids: [], caught: "the key includes x = 3/2, where the ratio is 0, which many texts bar from a geometric progression" }
+  EE-ALG-1016: { state: passed, fingerprint: 0b599b46f5a4, first: agreed, ids: [ 1016 ], caught: "the key includes x = 3/2, where the ratio is 0, which many texts bar from a geometric progression" }
   EE-ALG-1017: { state: passed, fingerprint: da63315229e5, first: agreed, ids: [ 1017 ] }
   EE-ALG-1101: { state: passed, fingerprint: 43d526423203, first: agreed, ids: [ 1101, 1102, 1103 ] }
-  EE-ALG-1104: { state: disputed, fingerprint: d4bfaad49834, first: agreed, ids: [], caught: "a note uses n, which neither the stem nor the working defines" }
+  EE-ALG-1104: { state: passed, fingerprint: fbe91cec2939, first: agreed, ids: [ 1104, 1105, 1106 ], caught: "a note uses n, which neither the stem nor the working defines" }
   EE-ALG-1107: { state: passed, fingerprint: c5f828fc7bf9, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-ALG-1110: { state: passed, fingerprint: 686acf2a2d41, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-ALG-1113: { state: passed, fingerprint: 7dce30cdd640, first: agreed, ids: [ 1113 ] }
   EE-ALG-1114: { state: passed, fingerprint: b75201ddcc7a, first: agreed, ids: [ 1114 ] }
   EE-ALG-1201: { state: passed, fingerprint: c66e7bbb2815, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-ALG-1204: { state: passed, fingerprint: e7a97cc03e0c, first: agreed, ids: [ 1204, 1205, 1206 ] }
-  EE-ALG-1207: { state: disputed, fingerprint: 9bc77c153500, first: agreed, ids: [], caught: "the last line prints the same fraction twice, and in one case two wrong choices lose the given determinant as denominator" }
+  EE-ALG-1207: { state: passed, fingerprint: 6193c5d62e9d, first: agreed, ids: [ 1207, 1208, 1209 ], caught: "the last line prints the same fraction twice, and in one case two wrong choices lose the given determinant as denominator" }
   EE-ALG-1210: { state: passed, fingerprint: 59a817d05dac, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-ALG-1213: { state: passed, fingerprint: bc3efafe4be4, first: agreed, ids: [ 1213, 1214, 1215 ] }
   EE-ALG-1216: { state: passed, fingerprint: dd4fbce6aa00, first: agreed, ids: [ 1216, 1217, 1218 ] }
@@ -97,14 +97,14 @@ problems:
   EE-ALG-1223: { state: passed, fingerprint: 6ddcef3bfee4, first: agreed, ids: [ 1223 ] }
   EE-ALG-1301: { state: passed, fingerprint: c595191c71d3, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-ALG-1304: { state: passed, fingerprint: a93bca17c735, first: agreed, ids: [ 1304, 1305, 1306 ] }
-  EE-ALG-1307: { state: disputed, fingerprint: 382e587b4c91, first: agreed, ids: [], caught: "the third-quadrant note gives an angle above 180°, not the negative angle printed" }
+  EE-ALG-1307: { state: passed, fingerprint: c2b9d4ea0203, first: agreed, ids: [ 1307, 1308, 1309 ], caught: "the third-quadrant note gives an angle above 180°, not the negative angle printed" }
   EE-ALG-1310: { state: passed, fingerprint: c695a93a5882, first: agreed, ids: [ 1310, 1311, 1312 ] }
   EE-ALG-1313: { state: passed, fingerprint: de7f0ba7d01c, first: agreed, ids: [ 1313, 1314, 1315 ] }
   EE-ALG-1316: { state: passed, fingerprint: da3bf91e05b6, first: agreed, ids: [ 1316 ] }
   EE-ALG-1317: { state: passed, fingerprint: 4b1adb105b20, first: agreed, ids: [ 1317 ] }
   EE-ALG-1318: { state: passed, fingerprint: 6c496467923a, first: agreed, ids: [ 1318 ] }
   EE-ALG-1401: { state: passed, fingerprint: cbf8704fd595, first: agreed, ids: [ 1401, 1402, 1403 ] }
-  EE-ALG-1404: { state: disputed, fingerprint: 4b5bed6a5f59, first: agreed, ids: [], caught: "spacing cube roots 90° apart is an invented mistake, and in one case its number is really the undivided angle" }
+  EE-ALG-1404: { state: passed, fingerprint: 5a5b08dc5017, first: agreed, ids: [ 1404, 1405, 1406 ], caught: "spacing cube roots 90° apart is an invented mistake, and in one case its number is really the undivided angle" }
   EE-ALG-1407: { state: passed, fingerprint: 7df9603fe90c, first: agreed, ids: [ 1407, 1408, 1409 ] }
   EE-ALG-1410: { state: passed, fingerprint: 2787bae77bdb, first: agreed, ids: [ 1410, 1411, 1412 ] }
   EE-ALG-1413: { state: passed, fingerprint: 0b39afbed0e1, first: agreed, ids: [ 1413 ] }
