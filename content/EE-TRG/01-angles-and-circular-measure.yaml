@@ -14,7 +14,7 @@ problems:
       180° − x = {k}(90° − x) + {d}
       x = ({k} × 90° + {d} − 180°) / ({k} − 1) = {answer}
     wrong:
-      (k * 90 * deg - d - 180 * deg) / (k - 1): 'That adds the {d} to the supplement, which is already the larger side of the equation.'
+      (k * 90 * deg - d - 180 * deg) / (k - 1): 'That adds the {d} to the supplement instead of to {k} times the complement.'
       90 * deg - answer: 'That is the complement of the angle.'
       180 * deg - answer: 'That is the supplement of the angle.'
 

@@ -89,7 +89,7 @@ problems:
     cases:
       713: { b: 200 m, A1: 98°, A2: 41°, B1: 37°, B2: 95° }
       714: { b: 150 m, A1: 105°, A2: 44°, B1: 39°, B2: 101° }
-      715: { b: 320 m, A1: 96°, A2: 35°, B1: 42°, B2: 103° }
+      715: { b: 320 m, A1: 99°, A2: 35°, B1: 31°, B2: 112° }
     work:
       AC: b * sin(B1) / sin(A1 + B1) | m | 5sf
       AD: b * sin(B2) / sin(A2 + B2) | m | 5sf
@@ -108,12 +108,12 @@ problems:
 
   - id: 716
     stem: >-
-      Which data fix one plane triangle, yet give no ratio with which to start
-      the law of sines?
+      Which data fix one plane triangle, yet give no known ratio with which to
+      start the law of sines, even after the angle sum of 180° is used?
     answer: 'Two sides and the angle between them'
     explain: |
       The law of sines needs one side together with its opposite angle.
-      An included angle faces the unknown side, so the law of cosines must find that side first.
+      An included angle faces the unknown side, and the angle sum cannot give either of the other two angles. The usual start is to find that side by the law of cosines.
     wrong:
       'Two angles and the side joining them': 'The third angle follows from the sum of 180°, and it faces the known side.'
       'Two angles and a side opposite one': 'That side and its opposite angle give the ratio at once.'

@@ -94,7 +94,7 @@ problems:
       lighthouse at the second sighting?
     cases:
       813: { c: 20°, v: 24 km/h, a: 27°, t: 25, b: 78° }
-      814: { c: 15°, v: 30 km/h, a: 23°, t: 18, b: 72° }
+      814: { c: 15°, v: 30 km/h, a: 23°, t: 18, b: 39° }
       815: { c: 28°, v: 27 km/h, a: 49°, t: 20, b: 86° }
     const: { hour: 1 h }
     work:

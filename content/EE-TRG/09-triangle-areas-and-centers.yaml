@@ -110,8 +110,8 @@ problems:
   - id: 916
     stem: >-
       Three houses stand at the corners of a scalene triangle. A transformer is
-      to be equally far from all three. It belongs where which lines of the
-      triangle meet?
+      to be equally far from all three. Which lines of the triangle meet at
+      that point?
     answer: 'The perpendicular bisectors of the sides'
     explain: |
       Points equally far from two corners lie on the perpendicular bisector of the side that joins them.

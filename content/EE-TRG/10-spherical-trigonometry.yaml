@@ -11,7 +11,7 @@ problems:
       E: A + B + C - 180 * deg | °
       answer: pi * R^2 * E / (180 * deg) | m²
     explain: |
-      The area of a spherical triangle is proportional to its spherical excess, the amount by which its angles exceed 180°.
+      The area of a spherical triangle is proportional to its spherical excess, the amount by which the sum of its angles exceeds 180°.
       E = {A} + {B} + {C} − 180° = {E}
       Area = πR²E / 180° = π × {R}^2^ × {E} / 180° = {answer}
     wrong:

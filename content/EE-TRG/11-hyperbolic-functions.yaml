@@ -93,7 +93,7 @@ problems:
       it be?
     answer: 'y = tanh x'
     explain: |
-      The ratio (e^x^ − e^−x^)/(e^x^ + e^−x^) is zero at x = 0.
+      By definition, tanh x = (e^x^ − e^−x^)/(e^x^ + e^−x^), which is zero at x = 0 and rises with x.
       Far from the origin one exponential dominates both parts, so the ratio tends to 1 or −1.
     wrong:
       'y = sinh x': 'It rises through the origin, but grows without limit like e^x^/2.'

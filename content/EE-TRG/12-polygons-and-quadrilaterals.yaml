@@ -67,7 +67,7 @@ problems:
       The four corners of a quadrilateral lie on one circle. Its sides, in
       order, are {a}, {b}, {c} and {d}. What is its area?
     cases:
-      1210: { a: 6 cm, b: 9 cm, c: 14 cm, d: 17 cm }
+      1210: { a: 6 cm, b: 9 cm, c: 13 cm, d: 20 cm }
       1211: { a: 8 cm, b: 11 cm, c: 16 cm, d: 23 cm }
       1212: { a: 5 cm, b: 12 cm, c: 18 cm, d: 21 cm }
     work:

@@ -94,12 +94,13 @@ problems:
   - id: 1514
     stem: >-
       Equally spaced horizontal planes divide the outside of a spherical tank
-      into five zones of equal height. Which zone takes the most paint?
-    answer: 'They all take the same amount'
+      into five zones of equal height. What is the ratio of the curved area of
+      the middle zone to that of the top zone?
+    answer: '1 : 1'
     explain: |
       A zone of height h has an area of 2πRh, wherever it lies on the sphere.
-      Nearer a pole the circles are smaller, but the surface slopes more, in exact proportion.
+      Nearer a pole the circles are smaller, but the surface is closer to level, so the same height spans a wider band. The two effects cancel exactly.
     wrong:
-      'The zone around the middle': 'It has the largest circumference, but the smallest width along the surface.'
-      'The top and bottom zones': 'They are widest along the surface, but their circles are the smallest.'
-      'The second and fourth zones': 'Their smaller circumference is exactly offset by their greater width.'
+      '5 : 4': 'That compares the greatest radii of the zones, R and 0.8R, and ignores their widths.'
+      '37 : 13': 'That compares the volumes of the two slices, not their curved areas.'
+      '3 : 2': 'That compares the flat circles that bound the zones, of areas 0.96πR² and 0.64πR².'
