@@ -81,31 +81,6 @@ problems:
       hypot(h, d): 'That takes the pole as perpendicular to the hillside.'
       sqrt(h^2 + d^2 - h * d * cos(C)): 'That leaves the factor 2 out of the term 2hd cos C.'
 
-  - stem: >-
-      Towers C and D stand across a river from the baseline AB = {b}, as shown.
-      The measured angles are CAB = {A1}, DAB = {A2}, CBA = {B1} and DBA = {B2}.
-      How far apart are the towers?
-    figure: two-towers
-    cases:
-      713: { b: 200 m, A1: 98°, A2: 41°, B1: 37°, B2: 95° }
-      714: { b: 150 m, A1: 105°, A2: 44°, B1: 39°, B2: 101° }
-      715: { b: 320 m, A1: 99°, A2: 35°, B1: 31°, B2: 112° }
-    work:
-      AC: b * sin(B1) / sin(A1 + B1) | m | 5sf
-      AD: b * sin(B2) / sin(A2 + B2) | m | 5sf
-      th: A1 - A2 | °
-      answer: sqrt(AC^2 + AD^2 - 2 * AC * AD * cos(th)) | m
-    explain: |
-      Find AC and AD by the law of sines in triangles ABC and ABD, then use the law of cosines in triangle CAD.
-      AC = {b} × sin {B1} / sin(180° − {A1} − {B1}) = {AC}
-      AD = {b} × sin {B2} / sin(180° − {A2} − {B2}) = {AD}
-      Angle CAD = {A1} − {A2} = {th}
-      CD = √({AC}^2^ + {AD}^2^ − 2 × {AC} × {AD} × cos {th}) = {answer}
-    wrong:
-      sqrt(AC^2 + AD^2 - 2 * AC * AD * cos(A1)): 'That uses the whole angle CAB as the angle between AC and AD.'
-      sqrt(AC^2 + AD^2 + 2 * AC * AD * cos(th)): 'That adds the cosine term instead of subtracting it.'
-      hypot(AC, AD): 'That treats angle CAD as a right angle.'
-
   - id: 716
     stem: >-
       Which data fix one plane triangle, yet give no known ratio with which to

@@ -2,7 +2,7 @@
 
 retired: []
 problems:
-  EE-TRG-0101: { state: disputed, fingerprint: 81891a2bffe3, first: agreed, ids: [], caught: "a note calls the supplement the larger side of an equation, whose sides are equal" }
+  EE-TRG-0101: { state: passed, fingerprint: 3cacb08b2d28, first: agreed, ids: [ 101, 102, 103 ], caught: "a note calls the supplement the larger side of an equation, whose sides are equal" }
   EE-TRG-0104: { state: passed, fingerprint: d7d62583316f, first: agreed, ids: [ 104, 105, 106 ] }
   EE-TRG-0107: { state: passed, fingerprint: 9907aad6ec47, first: agreed, ids: [ 107, 108, 109 ] }
   EE-TRG-0110: { state: passed, fingerprint: de5d1e48bee0, first: agreed, ids: [ 110, 111, 112 ] }
@@ -50,15 +50,15 @@ problems:
   EE-TRG-0704: { state: passed, fingerprint: e3b5ef242b56, first: agreed, ids: [ 704, 705, 706 ] }
   EE-TRG-0707: { state: passed, fingerprint: d2fe6dbd940a, first: agreed, ids: [ 707, 708, 709 ] }
   EE-TRG-0710: { state: passed, fingerprint: 9f1600750304, first: agreed, ids: [ 710, 711, 712 ] }
-  EE-TRG-0713: { state: disputed, fingerprint: 9e14fc517b63, first: agreed, ids: [], caught: "in one case AC equals the baseline, so skipping or inverting the first law of sines still gives the key" }
-  EE-TRG-0716: { state: disputed, fingerprint: 32b16c84843a, first: agreed, ids: [], caught: "two angles and the included side can be defended, as they give no ratio until the third angle is found; the law of cosines is not the only start" }
+  EE-TRG-0713: { state: disputed, fingerprint: 996c89ee1877, first: agreed, ids: [], caught: the figure is nearly to scale and every wrong choice is plainly too long for it; in one case the key is also the only whole number }
+  EE-TRG-0716: { state: passed, fingerprint: 6813a8bc5d6e, first: agreed, ids: [ 716 ], caught: "two angles and the included side can be defended, as they give no ratio until the third angle is found; the law of cosines is not the only start" }
   EE-TRG-0717: { state: passed, fingerprint: f532f7ca0093, first: agreed, ids: [ 717 ] }
   EE-TRG-0718: { state: passed, fingerprint: f9593b77e7b4, first: agreed, ids: [ 718 ] }
   EE-TRG-0801: { state: passed, fingerprint: f5e9906124a3, first: agreed, ids: [ 801, 802, 803 ] }
   EE-TRG-0804: { state: passed, fingerprint: 460f613363e4, first: agreed, ids: [ 804, 805, 806 ] }
   EE-TRG-0807: { state: passed, fingerprint: 102096ad852e, first: agreed, ids: [ 807, 808, 809 ] }
   EE-TRG-0810: { state: passed, fingerprint: 447d4967d784, first: agreed, ids: [ 810, 811, 812 ] }
-  EE-TRG-0813: { state: disputed, fingerprint: 968a6d519349, first: agreed, ids: [], caught: "in one case the angle at the lighthouse is 85°, so leaving out its sine lands within 0.4% of the key" }
+  EE-TRG-0813: { state: passed, fingerprint: 25261a0a55d4, first: agreed, ids: [ 813, 814, 815 ], caught: "in one case the angle at the lighthouse is 85°, so leaving out its sine lands within 0.4% of the key" }
   EE-TRG-0816: { state: passed, fingerprint: 0aa2fb06ad16, first: agreed, ids: [ 816 ] }
   EE-TRG-0817: { state: passed, fingerprint: 74cb29684b1a, first: agreed, ids: [ 817 ] }
   EE-TRG-0901: { state: passed, fingerprint: 25afee9ce627, first: agreed, ids: [ 901, 902, 903 ] }
@@ -66,9 +66,9 @@ problems:
   EE-TRG-0907: { state: passed, fingerprint: 037c96cefdf1, first: agreed, ids: [ 907, 908, 909 ] }
   EE-TRG-0910: { state: passed, fingerprint: b676730b91a3, first: agreed, ids: [ 910, 911, 912 ] }
   EE-TRG-0913: { state: passed, fingerprint: ae5dea742416, first: agreed, ids: [ 913, 914, 915 ] }
-  EE-TRG-0916: { state: disputed, fingerprint: c9435d003aef, first: agreed, ids: [], caught: 'the question is garbled: "It belongs where which lines meet"' }
+  EE-TRG-0916: { state: passed, fingerprint: "162065721136", first: agreed, ids: [ 916 ], caught: 'the question is garbled: "It belongs where which lines meet"' }
   EE-TRG-0917: { state: passed, fingerprint: 8de1430abb07, first: agreed, ids: [ 917 ] }
-  EE-TRG-1001: { state: disputed, fingerprint: 0d13e40d7423, first: agreed, ids: [], caught: the explanation defines the excess by the angles instead of by their sum }
+  EE-TRG-1001: { state: passed, fingerprint: c13f0fc86fb9, first: agreed, ids: [ 1001, 1002, 1003 ], caught: the explanation defines the excess by the angles instead of by their sum }
   EE-TRG-1004: { state: passed, fingerprint: 265a8b7096fb, first: agreed, ids: [ 1004, 1005, 1006 ] }
   EE-TRG-1007: { state: passed, fingerprint: 936228b6d5e8, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-TRG-1010: { state: passed, fingerprint: fd951bcd9eb9, first: agreed, ids: [ 1010, 1011, 1012 ] }
@@ -81,11 +81,11 @@ problems:
   EE-TRG-1107: { state: passed, fingerprint: 3bb1e850760a, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-TRG-1110: { state: passed, fingerprint: f05863b638b0, first: agreed, ids: [ 1110 ] }
   EE-TRG-1111: { state: passed, fingerprint: 049161470eff, first: agreed, ids: [ 1111 ] }
-  EE-TRG-1112: { state: disputed, fingerprint: 3d10e64e6436, first: agreed, ids: [], caught: the explanation never says that its ratio is tanh x }
+  EE-TRG-1112: { state: passed, fingerprint: b22c9cf9ab84, first: agreed, ids: [ 1112 ], caught: the explanation never says that its ratio is tanh x }
   EE-TRG-1201: { state: passed, fingerprint: 4934cf404149, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-TRG-1204: { state: passed, fingerprint: 7f3177894851, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-TRG-1207: { state: passed, fingerprint: 058e1653730f, first: agreed, ids: [ 1207, 1208, 1209 ] }
-  EE-TRG-1210: { state: disputed, fingerprint: f6b40d7408a7, first: agreed, ids: [], caught: "in one case each s − side is another side, so the root of the product of the sides gives the key" }
+  EE-TRG-1210: { state: passed, fingerprint: 81e9fd8f8b35, first: agreed, ids: [ 1210, 1211, 1212 ], caught: "in one case each s − side is another side, so the root of the product of the sides gives the key" }
   EE-TRG-1213: { state: passed, fingerprint: c220a573b4cd, first: agreed, ids: [ 1213, 1214, 1215 ] }
   EE-TRG-1216: { state: passed, fingerprint: d3f4cde515cb, first: agreed, ids: [ 1216 ] }
   EE-TRG-1217: { state: passed, fingerprint: fc75e34d4086, first: agreed, ids: [ 1217 ] }
@@ -109,4 +109,4 @@ problems:
   EE-TRG-1507: { state: passed, fingerprint: faa050d0d472, first: agreed, ids: [ 1507, 1508, 1509 ] }
   EE-TRG-1510: { state: passed, fingerprint: 0d71a695d3a7, first: agreed, ids: [ 1510, 1511, 1512 ] }
   EE-TRG-1513: { state: passed, fingerprint: 27e763d8330d, first: agreed, ids: [ 1513 ] }
-  EE-TRG-1514: { state: disputed, fingerprint: 4697e96129db, first: agreed, ids: [], caught: "the explanation says the surface slopes more near a pole, where it is nearly level; the key is the only choice that names no zone" }
+  EE-TRG-1514: { state: passed, fingerprint: b466c69807a6, first: agreed, ids: [ 1514 ], caught: "the explanation says the surface slopes more near a pole, where it is nearly level; the key is the only choice that names no zone" }
