@@ -46,28 +46,6 @@ problems:
       '[t * (x2 - x1), t * (y2 - y1)]': 'That is the move from A to P, not yet added to the coordinates of A.'
 
   - stem: >-
-      A straight road runs along the x-axis of a map. A substation on the road
-      is to be equally far from towns at A({x1}, {y1}) and B({x2}, {y2}). What
-      is its x-coordinate?
-    cases:
-      107: { x1: 2, y1: 3, x2: 10, y2: 7 }
-      108: { x1: 3, y1: 2, x2: 7, y2: 8 }
-      109: { x1: 4, y1: 9, x2: 14, y2: 3 }
-    work:
-      SA: x1^2 + y1^2
-      SB: x2^2 + y2^2
-      answer: (SB - SA) / (2 * (x2 - x1))
-    explain: |
-      Equate the squared distances from (x, 0) to A and B. The x² terms cancel, leaving a linear equation.
-      S~A~ = x~A~² + y~A~² = {x1}² + {y1}² = {SA}
-      S~B~ = x~B~² + y~B~² = {x2}² + {y2}² = {SB}
-      x = (S~B~ − S~A~) / [2(x~B~ − x~A~)] = ({SB} − {SA}) / [2 × ({x2} − {x1})] = {answer}
-    wrong:
-      (x1 + x2) / 2: 'That averages the x-coordinates, which works only for towns equally far from the road.'
-      (SB - SA) / (x2 - x1): 'That drops the 2 from the middle term when each binomial is squared.'
-      (x2^2 - y2^2 - x1^2 + y1^2) / (2 * (x2 - x1)): 'That writes each squared distance as Δx² − Δy² instead of Δx² + Δy².'
-
-  - stem: >-
       The corners of a switchyard lot, in order and in meters, are
       A({x1}, {y1}), B({x2}, {y2}), C({x3}, {y3}) and D({x4}, {y4}). What is
       the area of the lot?

@@ -46,7 +46,7 @@ problems:
 
   - stem: >-
       The parabolic dish shown has a rim diameter D = {D} and a depth d = {d}.
-      How far from the vertex V is the focus F, where the receiver goes?
+      How far from the vertex V is the focus, where the receiver goes?
     figure: dish
     cases:
       507: { D: 120 cm, d: 17 cm }
@@ -56,11 +56,11 @@ problems:
       R: D / 2 | cm
       answer: R^2 / (4 * d) | cm
     explain: |
-      With the vertex at the origin the section is x² = 4ay, where a = VF. A point on the rim has x = D/2 and y = d.
+      With the vertex at the origin the section is x² = 4ay, where a is the focal length. A point on the rim has x = D/2 and y = d.
       x = D / 2 = {D} / 2 = {R}
       a = x² / (4y) = {R}² / (4 × {d}) = {answer}
     wrong:
-      R^2 / d: 'That is x²/y = 4a, the latus rectum, which is four times VF.'
+      R^2 / d: 'That is x²/y = 4a, the latus rectum, which is four times the focal length.'
       R^2 / (2 * d): 'That is 2a, the distance from the focus to the directrix.'
       d^2 / (4 * R): 'That swaps the coordinates of the rim, squaring the depth instead of the radius.'
 

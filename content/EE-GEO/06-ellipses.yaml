@@ -54,9 +54,9 @@ problems:
       How long is the truss, w?
     figure: arch
     cases:
-      607: { L: 12 m, H: 5 m, h: 3.5 m }
-      608: { L: 20 m, H: 7 m, h: 4.5 m }
-      609: { L: 16 m, H: 6 m, h: 4.5 m }
+      607: { L: 24 m, H: 10 m, h: 4.5 m }
+      608: { L: 20 m, H: 7 m, h: 4 m }
+      609: { L: 18 m, H: 8 m, h: 4.2 m }
     work:
       a: L / 2 | m
       x: a * sqrt(1 - (h / H)^2) | m | 5sf

@@ -20,7 +20,7 @@ problems:
       (pi - atan(T)) / 2: 'That uses C − A in the denominator, which makes 2θ obtuse.'
 
   - stem: >-
-      The axes are turned counterclockwise through θ = {th}, as shown, while the
+      The axes are turned counterclockwise through θ = {th}, as shown, while a
       point P stays at x = {x}, y = {y}. What are its new coordinates (x′, y′)?
     figure: rotated-axes
     cases:
@@ -94,8 +94,9 @@ problems:
       What kind of curve is 2x² + 5xy + 2y² = 9?
     answer: 'A hyperbola'
     explain: |
-      With an xy term present, the type of a conic is set by the discriminant B² − 4AC, not by A and C alone.
-      Here it is 25 − 16 = 9. Negative would mean an ellipse, zero a parabola, and positive means a hyperbola.
+      Unless it is degenerate, a conic is an ellipse if B² − 4AC is negative, a parabola if it is zero, and a hyperbola if it is positive.
+      Here B² − 4AC = 5² − 4 × 2 × 2 = 9, which is positive.
+      The equation is (2x + y)(x + 2y) = 9. It would degenerate into two lines only if the right side were 0.
     wrong:
       'A circle': 'Equal coefficients of x² and y² give a circle only when there is no xy term.'
       'An ellipse': 'Like signs on x² and y² are not enough; B² − 4AC would have to be negative.'

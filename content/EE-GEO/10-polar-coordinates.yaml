@@ -139,8 +139,8 @@ problems:
     figure: limacon
     answer: 'r = 2 + 4 sin θ'
     explain: |
-      A limaçon r = a + b sin θ has an inner loop when b exceeds a, because r then turns negative for some angles.
-      The sine makes r greatest at 90°, so the curve is symmetric about the y-axis.
+      A limaçon r = a + b sin θ has an inner loop when b > a > 0, because r then turns negative for some angles.
+      Since sin(180° − θ) = sin θ, the curve is symmetric about the y-axis. It reaches farthest at θ = 90°, straight up.
     wrong:
       'r = 4 + 2 sin θ': 'Here r is never less than 2, so the curve misses the pole and has no inner loop.'
       'r = 2 + 4 cos θ': 'That has an inner loop, but it lies along the x-axis.'

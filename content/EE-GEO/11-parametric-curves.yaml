@@ -99,7 +99,7 @@ problems:
     wrong:
       'A complete parabola': 'The equation y = 1 − 2x² allows any x, but sin t stays between −1 and 1.'
       'An arc of an ellipse': 'Eliminating t leaves y to the first power, and an ellipse needs both x² and y².'
-      'A complete ellipse': 'That needs the sine and cosine of the same angle, not of t and 2t.'
+      'A complete ellipse': 'An ellipse needs two sinusoids of the same frequency, but y has twice the frequency of x.'
 
   - id: 1114
     stem: >-
