@@ -36,7 +36,7 @@ problems:
   EE-GEO-0421: { state: passed, fingerprint: a62c73ce5963, first: agreed, ids: [ 421 ] }
   EE-GEO-0501: { state: passed, fingerprint: 746203be42ab, first: agreed, ids: [ 501, 502, 503 ] }
   EE-GEO-0504: { state: passed, fingerprint: 32d7a3b5c2f2, first: agreed, ids: [ 504, 505, 506 ] }
-  EE-GEO-0507: { state: disputed, fingerprint: 33d29f80ae14, first: agreed, ids: [], caught: "The figure puts the focus to scale, and only the key is near that height." }
+  EE-GEO-0507: { state: passed, fingerprint: 358db9b9625c, first: agreed, ids: [ 507, 508, 509 ], caught: "The figure puts the focus to scale, and only the key is near that height." }
   EE-GEO-0510: { state: passed, fingerprint: 69c48895be18, first: agreed, ids: [ 510, 511, 512 ] }
   EE-GEO-0513: { state: passed, fingerprint: 521149c96ed9, first: agreed, ids: [ 513, 514, 515 ] }
   EE-GEO-0516: { state: passed, fingerprint: 105c520306ea, first: agreed, ids: [ 516, 517, 518 ] }
@@ -44,7 +44,7 @@ problems:
   EE-GEO-0520: { state: passed, fingerprint: 799dacdb1cd0, first: agreed, ids: [ 520 ] }
   EE-GEO-0601: { state: passed, fingerprint: 5d35e5f56c96, first: agreed, ids: [ 601, 602, 603 ] }
   EE-GEO-0604: { state: passed, fingerprint: ee10c60f10d7, first: agreed, ids: [ 604, 605, 606 ] }
-  EE-GEO-0607: { state: disputed, fingerprint: 5f22c7ad6314, first: agreed, ids: [], caught: "The figure is nearly to scale for every case, and each wrong choice is plainly too short for it." }
+  EE-GEO-0607: { state: passed, fingerprint: 6c57bbf6884d, first: agreed, ids: [ 607, 608, 609 ], caught: "The figure is nearly to scale for every case, and each wrong choice is plainly too short for it." }
   EE-GEO-0610: { state: passed, fingerprint: 0213ce76acf1, first: agreed, ids: [ 610, 611, 612 ] }
   EE-GEO-0613: { state: passed, fingerprint: c355b462d528, first: agreed, ids: [ 613, 614, 615 ] }
   EE-GEO-0616: { state: passed, fingerprint: "14431724e442", first: agreed, ids: [ 616, 617, 618 ] }
@@ -60,10 +60,10 @@ problems:
   EE-GEO-0717: { state: passed, fingerprint: 3c6b0f5bf3c0, first: agreed, ids: [ 717 ] }
   EE-GEO-0718: { state: passed, fingerprint: 607f778844cf, first: agreed, ids: [ 718 ] }
   EE-GEO-0801: { state: passed, fingerprint: cd4486b775a5, first: agreed, ids: [ 801, 802, 803 ] }
-  EE-GEO-0804: { state: disputed, fingerprint: b47771db8f3d, first: agreed, ids: [], caught: "The figure shows x′ larger than y′, which is true of the key alone in every case." }
+  EE-GEO-0804: { state: passed, fingerprint: f67f8d89985d, first: agreed, ids: [ 804, 805, 806 ], caught: "The figure shows x′ larger than y′, which is true of the key alone in every case." }
   EE-GEO-0807: { state: passed, fingerprint: 21ef17de0172, first: agreed, ids: [ 807, 808, 809 ] }
   EE-GEO-0810: { state: passed, fingerprint: 28cce7e623bd, first: agreed, ids: [ 810, 811, 812 ] }
-  EE-GEO-0813: { state: disputed, fingerprint: 31f0ff89e8d7, first: agreed, ids: [], caught: "The discriminant rule is stated without its degenerate exception, which 814 tests." }
+  EE-GEO-0813: { state: passed, fingerprint: 2c65332172f0, first: agreed, ids: [ 813 ], caught: "The discriminant rule is stated without its degenerate exception, which 814 tests." }
   EE-GEO-0814: { state: passed, fingerprint: afd4d44d85f0, first: agreed, ids: [ 814 ] }
   EE-GEO-0815: { state: passed, fingerprint: c78de52e1268, first: agreed, ids: [ 815 ] }
   EE-GEO-0816: { state: passed, fingerprint: 77c764e677bd, first: agreed, ids: [ 816 ] }
@@ -80,13 +80,13 @@ problems:
   EE-GEO-1013: { state: passed, fingerprint: bf90f60f8b6d, first: agreed, ids: [ 1013, 1014, 1015 ] }
   EE-GEO-1016: { state: passed, fingerprint: b1c21f079ee9, first: agreed, ids: [ 1016 ] }
   EE-GEO-1017: { state: passed, fingerprint: c2ea00a63797, first: agreed, ids: [ 1017 ] }
-  EE-GEO-1018: { state: disputed, fingerprint: 16044f461584, first: agreed, ids: [], caught: "Symmetry does not follow from r being greatest at 90°, and the loop rule needs positive a and b." }
+  EE-GEO-1018: { state: passed, fingerprint: 958103a0e14f, first: agreed, ids: [ 1018 ], caught: "Symmetry does not follow from r being greatest at 90°, and the loop rule needs positive a and b." }
   EE-GEO-1019: { state: passed, fingerprint: a0c16e0f547e, first: agreed, ids: [ 1019 ] }
   EE-GEO-1101: { state: passed, fingerprint: 8602a262f03a, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-GEO-1104: { state: passed, fingerprint: 10ceeb68d588, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-GEO-1107: { state: passed, fingerprint: 57dd4fff3a0e, first: agreed, ids: [ 1107, 1108, 1109 ] }
   EE-GEO-1110: { state: passed, fingerprint: cfbecb707d6d, first: agreed, ids: [ 1110, 1111, 1112 ] }
-  EE-GEO-1113: { state: disputed, fingerprint: 1ea11882394b, first: agreed, ids: [], caught: A note says an ellipse needs the same angle; the same frequency with a phase shift also gives one. }
+  EE-GEO-1113: { state: passed, fingerprint: a26285341e5f, first: agreed, ids: [ 1113 ], caught: A note says an ellipse needs the same angle; the same frequency with a phase shift also gives one. }
   EE-GEO-1114: { state: passed, fingerprint: a56b0dbcb104, first: agreed, ids: [ 1114 ] }
   EE-GEO-1201: { state: passed, fingerprint: d5f9bdff9c31, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-GEO-1204: { state: passed, fingerprint: 233aa8f428ee, first: agreed, ids: [ 1204, 1205, 1206 ] }
