@@ -164,14 +164,15 @@ problems:
 
   - id: 425
     stem: >-
-      From a pool of 15 linemen that includes Ben, C(15, 6) different crews of
-      6 can be formed. If the crews with Ben and the crews without him are
+      From a pool of 12 linemen that includes Ben, C(12, 5) different crews of
+      5 can be formed. If the crews with Ben and the crews without him are
       counted separately, which sum results?
-    answer: 'C(14, 5) + C(14, 6)'
+    answer: 'C(11, 4) + C(11, 5)'
     explain: |
-      A crew with Ben needs 5 of the other 14, and a crew without him needs 6 of them.
+      A crew with Ben needs 4 of the other 11, and a crew without him needs 5 of them.
+      C(11, 4) + C(11, 5) = 330 + 462 = 792 = C(12, 5)
       This is Pascal's rule: C(n, r) = C(n − 1, r − 1) + C(n − 1, r).
     wrong:
-      'C(15, 5) + C(14, 6)': 'Once Ben is on the crew, his 5 mates come from the other 14, not from 15.'
-      'C(14, 5) + C(14, 5)': 'A crew without Ben still has 6 places to fill, not 5.'
-      'C(15, 5) + C(14, 5)': 'Both counts draw on the other 14, and a crew without Ben needs 6 of them.'
+      'C(12, 4) + C(11, 5)': 'Once Ben is on the crew, his 4 mates come from the other 11, not from 12.'
+      'C(11, 4) + C(11, 4)': 'A crew without Ben still has 5 places to fill, not 4.'
+      'C(12, 4) + C(11, 4)': 'Both counts draw on the other 11, and a crew without Ben needs 5 of them.'

@@ -120,7 +120,7 @@ problems:
     answer: 'The four results are not equally likely'
     explain: |
       Favorable over total holds only when the outcomes counted are equally likely.
-      The 8 ordered outcomes are, and HHT, HTH and THH give 2 heads, so the probability is 3/8.
+      Three coins have 2³ = 8 equally likely ordered outcomes. Of these, HHT, HTH and THH give exactly 2 heads, so the probability is 3/8.
     wrong:
       'The four results are not mutually exclusive': 'They are exclusive: one toss cannot give two different numbers of heads.'
       'The four results do not cover every case': 'They are exhaustive: three coins can show no other number of heads.'

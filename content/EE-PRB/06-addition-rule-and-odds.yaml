@@ -125,6 +125,6 @@ problems:
       Exclusive events cannot occur together. Complementary events are exclusive and also cover every outcome.
       Zero failures and one failure cannot occur together, yet with two or three failures neither event occurs.
     wrong:
-      '"None fails" and "at least one fails"': 'One of these must occur, so they are complementary.'
+      '"None fails" and "at least one fails"': 'They cannot occur together and one of them must occur, so they are complementary.'
       '"All fail" and "at least one fails"': 'Both occur when all three fail, so they are not exclusive.'
       '"All fail" and "at most two fail"': 'Anything short of three failures is at most two, so they are complementary.'

@@ -111,9 +111,10 @@ problems:
 
   - stem: >-
       A lightning stroke to a line causes a flashover with probability {p}.
-      Given a flashover, the breaker trips with probability {q}. Given a trip,
-      reclosing restores the line with probability {r}. What is the probability
-      that a stroke leaves the line out of service?
+      Given a flashover, the breaker trips with probability {q}; otherwise the
+      arc dies out and the line stays in service. Given a trip, reclosing
+      restores the line with probability {r}. What is the probability that a
+      stroke leaves the line out of service?
     cases:
       716: { p: 0.30, q: 0.85, r: 0.80 }
       717: { p: 0.25, q: 0.80, r: 0.88 }

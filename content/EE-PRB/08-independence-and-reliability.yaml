@@ -146,14 +146,15 @@ problems:
 
   - id: 821
     stem: >-
-      A substation site has a 2% chance of flooding in any year, independently
-      of other years. It has gone 49 years without a flood. What is the
-      probability that it floods next year?
+      In the long run, a substation site floods in one year out of 50. The
+      chance is the same each year, independently of other years. The site has
+      gone 49 years without a flood. What is the probability that it floods
+      next year?
     answer: '2%'
     explain: |
-      For independent events, the past does not change the probability: P(flood | 49 dry years) = P(flood).
-      A 50-year return period is a long-run average, and a flood does not become due.
+      For independent events, the past does not change the probability.
+      P(flood | 49 dry years) = P(flood) = 1/50 = 2%
     wrong:
-      '64%': 'That is 1 − 0.98^50^, the chance of at least one flood in 50 years still to come.'
-      '0.74%': 'That is 0.98^49^ × 0.02, which treats the 49 dry years as still uncertain.'
-      '37%': 'That is 0.98^49^, the chance of a run of 49 dry years.'
+      '100%': 'One year in 50 is a long-run average, not a schedule, so a flood does not become due.'
+      '64%': 'That is 1 − (49/50)^50^, the chance of at least one flood in 50 years still to come.'
+      '0.74%': 'That is (49/50)^49^ × (1/50), which treats the 49 dry years as still uncertain.'

@@ -176,11 +176,11 @@ problems:
     answer: 'The mode'
     explain: |
       The codes are nominal: labels with no order and no distance between them.
-      The most frequent cause stays the same however the causes are numbered, which is true of none of the other measures.
+      The mode needs only a count of each cause, so it names the same cause however the causes are numbered.
     wrong:
       'The median': 'A median needs categories that have a natural order.'
       'The weighted mean': 'A mean of 2.5 would not lie between lightning and animals in any real sense.'
-      'The midrange': 'That depends on which causes happened to get the lowest and highest codes.'
+      'The midrange': 'That averages the lowest and highest codes, which are labels, not amounts.'
 
   - id: 1124
     stem: >-

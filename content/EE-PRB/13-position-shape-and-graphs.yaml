@@ -133,7 +133,7 @@ problems:
       How tall should its bar be for areas to represent frequencies?
     answer: '1.5 cm'
     explain: |
-      With unequal classes, the height of a bar is its frequency divided by its class width.
+      With unequal classes, the height of a bar is proportional to its frequency divided by its class width.
       The first class has 40/5 = 8 cables per year of width, and the wide class has 60/20 = 3.
       Height = 4 cm × 3/8 = 1.5 cm
     wrong:
