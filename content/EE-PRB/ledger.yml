@@ -33,13 +33,13 @@ problems:
   EE-PRB-0413: { state: passed, fingerprint: c12964a74d0d, first: agreed, ids: [ 413, 414, 415 ] }
   EE-PRB-0416: { state: passed, fingerprint: 08900681b16c, first: agreed, ids: [ 416, 417, 418 ] }
   EE-PRB-0422: { state: passed, fingerprint: ddc1990ffe12, first: agreed, ids: [ 422, 423, 424 ] }
-  EE-PRB-0425: { state: disputed, fingerprint: 828ce206e5cd, first: agreed, ids: [], caught: "a wrong choice equals the key: C(15, 5) = C(14, 6) = 3003, so both sums are 5005" }
+  EE-PRB-0425: { state: passed, fingerprint: 89c5fe3bcb4f, first: agreed, ids: [ 425 ], caught: "a wrong choice equals the key: C(15, 5) = C(14, 6) = 3003, so both sums are 5005" }
   EE-PRB-0501: { state: passed, fingerprint: 2b9143991ea8, first: agreed, ids: [ 501, 502, 503 ] }
   EE-PRB-0504: { state: passed, fingerprint: d7ceb99ac5f6, first: agreed, ids: [ 504, 505, 506 ] }
   EE-PRB-0507: { state: passed, fingerprint: 8d8663c6c4df, first: agreed, ids: [ 507, 508, 509 ] }
   EE-PRB-0516: { state: passed, fingerprint: c5623b8af520, first: agreed, ids: [ 516, 517, 518 ] }
   EE-PRB-0519: { state: passed, fingerprint: 130e801aefd4, first: agreed, ids: [ 519, 520, 521 ] }
-  EE-PRB-0522: { state: disputed, fingerprint: 36a81e9c6fef, first: agreed, ids: [], caught: a sentence of the explanation reads as garbled }
+  EE-PRB-0522: { state: passed, fingerprint: 9ebaf55ee213, first: agreed, ids: [ 522 ], caught: a sentence of the explanation reads as garbled }
   EE-PRB-0523: { state: passed, fingerprint: 986c17423299, first: agreed, ids: [ 523 ] }
   EE-PRB-0601: { state: passed, fingerprint: c3756068add7, first: agreed, ids: [ 601, 602, 603 ] }
   EE-PRB-0604: { state: passed, fingerprint: 1ae591c2c275, first: agreed, ids: [ 604, 605, 606 ] }
@@ -47,13 +47,13 @@ problems:
   EE-PRB-0610: { state: passed, fingerprint: ee533b9c8208, first: agreed, ids: [ 610, 611, 612 ] }
   EE-PRB-0613: { state: passed, fingerprint: bec5dc7f48b6, first: agreed, ids: [ 613 ] }
   EE-PRB-0614: { state: passed, fingerprint: f4bad24bbb22, first: agreed, ids: [ 614 ] }
-  EE-PRB-0615: { state: disputed, fingerprint: cbbb6b4630ba, first: agreed, ids: [], caught: a note calls two events complementary merely because one must occur }
+  EE-PRB-0615: { state: passed, fingerprint: e69d63ce3eec, first: agreed, ids: [ 615 ], caught: a note calls two events complementary merely because one must occur }
   EE-PRB-0701: { state: passed, fingerprint: 6b8f3d4bb9ee, first: agreed, ids: [ 701, 702, 703 ] }
   EE-PRB-0704: { state: passed, fingerprint: 3389d3f45e1f, first: agreed, ids: [ 704, 705, 706 ] }
   EE-PRB-0707: { state: passed, fingerprint: 1d3480432358, first: agreed, ids: [ 707, 708, 709 ] }
   EE-PRB-0710: { state: passed, fingerprint: 362e60da46c7, first: agreed, ids: [ 710, 711, 712 ] }
   EE-PRB-0713: { state: passed, fingerprint: 896b750748d8, first: agreed, ids: [ 713, 714, 715 ] }
-  EE-PRB-0716: { state: disputed, fingerprint: 1b2e3e74b4b3, first: agreed, ids: [], caught: the stem does not say that the line stays in service after a flashover with no trip }
+  EE-PRB-0716: { state: passed, fingerprint: bebca44c637c, first: agreed, ids: [ 716, 717, 718 ], caught: the stem does not say that the line stays in service after a flashover with no trip }
   EE-PRB-0719: { state: passed, fingerprint: 395907fa2232, first: agreed, ids: [ 719 ] }
   EE-PRB-0720: { state: passed, fingerprint: f94ed3386dec, first: agreed, ids: [ 720 ] }
   EE-PRB-0801: { state: passed, fingerprint: 031ee341fdd7, first: agreed, ids: [ 801, 802, 803 ] }
@@ -63,7 +63,7 @@ problems:
   EE-PRB-0813: { state: passed, fingerprint: bb22f2941ddb, first: agreed, ids: [ 813, 814, 815 ] }
   EE-PRB-0819: { state: passed, fingerprint: 5373d4b9f116, first: agreed, ids: [ 819 ] }
   EE-PRB-0820: { state: passed, fingerprint: 76cea95e7e32, first: agreed, ids: [ 820 ] }
-  EE-PRB-0821: { state: disputed, fingerprint: a79f1c055acd, first: agreed, ids: [], caught: "the key is the only choice that repeats the stem, and the flood-is-due mistake is not offered" }
+  EE-PRB-0821: { state: passed, fingerprint: 91b0d75b13e6, first: agreed, ids: [ 821 ], caught: "the key is the only choice that repeats the stem, and the flood-is-due mistake is not offered" }
   EE-PRB-0901: { state: passed, fingerprint: aad176a14d13, first: agreed, ids: [ 901, 902, 903 ] }
   EE-PRB-0904: { state: passed, fingerprint: a10ea6c8111d, first: agreed, ids: [ 904, 905, 906 ] }
   EE-PRB-0907: { state: passed, fingerprint: 9eacec5b876d, first: agreed, ids: [ 907, 908, 909 ] }
@@ -89,7 +89,7 @@ problems:
   EE-PRB-1116: { state: passed, fingerprint: 50a1e602a5a4, first: agreed, ids: [ 1116, 1117, 1118 ] }
   EE-PRB-1119: { state: passed, fingerprint: 29941a5a4a1c, first: agreed, ids: [ 1119, 1120, 1121 ] }
   EE-PRB-1122: { state: passed, fingerprint: de43a4756e0b, first: agreed, ids: [ 1122 ] }
-  EE-PRB-1123: { state: disputed, fingerprint: 174024a4e893, first: agreed, ids: [], caught: "the midrange note is false: it is 2.5 whichever causes get the codes 1 and 4" }
+  EE-PRB-1123: { state: passed, fingerprint: f2c7e18c6084, first: agreed, ids: [ 1123 ], caught: "the midrange note is false: it is 2.5 whichever causes get the codes 1 and 4" }
   EE-PRB-1124: { state: passed, fingerprint: 28a2d19963ed, first: agreed, ids: [ 1124 ] }
   EE-PRB-1201: { state: passed, fingerprint: d4c4361cc9b6, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-PRB-1204: { state: passed, fingerprint: 29f9a61fdfde, first: agreed, ids: [ 1204, 1205, 1206 ] }
@@ -108,5 +108,5 @@ problems:
   EE-PRB-1313: { state: passed, fingerprint: fe1ac236d09e, first: agreed, ids: [ 1313 ] }
   EE-PRB-1314: { state: passed, fingerprint: e62a5259920a, first: agreed, ids: [ 1314 ] }
   EE-PRB-1315: { state: passed, fingerprint: 2ce813322bdb, first: agreed, ids: [ 1315 ] }
-  EE-PRB-1316: { state: disputed, fingerprint: f809a3a9c0f4, first: agreed, ids: [], caught: "the explanation says height equals frequency over width, which gives the wrong choice 3.0" }
+  EE-PRB-1316: { state: passed, fingerprint: 28ca8bfcceaf, first: agreed, ids: [ 1316 ], caught: "the explanation says height equals frequency over width, which gives the wrong choice 3.0" }
   EE-PRB-1317: { state: passed, fingerprint: 6ba0af4abfae, first: agreed, ids: [ 1317 ] }
