@@ -27,8 +27,9 @@ problems:
   - id: 104
     stem: >-
       A 2500 A switchboard, 5 m wide, would normally need an entrance at each
-      end of its working space. The room can have just one, and the way out is
-      not unobstructed. Which change makes the single entrance acceptable?
+      end of its working space. The room can have just one, set well back from
+      the board, and a worker at the far end must pass along the board to leave.
+      Which change makes the single entrance acceptable?
     answer: 'Doubling the depth of the working space'
     explain: |
       Two entrances keep a worker from being trapped behind an arcing fault.

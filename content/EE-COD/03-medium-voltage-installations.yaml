@@ -31,10 +31,10 @@ problems:
       'Under the nearest cable clamp': 'The shield is intact there and keeps the field even.'
 
   - stem: >-
-      A {C} capacitor unit works at {V} rms. Assume that its voltage must fall
-      to {Vs} within {t} of disconnection, even if it is switched off at the
-      crest of the wave. What is the largest discharge resistance that may be
-      built into it?
+      A capacitor unit of {C} works at {V} rms. Assume that its voltage must
+      fall to {Vs} within {t} of disconnection, even if it is switched off at
+      the crest of the wave. What is the largest discharge resistance that may
+      be built into it?
     const: { Vs: 50 V, t: 300 s }
     cases:
       303: { C: 8.4 μF, V: 7960 V }

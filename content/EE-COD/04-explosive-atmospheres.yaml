@@ -80,9 +80,9 @@ problems:
 
   - stem: >-
       A fully charged battery of {n} vented cells in series takes {I} on
-      equalizing charge. Each cell releases {g} of hydrogen. The room must stay
-      at or below {f} of the lower flammable limit, which is {LFL} by volume.
-      With perfect mixing, what is the least exhaust airflow?
+      equalizing charge. Each cell releases {g} of hydrogen, whose lower
+      flammable limit is {LFL} by volume. The room must stay at or below {f} of
+      that limit. With perfect mixing, what is the least exhaust airflow?
     const: { g: 0.45 L/Ah, LFL: 4% }
     cases:
       408: { n: 60, I: 14 A, f: 20% }

@@ -66,7 +66,7 @@ problems:
       Routine tests look for faults of material and assembly, so every unit gets them.
     wrong:
       'The power-frequency voltage test': 'Every panel gets this, to reveal insulation damaged in assembly.'
-      'The main-circuit resistance test': 'Every panel gets this, to reveal poor joints.'
+      'The mechanical operation test': 'Every panel gets this, since a mechanism or interlock may bind in any one.'
       'The control wiring function test': 'Every panel gets this, since any one may be miswired.'
 
   - id: 506
@@ -90,7 +90,7 @@ problems:
     answer: 'It assumes that the contacts break running current'
     explain: |
       Category AC-3 is for starting a cage motor and switching it off once it is up to speed.
-      Inching and plugging break about six times that current, so the contactor must be chosen by its lower AC-4 rating.
+      Inching and plugging break the starting current, about six times the running current, so the contactor must be chosen by its lower AC-4 rating.
     wrong:
       'It assumes that the contacts break starting current': 'That is AC-4, the category that this duty needs.'
       'It assumes that the contacts switch a resistive load': 'That is AC-1, the category for heaters.'

@@ -88,16 +88,16 @@ problems:
   - id: 607
     stem: >-
       A developer applies to connect a 300 MW plant to a 230 kV substation, and
-      an impact study of the grid is required first. Which question does that
-      study answer?
+      a grid impact study is required. Which question is that study mainly meant
+      to answer?
     answer: 'Will flows, fault levels and stability stay within limits?'
     explain: |
-      A new plant changes power flows, adds fault current and affects stability for every other user.
+      A new plant changes power flows, adds fault current and affects stability for other users.
       Load flow, short-circuit and stability studies show whether the grid can accept it, and with what reinforcement.
     wrong:
-      'Will emissions, noise and effluents stay within limits?': 'That belongs to the environmental impact assessment.'
-      'Will energy sales repay the cost of building the plant?': 'That belongs to the feasibility study of the developer.'
-      'Will the owner stay within the caps on market share?': 'That is a competition matter for the regulator.'
+      'What will the new switchyard bay and its tie line cost?': 'Designing and pricing the connection come later, once the grid is shown to accept the plant.'
+      'Do the installed governors and exciters work as declared?': 'Commissioning tests show that, after the plant is built.'
+      'How will dispatch and spot prices on the grid be changed?': 'That is a market study. The impact study is a technical one.'
 
   - id: 608
     stem: >-

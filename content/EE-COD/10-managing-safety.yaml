@@ -84,17 +84,18 @@ problems:
 
   - id: 1010
     stem: >-
-      A crew holds a permit to work on feeder cubicle 3, which is isolated,
-      locked out, tested and grounded. They finish early and notice a loose part
-      inside cubicle 4. What must happen before they repair it?
-    answer: 'Cubicle 4 is made safe and a new permit is issued'
+      A crew holds a permit to work on feeder cubicle 3 until 5 p.m. They finish
+      early and notice a loose part in cubicle 4 of the same switchgear. Besides
+      isolation, lockout, a voltage test and grounding, what does that repair
+      need?
+    answer: 'A separate permit from the issuer for cubicle 4'
     explain: |
       A permit covers stated work on stated equipment, for which the isolation was planned and proved.
-      Other equipment needs its own isolation, lockout, voltage test and grounding, under a new permit from the issuer.
+      Other equipment may have other sources, so the issuer must plan its isolation and issue a new permit.
     wrong:
-      'The crew leader adds cubicle 4 to the present permit': 'The holder of a permit may not widen it, and writing on it isolates nothing.'
-      'The crew tests cubicle 4 and goes ahead if it is dead': 'Equipment that is dead but not locked out can be energized at any moment.'
-      'The control room agrees by radio to the extra work': 'Spoken consent provides no isolation, lockout or test.'
+      'An entry by the crew leader on the present permit': 'The holder of a permit may not widen it.'
+      'Completion before the present permit runs out': 'Time left on a permit does not extend it to other equipment.'
+      'A logged radio clearance from the control room': 'Spoken consent, even when logged, does not replace a written permit.'
 
   - stem: >-
       Assume that noise of 90 dBA is allowed for {T0} a day, and that each 5 dB

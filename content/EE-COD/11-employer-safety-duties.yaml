@@ -60,18 +60,18 @@ problems:
 
   - id: 1105
     stem: >-
-      A company safety officer finds a crew erecting a scaffold dangerously near
-      a live 34.5 kV line. Which action does RA 11058 itself empower the officer
-      to take?
-    answer: 'Issue an order stopping the work'
+      A crew is erecting a scaffold dangerously near a live 34.5 kV line. Which
+      of these people does RA 11058 expressly empower to issue a work stoppage
+      order?
+    answer: 'The safety officer of the project'
     explain: |
       The safety officer oversees the safety program, inspects the work and assists government inspectors.
-      The officer may also issue a work stoppage order when necessary, without waiting for an inspector.
+      The officer may also issue a work stoppage order when necessary, without waiting for an inspector. Anyone who sees the danger should still warn the crew at once.
     source: 'RA 11058, Section 14'
     wrong:
-      'Impose a daily administrative fine': 'Fines under the act are imposed by the labor department.'
-      'Suspend the license of the engineer': 'A professional license is a matter for the Board and the PRC.'
-      'Cancel the permit for the building': 'That power lies with the building official.'
+      'The representative of the workers': 'Workers and their representatives may report hazards, but the act does not give them this order.'
+      'The occupational health physician': 'The physician provides health services, and the act attaches no such order to that post.'
+      'The certified first-aider on duty': 'A first-aider treats the injured, and the act attaches no such order to that post.'
 
   - id: 1106
     stem: >-
@@ -87,21 +87,6 @@ problems:
       'One safety officer who visits the three areas in turn': 'The act calls for an officer at each area.'
       'Written reliance on the officer already on site': 'The officer of the general contractor does not replace those of the subcontractor.'
       'A first-aider in each area in place of an officer': 'Health personnel are a separate requirement, not a substitute.'
-
-  - id: 1107
-    stem: >-
-      All the workers of a contractor have attended the mandatory safety and
-      health seminar. For which assignment does RA 11058 expressly require
-      specialized instruction and training as well?
-    answer: 'Cleaning the inside of a cable manhole'
-    explain: |
-      A manhole is a confined space, and the general seminar does not prepare anyone for its hazards.
-      The act names confined spaces, excavations, scaffolds, demolition, hazardous chemicals and welding among those that need specialized training.
-    source: 'RA 11058, Section 16'
-    wrong:
-      'Counting wire stock in a site warehouse': 'Stock keeping is not among the activities that the act lists.'
-      'Staking pole positions along a road': 'Traffic must be controlled, but surveying is not among the listed activities.'
-      'Fitting wall plates in an unwired house': 'That needs a job orientation, but it is not among the listed activities.'
 
   - id: 1108
     stem: >-

@@ -57,26 +57,11 @@ problems:
       'A wire joining two spans at a dead-end pole': 'Lineworkers call that a jumper, but it bypasses no safety device.'
       'A wire linking the service neutral to ground': 'That connection is required so that protective devices can work.'
 
-  - id: 1305
-    stem: >-
-      During a renovation in an occupied building, a crew proposes four routes
-      for a temporary feeder cable. Which involves an act that RA 9514 expressly
-      prohibits?
-    answer: 'Through a self-closing fire door that is wedged ajar'
-    explain: |
-      A fire door holds back smoke and heat only if it can shut.
-      Preventing the automatic closing of a fire door, smoke partition or damper is a prohibited act, even for a short job.
-    source: 'RA 9514, Section 8'
-    wrong:
-      'Through a fire wall in a sleeve that is firestopped': 'A properly sealed penetration keeps the fire barrier whole.'
-      'Along an outside wall on hooks above head height': 'That blocks no exit and defeats no fire barrier.'
-      'Across a workshop ceiling on insulated hangers': 'That leaves the exit ways clear and the fire barriers intact.'
-
   - id: 1306
     stem: >-
       The fire alarm wiring on one floor of a tower under construction departs
       from the approved plans. The Bureau of Fire Protection issues a written
-      notice to stop that work. Under RA 9514, what follows?
+      stop-work notice. Under RA 9514, what is the effect of the notice?
     answer: 'That portion stops until the violation is corrected'
     explain: |
       The bureau may stop any portion of the work that lacks or violates approved plans, and its notice states the violation.
