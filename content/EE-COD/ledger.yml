@@ -3,7 +3,7 @@
 retired: []
 problems:
   EE-COD-0101: { state: passed, fingerprint: b3da5c4c92ef, first: agreed, ids: [ 101, 102, 103 ] }
-  EE-COD-0104: { state: disputed, fingerprint: 954eef18cf80, first: agreed, ids: [], caught: '"Not unobstructed" is garbled and reads as allowing a blocked exit; the stem omits the required setback of the entrance.' }
+  EE-COD-0104: { state: passed, fingerprint: 89bcb329556d, first: agreed, ids: [ 104 ], caught: '"Not unobstructed" is garbled and reads as allowing a blocked exit; the stem omits the required setback of the entrance.' }
   EE-COD-0105: { state: passed, fingerprint: f8a626bdf0ab, first: agreed, ids: [ 105 ] }
   EE-COD-0106: { state: passed, fingerprint: b5a77e22cbd7, first: agreed, ids: [ 106 ] }
   EE-COD-0107: { state: passed, fingerprint: b6f8ac8127b0, first: agreed, ids: [ 107, 108, 109 ] }
@@ -21,7 +21,7 @@ problems:
   EE-COD-0211: { state: passed, fingerprint: 3bcb1ca7a129, first: agreed, ids: [ 211 ] }
   EE-COD-0301: { state: passed, fingerprint: 936db759ca7d, first: agreed, ids: [ 301 ] }
   EE-COD-0302: { state: passed, fingerprint: 00335d851b1d, first: agreed, ids: [ 302 ] }
-  EE-COD-0303: { state: disputed, fingerprint: 225175dcf065, first: agreed, ids: [], caught: The first case prints "A 8.4 μF". }
+  EE-COD-0303: { state: passed, fingerprint: 5feaf43ce683, first: agreed, ids: [ 303, 304, 305 ], caught: The first case prints "A 8.4 μF". }
   EE-COD-0306: { state: passed, fingerprint: 1550aed34188, first: agreed, ids: [ 306 ] }
   EE-COD-0307: { state: passed, fingerprint: 03dbe21d254a, first: agreed, ids: [ 307 ] }
   EE-COD-0308: { state: passed, fingerprint: 20a1ea1a36d7, first: agreed, ids: [ 308 ] }
@@ -32,16 +32,16 @@ problems:
   EE-COD-0403: { state: passed, fingerprint: 9aede021a6f9, first: agreed, ids: [ 403 ] }
   EE-COD-0404: { state: passed, fingerprint: aa53f28ee863, first: agreed, ids: [ 404 ] }
   EE-COD-0405: { state: passed, fingerprint: ce30c4f25104, first: agreed, ids: [ 405, 406, 407 ] }
-  EE-COD-0408: { state: disputed, fingerprint: 70a31d457628, first: agreed, ids: [], caught: '"Which is 4%" can be read as the allowed concentration, and that reading gives an offered wrong choice.' }
+  EE-COD-0408: { state: passed, fingerprint: 89d52007e2f5, first: agreed, ids: [ 408, 409, 410 ], caught: '"Which is 4%" can be read as the allowed concentration, and that reading gives an offered wrong choice.' }
   EE-COD-0411: { state: passed, fingerprint: 139fdf3379f7, first: agreed, ids: [ 411, 412, 413 ] }
   EE-COD-0414: { state: passed, fingerprint: 9a75068c36a3, first: agreed, ids: [ 414 ] }
   EE-COD-0501: { state: passed, fingerprint: ff8df6e62de5, first: agreed, ids: [ 501 ] }
   EE-COD-0502: { state: passed, fingerprint: 4b67db403b7e, first: agreed, ids: [ 502 ] }
   EE-COD-0503: { state: passed, fingerprint: a149ef2979d3, first: agreed, ids: [ 503 ] }
   EE-COD-0504: { state: passed, fingerprint: a8763fe3410a, first: agreed, ids: [ 504 ] }
-  EE-COD-0505: { state: disputed, fingerprint: ec6c346677af, first: agreed, ids: [], caught: "The main-circuit resistance test is not routine under every IEC switchgear standard, so it can be defended." }
+  EE-COD-0505: { state: passed, fingerprint: 51cf52ba1995, first: agreed, ids: [ 505 ], caught: "The main-circuit resistance test is not routine under every IEC switchgear standard, so it can be defended." }
   EE-COD-0506: { state: passed, fingerprint: 6f9b9fa7d475, first: agreed, ids: [ 506 ] }
-  EE-COD-0510: { state: disputed, fingerprint: d8094edbab2d, first: agreed, ids: [], caught: '"Six times that current" refers to no current in the explanation.' }
+  EE-COD-0510: { state: passed, fingerprint: 4f13ad6786a7, first: agreed, ids: [ 510 ], caught: '"Six times that current" refers to no current in the explanation.' }
   EE-COD-0511: { state: passed, fingerprint: f0a6f6c1de49, first: agreed, ids: [ 511 ] }
   EE-COD-0512: { state: passed, fingerprint: 96649fa3644d, first: agreed, ids: [ 512 ] }
   EE-COD-0601: { state: passed, fingerprint: b0dbc7f6df7f, first: agreed, ids: [ 601 ] }
@@ -50,7 +50,7 @@ problems:
   EE-COD-0604: { state: passed, fingerprint: 9bd7a556e238, first: agreed, ids: [ 604 ] }
   EE-COD-0605: { state: passed, fingerprint: 5513275dc4ab, first: agreed, ids: [ 605 ] }
   EE-COD-0606: { state: passed, fingerprint: 114e18f439ac, first: agreed, ids: [ 606 ] }
-  EE-COD-0607: { state: disputed, fingerprint: 2f56a83c3440, first: agreed, ids: [], caught: "The key is the only choice about the grid, which the stem names." }
+  EE-COD-0607: { state: passed, fingerprint: 0e5fb2e99eb5, first: agreed, ids: [ 607 ], caught: "The key is the only choice about the grid, which the stem names." }
   EE-COD-0608: { state: passed, fingerprint: e71a980449f3, first: agreed, ids: [ 608 ] }
   EE-COD-0609: { state: passed, fingerprint: 1cae1cb36031, first: agreed, ids: [ 609, 610, 611 ] }
   EE-COD-0701: { state: passed, fingerprint: b8e7df9cf41d, first: agreed, ids: [ 701 ] }
@@ -82,14 +82,14 @@ problems:
   EE-COD-1005: { state: passed, fingerprint: da76d3d97dde, first: agreed, ids: [ 1005, 1006, 1007 ] }
   EE-COD-1008: { state: passed, fingerprint: 77367bb93cea, first: agreed, ids: [ 1008 ] }
   EE-COD-1009: { state: passed, fingerprint: cc9c027f229d, first: agreed, ids: [ 1009 ] }
-  EE-COD-1010: { state: disputed, fingerprint: e4fbb6b6e816, first: agreed, ids: [], caught: "The key is the only choice that makes the cubicle safe, and says so." }
+  EE-COD-1010: { state: passed, fingerprint: 4db065d96afb, first: agreed, ids: [ 1010 ], caught: "The key is the only choice that makes the cubicle safe, and says so." }
   EE-COD-1011: { state: passed, fingerprint: e702f58a6287, first: agreed, ids: [ 1011, 1012, 1013 ] }
   EE-COD-1014: { state: passed, fingerprint: 770ba9c7eea1, first: agreed, ids: [ 1014, 1015, 1016 ] }
   EE-COD-1101: { state: passed, fingerprint: 69576b489a27, first: agreed, ids: [ 1101 ] }
   EE-COD-1102: { state: passed, fingerprint: e9567cb21bd8, first: agreed, ids: [ 1102 ] }
   EE-COD-1103: { state: passed, fingerprint: b237a3217881, first: agreed, ids: [ 1103 ] }
   EE-COD-1104: { state: passed, fingerprint: a387da8300af, first: agreed, ids: [ 1104 ] }
-  EE-COD-1105: { state: disputed, fingerprint: d7410f4c5a2f, first: agreed, ids: [], caught: "Three strawmen: no one thinks that a company officer fines, suspends licenses or cancels permits." }
+  EE-COD-1105: { state: passed, fingerprint: fd60ad40c590, first: agreed, ids: [ 1105 ], caught: "Three strawmen: no one thinks that a company officer fines, suspends licenses or cancels permits." }
   EE-COD-1106: { state: passed, fingerprint: a9215611c1cb, first: agreed, ids: [ 1106 ] }
   EE-COD-1107: { state: disputed, fingerprint: cdd7335fc978, first: agreed, ids: [], caught: "Three strawmen: the key is the only hazardous job." }
   EE-COD-1108: { state: passed, fingerprint: 1a65a94dd9c1, first: agreed, ids: [ 1108 ] }
@@ -104,7 +104,7 @@ problems:
   EE-COD-1303: { state: passed, fingerprint: 7ae2b58b942d, first: agreed, ids: [ 1303 ] }
   EE-COD-1304: { state: passed, fingerprint: 03601a1d130b, first: agreed, ids: [ 1304 ] }
   EE-COD-1305: { state: disputed, fingerprint: 542bc04b87d5, first: agreed, ids: [], caught: "Trivial: each wrong route is described as safe, and the key wedges a fire door." }
-  EE-COD-1306: { state: disputed, fingerprint: 5dc66dc7432e, first: agreed, ids: [], caught: '"Stop that work" in the stem gives away the scope that is asked for.' }
+  EE-COD-1306: { state: passed, fingerprint: c15c7283b94f, first: agreed, ids: [ 1306 ], caught: '"Stop that work" in the stem gives away the scope that is asked for.' }
   EE-COD-1307: { state: passed, fingerprint: c62bf16c59f2, first: agreed, ids: [ 1307 ] }
   EE-COD-1308: { state: passed, fingerprint: 1eb6ef6b49e8, first: agreed, ids: [ 1308 ] }
   EE-COD-1309: { state: passed, fingerprint: 446fa0c4f043, first: agreed, ids: [ 1309 ] }
