@@ -8,7 +8,7 @@ problems:
     answer: 'Contact M does not close'
     explain: |
       Contact M is the holding, or seal-in, contact. It gives the coil a path around START.
-      The motor does run, so everything else in the rung is sound. Only the holding path is missing.
+      The motor does run, so the path through STOP, START, the coil and OL is complete. It is the holding path that is missing.
     wrong:
       'Contact OL is stuck open': 'Then the coil could not pull in, even with START held.'
       'Contact M is welded shut': 'Then the motor would run without START being pressed.'

@@ -12,7 +12,8 @@ problems:
       Id: k * I | A
       answer: Id / 3 | A | 0dp
     explain: |
-      In wye, each winding gets 1/√3 of the line voltage, and each line feeds one winding instead of two. Together these cut the line current to one third.
+      In wye, each winding gets the line voltage divided by √3, so its current is also divided by √3.
+      A line carries √3 times the winding current in delta, but just the winding current in wye. So the line current is divided by √3 × √3 = 3.
       I~direct~ = {k} × {I} = {Id}
       I~wye~ = I~direct~ ÷ 3 = {Id} ÷ 3 = {answer}
     wrong:
@@ -127,8 +128,8 @@ problems:
 
   - id: 616
     stem: >-
-      A loaded conveyor has a wye-delta starter. Its sound motor hums without
-      turning in wye, and then starts with a heavy current in delta. With the
+      A loaded conveyor has a wye-delta starter. In wye, the motor hums but
+      does not turn. It then starts with a heavy current in delta. With the
       belt empty, it speeds up well in wye. What is wrong?
     answer: 'The torque in wye is too low for the load'
     explain: |
@@ -163,6 +164,6 @@ problems:
       The stator has two sets of windings that run in parallel. One set alone has a higher impedance, so it draws less current at full voltage.
       A second contactor adds the other set after a second or so.
     wrong:
-      'It connects the two windings in series at first': 'The starter does not regroup the windings; one of them is simply left off.'
+      'It puts a reactor in each of the three lines first': 'That is a primary-reactor starter, which lowers the motor voltage.'
       'It feeds the windings from transformer taps first': 'That is an autotransformer starter.'
       'It energizes two of the three lines first': 'That would be single-phasing, which gives no starting torque.'

@@ -58,7 +58,7 @@ problems:
     wrong:
       V: 'Full voltage at a lower frequency would saturate the iron and overheat the motor.'
       V * (f2 / f)^2: 'That squares the frequency ratio, as the special curve for fans does.'
-      bare(V - (f - f2)): 'That takes off one volt for each hertz, instead of keeping their ratio.'
+      V * f / f2: 'That turns the frequency ratio upside down; the voltage must fall with the frequency.'
 
   - stem: >-
       The output of a drive rises evenly with its speed signal, from 0 Hz at

@@ -105,7 +105,7 @@ problems:
     stem: >-
       The control panel for two sump pumps has an alternating relay. What does
       this relay do?
-    answer: 'It changes which pump leads on each cycle'
+    answer: 'It changes which pump starts first each cycle'
     explain: |
       The relay switches over each time the sump is emptied, so the pumps take turns.
       They wear evenly, and neither stands idle long enough to seize.

@@ -16,8 +16,8 @@ problems:
 
   - id: 1102
     stem: >-
-      A feeder has current-limiting fuses. What do they do in a heavy short
-      circuit?
+      A feeder has current-limiting fuses. What do they do to the current of a
+      heavy short circuit?
     answer: 'They cut it off before it reaches its first peak'
     explain: |
       The link melts while the fault current is still rising, and the fuse clears in less than half a cycle.
@@ -25,7 +25,7 @@ problems:
     wrong:
       'They hold it steady at their ampere rating': 'A fuse does not regulate current; far more than its rating flows for an instant.'
       'They carry it for a few cycles, then open': 'By then the full peak has passed through the equipment.'
-      'They add resistance, then reset when cool': 'Their links melt, and the fuses must be replaced.'
+      'They reduce it, then reset when they are cool': 'Their links melt, and the fuses must be replaced.'
 
   - id: 1103
     stem: >-

@@ -116,14 +116,14 @@ problems:
       A helper wants to protect a three-phase motor with three separate
       single-pole breakers instead of one three-pole breaker. What is the danger
       to the motor?
-    answer: 'One may trip and leave it running on two lines'
+    answer: 'It may be left running on only two lines'
     explain: |
       A three-pole breaker has a common trip bar, so a fault on any pole opens all three.
-      If just one line opens, the motor goes on running single-phased and can overheat.
+      Separate breakers can open just one line. The motor may then go on running single-phased and overheat.
     wrong:
-      'Their ratings add up to triple the value': 'Each breaker carries its own line, so the ratings do not add.'
-      'Each trips at a third of its rating': 'Each still trips at its own marked rating.'
-      'Closing them out of order reverses it': 'Direction depends on how the lines are connected, not on which closes first.'
+      'It may get too high a voltage if one trips': 'Opening one line does not raise the voltage; it is the current in the other two that rises.'
+      'It may race to a high speed if one trips': 'A DC shunt motor can race if it loses its field, but losing a line cannot speed up this motor.'
+      'It may reverse if they are closed out of order': 'Direction depends on how the lines are connected, not on which closes first.'
 
   - id: 1213
     stem: >-
