@@ -29,7 +29,7 @@ problems:
   ME-CTL-0310: { state: passed, fingerprint: cd94ce7ae42d, first: agreed, ids: [ 310, 311, 312 ] }
   ME-CTL-0313: { state: passed, fingerprint: d12c515cb214, first: agreed, ids: [ 313 ] }
   ME-CTL-0314: { state: passed, fingerprint: cc6febcfe150, first: agreed, ids: [ 314 ] }
-  ME-CTL-0401: { state: disputed, fingerprint: 95c4593d0d28, first: agreed, ids: [], caught: "The explanation calls the rest of the rung sound because the motor runs, but a shorted STOP or OL contact also lets it run" }
+  ME-CTL-0401: { state: passed, fingerprint: 13ab55d26a7d, first: agreed, ids: [ 401 ], caught: "The explanation calls the rest of the rung sound because the motor runs, but a shorted STOP or OL contact also lets it run" }
   ME-CTL-0402: { state: passed, fingerprint: 263fc481377f, first: agreed, ids: [ 402 ] }
   ME-CTL-0403: { state: passed, fingerprint: 280c925785df, first: agreed, ids: [ 403 ] }
   ME-CTL-0404: { state: passed, fingerprint: 1314a45a67c6, first: agreed, ids: [ 404 ] }
@@ -46,16 +46,16 @@ problems:
   ME-CTL-0506: { state: passed, fingerprint: 778f55f53f7d, first: agreed, ids: [ 506 ] }
   ME-CTL-0507: { state: passed, fingerprint: 4c3aa95655a3, first: agreed, ids: [ 507 ] }
   ME-CTL-0508: { state: passed, fingerprint: 690a03d8d86f, first: agreed, ids: [ 508 ] }
-  ME-CTL-0601: { state: disputed, fingerprint: cb532ad0099e, first: agreed, ids: [], caught: 'The explanation gives 1/√3 and "one winding instead of two", which reads as a half and does not make one third' }
+  ME-CTL-0601: { state: passed, fingerprint: 89df110fc9de, first: agreed, ids: [ 601, 602, 603 ], caught: 'The explanation gives 1/√3 and "one winding instead of two", which reads as a half and does not make one third' }
   ME-CTL-0604: { state: passed, fingerprint: 9b21a28261c0, first: agreed, ids: [ 604, 605, 606 ] }
   ME-CTL-0607: { state: passed, fingerprint: 5b81f9eebba1, first: agreed, ids: [ 607, 608, 609 ] }
   ME-CTL-0610: { state: passed, fingerprint: 884a03d6266c, first: agreed, ids: [ 610, 611, 612 ] }
   ME-CTL-0613: { state: passed, fingerprint: cce0c384005f, first: agreed, ids: [ 613 ] }
   ME-CTL-0614: { state: passed, fingerprint: 301d00a1f1b6, first: agreed, ids: [ 614 ] }
   ME-CTL-0615: { state: passed, fingerprint: fd8b46214ff3, first: agreed, ids: [ 615 ] }
-  ME-CTL-0616: { state: disputed, fingerprint: 3c41865305e6, first: agreed, ids: [], caught: '"Its sound motor hums" misleads a second-language reader' }
+  ME-CTL-0616: { state: passed, fingerprint: 8b121f8ee0d0, first: agreed, ids: [ 616 ], caught: '"Its sound motor hums" misleads a second-language reader' }
   ME-CTL-0617: { state: passed, fingerprint: fca24f57a2a0, first: agreed, ids: [ 617 ] }
-  ME-CTL-0618: { state: disputed, fingerprint: 48c28f41d87f, first: agreed, ids: [], caught: "Windings in series at first can be defended: a double-delta motor starts that way on a part-winding starter" }
+  ME-CTL-0618: { state: passed, fingerprint: 0dc6ab74f085, first: agreed, ids: [ 618 ], caught: "Windings in series at first can be defended: a double-delta motor starts that way on a part-winding starter" }
   ME-CTL-0701: { state: passed, fingerprint: 02c19eadb6d0, first: agreed, ids: [ 701, 702, 703 ] }
   ME-CTL-0704: { state: passed, fingerprint: f426f20dc31e, first: agreed, ids: [ 704 ] }
   ME-CTL-0705: { state: passed, fingerprint: 40b746f9fa2c, first: agreed, ids: [ 705 ] }
@@ -65,7 +65,7 @@ problems:
   ME-CTL-0801: { state: passed, fingerprint: e67b2c8599b6, first: agreed, ids: [ 801 ] }
   ME-CTL-0802: { state: passed, fingerprint: 3e225924adf2, first: agreed, ids: [ 802 ] }
   ME-CTL-0803: { state: passed, fingerprint: 772b76326f0c, first: agreed, ids: [ 803 ] }
-  ME-CTL-0804: { state: disputed, fingerprint: b57a32aea745, first: agreed, ids: [], caught: "Taking off one volt for each hertz is an invented mistake, and the inverted ratio is missing" }
+  ME-CTL-0804: { state: passed, fingerprint: a52372678fb8, first: agreed, ids: [ 804, 805, 806 ], caught: "Taking off one volt for each hertz is an invented mistake, and the inverted ratio is missing" }
   ME-CTL-0807: { state: passed, fingerprint: 2ebda4ae1bb3, first: agreed, ids: [ 807, 808, 809 ] }
   ME-CTL-0810: { state: passed, fingerprint: b505cfd71f0c, first: agreed, ids: [ 810, 811, 812 ] }
   ME-CTL-0813: { state: passed, fingerprint: c0f1c57d86c6, first: agreed, ids: [ 813 ] }
@@ -78,7 +78,7 @@ problems:
   ME-CTL-0907: { state: passed, fingerprint: de7a9d438aac, first: agreed, ids: [ 907 ] }
   ME-CTL-0908: { state: passed, fingerprint: e47190c6ce3d, first: agreed, ids: [ 908 ] }
   ME-CTL-0909: { state: passed, fingerprint: b19e91bd5990, first: agreed, ids: [ 909 ] }
-  ME-CTL-0910: { state: disputed, fingerprint: 294944ad729c, first: agreed, ids: [], caught: 'In the key, "which pump leads" reads as the wires of the pump' }
+  ME-CTL-0910: { state: passed, fingerprint: d94c7a58e4b6, first: agreed, ids: [ 910 ], caught: 'In the key, "which pump leads" reads as the wires of the pump' }
   ME-CTL-1001: { state: passed, fingerprint: bb73afde271f, first: agreed, ids: [ 1001 ] }
   ME-CTL-1002: { state: passed, fingerprint: 8967945ac865, first: agreed, ids: [ 1002 ] }
   ME-CTL-1003: { state: passed, fingerprint: 6dfb8e88627c, first: agreed, ids: [ 1003, 1004, 1005 ] }
@@ -86,7 +86,7 @@ problems:
   ME-CTL-1007: { state: passed, fingerprint: 43535116070b, first: agreed, ids: [ 1007 ] }
   ME-CTL-1008: { state: passed, fingerprint: 8ee8a15994be, first: agreed, ids: [ 1008 ] }
   ME-CTL-1101: { state: passed, fingerprint: d702cd1ac809, first: agreed, ids: [ 1101 ] }
-  ME-CTL-1102: { state: disputed, fingerprint: 83b5c8abf75a, first: agreed, ids: [], caught: Three choices say "it" for a current that the stem never names }
+  ME-CTL-1102: { state: passed, fingerprint: ba5edd132fd7, first: agreed, ids: [ 1102 ], caught: Three choices say "it" for a current that the stem never names }
   ME-CTL-1103: { state: passed, fingerprint: bee69d2fa22c, first: agreed, ids: [ 1103 ] }
   ME-CTL-1104: { state: passed, fingerprint: 3bda91ffd596, first: agreed, ids: [ 1104 ] }
   ME-CTL-1105: { state: passed, fingerprint: d8accb625518, first: agreed, ids: [ 1105 ] }
@@ -100,7 +100,7 @@ problems:
   ME-CTL-1205: { state: passed, fingerprint: 7f79320ef6ba, first: agreed, ids: [ 1205, 1206, 1207 ] }
   ME-CTL-1208: { state: passed, fingerprint: 7857571b883b, first: agreed, ids: [ 1208, 1209, 1210 ] }
   ME-CTL-1211: { state: passed, fingerprint: 5365cc24bbb4, first: agreed, ids: [ 1211 ] }
-  ME-CTL-1212: { state: disputed, fingerprint: 85fb7ce4c2ab, first: agreed, ids: [], caught: "The key is the longest and the only hedged choice, beside two strawmen about ratings" }
+  ME-CTL-1212: { state: passed, fingerprint: b3890ab84da5, first: agreed, ids: [ 1212 ], caught: "The key is the longest and the only hedged choice, beside two strawmen about ratings" }
   ME-CTL-1213: { state: passed, fingerprint: 38aed0bf2734, first: agreed, ids: [ 1213 ] }
   ME-CTL-1301: { state: passed, fingerprint: 6b495e49741a, first: agreed, ids: [ 1301 ] }
   ME-CTL-1302: { state: passed, fingerprint: e0f67efc22f8, first: agreed, ids: [ 1302 ] }
