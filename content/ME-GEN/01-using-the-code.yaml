@@ -86,16 +86,16 @@ problems:
   - id: 107
     stem: >-
       The instructions that are part of a heater's listing say "Mount
-      horizontally". You find no code rule on its position, and the owner wants
-      it upright. What should you do?
-    answer: 'Mount it horizontally, as the instructions say'
+      horizontally". The code article on heaters gives no position. The heater
+      was mounted upright, and it works. How should the inspector treat this?
+    answer: 'As a violation, even if the plans allow it'
     explain: |
-      Listed equipment must be installed and used as its listing or label directs.
+      A general rule requires listed equipment to be installed and used as its listing or label directs. A plan cannot set this rule aside.
       It was tested for safety in that way. In another position it may overheat, or its thermal cutout may not work.
     wrong:
-      'Mount it upright, since no code rule applies': 'A rule does apply: listed equipment must be installed as its instructions say.'
-      'Mount it upright, with a signed waiver': 'The signature of an owner does not make an untested position safe.'
-      'Mount it upright, on a smaller breaker': 'A breaker senses current. It cannot sense heat trapped in the heater.'
+      'As acceptable, even if the warranty is lost': 'More than the warranty is at stake. A general rule makes listing instructions binding.'
+      'As acceptable, only if the owner signs a waiver': 'The signature of an owner does not make an untested position safe.'
+      'As a violation, only if a test shows overheating': 'No proof of harm is needed. Going against the listing is itself the violation.'
     source: 'Based on NEC Article 110'
 
   - id: 108

@@ -27,15 +27,16 @@ problems:
     source: 'Based on NEC Article 100'
 
   - id: 303
-    stem: 'Each of these events causes an overcurrent. Which one is classed as an overload?'
-    answer: 'A conveyor motor pulls too heavy a load'
+    stem: 'Each of these events causes an overcurrent in a motor circuit. Which one is classed as an overload?'
+    answer: 'A worn bearing drags on the motor shaft'
     explain: |
       Overcurrent has three causes: overload, short circuit and ground fault.
       In an overload the current stays in its normal path, and the harm comes from heat that builds up over time.
+      A dragging bearing makes the motor work harder, so more current flows through its undamaged windings.
     wrong:
-      'A nail joins two line wires in a cable': 'That is a short circuit: the current bypasses the load.'
-      'A line wire touches a grounded box': 'That is a ground fault: the current leaves its normal path.'
-      'A dropped tool bridges two busbars': 'That is a short circuit. A fault is not classed as an overload.'
+      'Insulation fails between two phase windings': 'That is a short circuit: the current bypasses part of the windings.'
+      'A bare lead touches the grounded frame': 'That is a ground fault: the current leaves its normal path.'
+      'A loose washer bridges two line terminals': 'That is a short circuit. A fault is not classed as an overload.'
     source: 'Based on NEC Article 100'
 
   - id: 304

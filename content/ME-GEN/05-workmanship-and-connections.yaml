@@ -28,41 +28,43 @@ problems:
     stem: >-
       Painters sprayed a room while a new, dead panelboard stood open. Paint now
       coats its busbars and their plastic supports. What should be done?
-    answer: 'Replace the coated parts, as the maker directs'
+    answer: 'Replace the busbars and their supports'
     explain: |
       The inside of electrical equipment must be free of paint, plaster, cleaners and abrasives.
-      Paint spoils contact at the busbars, and makeshift cleaning does more damage. Cover open panels before other trades start.
+      Paint spoils contact at the busbars, and makeshift cleaning does more damage. Get new parts from the maker.
+      To prevent this, cover open panels before other trades start.
     wrong:
-      'Sand the busbars until they are bright again': 'Sanding removes the plating and leaves metal dust on the insulation.'
-      'Wash the coated parts well with paint thinner': 'Solvents can crack or weaken the plastic supports.'
-      'Leave the paint, and let the breaker clips cut through': 'Paint left in a contact adds resistance, and the joint overheats.'
+      'Polish the busbars with fine sandpaper': 'Sanding removes the plating and leaves metal dust on the insulation.'
+      'Clean all the parts with thinner, then dry them': 'Solvents can crack or weaken the plastic supports.'
+      'Use it as it is, if it passes an insulation test': 'That test does not check contacts. Paint under a breaker clip adds resistance, and the joint overheats.'
     source: 'Based on NEC Article 110'
 
   - id: 504
     stem: >-
       An open-type contactor sparks in normal use. It is mounted high on a
-      plywood wall, above stacked cartons, where nobody can touch it. What does
-      it need?
-    answer: 'A suitable enclosure around it'
+      plywood wall, above stacked cartons, where nobody can touch it. Which
+      addition makes this acceptable?
+    answer: 'A steel cabinet around it'
     explain: |
       Parts that arc in normal use must be enclosed, or else kept well apart from anything that burns.
       Height may prevent shock, but hot particles still reach the wall and fall on the cartons.
     wrong:
-      'A warning sign on the wall below it': 'A sign does not stop sparks from reaching the plywood and the cartons.'
-      'A smaller fuse in its supply': 'The contacts spark at normal current, which blows no fuse.'
-      'A fire extinguisher close to it': 'That helps after a fire starts. The rule is meant to prevent the fire.'
+      'A steel sheet behind it': 'That shields the plywood, but hot particles can still fall on the cartons.'
+      'A wire cage around it': 'A cage keeps hands out, but sparks pass through its openings.'
+      'A fast fuse ahead of it': 'The contacts spark at normal current, which blows no fuse.'
     source: 'Based on NEC Article 110'
 
   - id: 505
-    stem: 'You must join a copper wire to an aluminum wire in a dry junction box. Which method is acceptable?'
-    answer: 'A connector identified for joining the two metals'
+    stem: 'You must join a copper wire to an aluminum wire in a dry junction box. The joint will then be insulated. Which method is acceptable?'
+    answer: 'A split bolt marked AL/CU, with its spacer between the wires'
     explain: |
-      Copper and aluminum corrode where they touch, and they expand by different amounts. The joint loosens and heats.
-      A connector made for the pair keeps the metals apart or seals the contact, and holds its pressure.
+      Aluminum can corrode where it touches copper, and the two expand by different amounts. The joint loosens and heats.
+      The connector must be marked for both metals. The wires must not touch unless it is also identified for that contact.
+      In a split bolt made for the pair, the spacer goes between the wires to keep them apart.
     wrong:
-      'A copper split bolt packed with oxide inhibitor': 'Inhibitor does not make a connector for copper suitable for aluminum.'
-      'A tight twisted splice sealed with rubber tape': 'The two metals touch directly, and the twist loosens as they heat and cool.'
-      'A connector for aluminum, one size larger': 'Size is not the issue. The connector must be identified for both metals.'
+      'A split bolt marked AL/CU, with both wires under its spacer': 'The marking is right, but the two metals touch. The spacer is there to separate them.'
+      'A split bolt marked CU, with oxide inhibitor on both wires': 'Inhibitor does not make a connector for copper suitable for aluminum.'
+      'A tight Western Union splice, with oxide inhibitor on both wires': 'The two metals touch directly, and the twist loosens as they heat and cool.'
     source: 'Based on NEC Article 110'
 
   - id: 506

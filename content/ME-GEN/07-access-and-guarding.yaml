@@ -39,15 +39,16 @@ problems:
   - id: 704
     stem: >-
       An old 230 V switchboard has bare live parts at chest height, on an open
-      factory floor. Which measure guards them properly?
-    answer: 'A strong fixed screen that keeps unqualified people out'
+      factory floor. Untrained workers pass close by. Which measure guards these
+      parts properly?
+    answer: 'A tall wire-mesh partition with a locked gate'
     explain: |
       Live parts must be enclosed, or placed where unqualified people cannot reach them.
-      A permanent screen or partition does this if its openings keep hands and long objects away from the parts.
+      A permanent screen or partition does this if its openings keep hands and long objects away from the parts. Its entrance also needs a warning sign.
     wrong:
-      'A wide yellow line on the floor, with signs that say "Keep out"': 'Markings warn, but they do not stop a person who trips or carries a pipe.'
-      'A thick rubber mat along the whole front of the board': 'Anyone could still reach the parts, and a mat does not help a person who touches two of them.'
-      'A rope barrier on movable posts around the board': 'A guard must be permanent and substantial. A rope is easily passed or moved.'
+      'A waist-high steel rail, 300 mm from the parts': 'A person can easily reach over the rail and touch the parts.'
+      'A tested rubber mat along the whole front': 'Anyone could still reach the parts, and a mat does not help a person who touches two of them.'
+      'A plastic chain on movable posts, with danger signs': 'A guard must be permanent and substantial. A chain is easily passed or moved.'
     source: 'Based on NEC Article 110'
 
   - id: 705
@@ -64,20 +65,6 @@ problems:
       'While the room needs more air for cooling': 'Cooling must come from proper vents, not from an unguarded door.'
     source: 'Based on NEC Article 110'
 
-  - id: 706
-    stem: >-
-      You must take live readings at a panelboard in a busy school corridor, with
-      its cover off. You have the right protective gear. What else is required?
-    answer: 'Barriers that keep people out of the working space'
-    explain: |
-      In a passageway, the working space must be guarded while live parts are exposed.
-      A passer-by could touch the busbars, or bump you into them.
-    wrong:
-      'A notice of the work posted at the school entrance': 'A distant notice does not keep anyone away from the open panel.'
-      'A padlock that holds the main breaker in the on position': 'That protects nobody, and it would delay an emergency shutoff.'
-      'A rubber mat laid across the width of the corridor': 'People could still touch the live parts or bump into you.'
-    source: 'Based on NEC Article 110'
-
   - id: 707
     stem: >-
       You are wiring the lights over the working space of an indoor switchboard.
@@ -90,18 +77,4 @@ problems:
       'A single wall switch just inside the door': 'This is manual control, so the lights stay on until someone turns them off.'
       'A three-way switch at each of two doors': 'These are manual controls, and they are allowed.'
       'A contactor worked by a hand switch': 'A person still decides when the lights go off, so this is manual control.'
-    source: 'Based on NEC Article 110'
-
-  - id: 708
-    stem: >-
-      An underground vault will hold cables and switches. Where should its roof
-      opening for workers be placed?
-    answer: 'Above a clear part of the floor'
-    explain: |
-      An opening for workers must not be directly above equipment or conductors.
-      A worker climbing down, or a dropped tool, must not land on them.
-    wrong:
-      'Above the main switch, for quick reach': 'A ladder, a tool or rainwater would come down on the switch.'
-      'Above the cable splices, for daylight': 'Anything that fell through the opening would strike the splices.'
-      'Above the cable racks, for footing': 'Cables and their racks must not be used as steps.'
     source: 'Based on NEC Article 110'

@@ -64,7 +64,7 @@ problems:
       The working space must be clear from the floor up to 2,000 mm, or to the top of the equipment if that is higher.
       A worker must be able to stand upright and move away without stooping toward live parts.
     wrong:
-      '1,700 mm': 'The height of the equipment governs just when it is more than 2,000 mm.'
+      '1,700 mm': 'The height of the equipment governs only when it is more than 2,000 mm.'
       '1,800 mm': 'That figure is for the dedicated space above equipment, not for headroom.'
       '3,500 mm': 'That adds the dedicated space above the panelboard, which is a separate rule.'
     source: 'PEC, Article 1.10'
@@ -114,10 +114,10 @@ problems:
 
   - id: 810
     stem: >-
-      The top of the panelboard shown is 1.7 m above the floor. The suspended
-      ceiling is at 2.7 m, and the concrete slab is at 4.2 m. Under the PEC, up
-      to what height above the floor is the space over the panelboard reserved
-      for electrical work?
+      The top of the panelboard shown is 1.7 m above the floor. A suspended
+      ceiling of lift-out panels is at 2.7 m, and the concrete slab is at 4.2 m.
+      Under the PEC, up to what height above the floor is the space over the
+      panelboard reserved for electrical work?
     figure: dedicated-space
     answer: '3.5 m'
     explain: |
@@ -126,7 +126,7 @@ problems:
       Keeping pipes and ducts out of it leaves room for conduits and keeps leaks away.
     wrong:
       '2.7 m': 'A suspended ceiling is not a structural ceiling, so the space goes on above it.'
-      '4.2 m': 'The slab is the limit just when it is less than 1.8 m above the equipment.'
+      '4.2 m': 'The slab is the limit only when it is less than 1.8 m above the equipment.'
       '3.7 m': 'That adds 2.0 m, which is the headroom figure for the working space in front.'
     source: 'PEC, Article 1.10'
 
@@ -139,12 +139,12 @@ problems:
     answer: 'A second door, at the end near X'
     explain: |
       Large equipment needs an entrance at each end of its working space, so that an arc cannot trap a worker.
-      One entrance is enough where the way out is unobstructed, or where the working depth is doubled.
+      One entrance can be enough where a worker can walk away without passing along the board, or where the working depth is doubled. Neither is true here.
     wrong:
       'A second door, beside the first one': 'An arc in the middle of the board would still cut X off from both doors.'
       'A wider door, in place of the first one': 'The worker would still have to pass the fault to reach it.'
       'An extinguisher, at the end near X': 'An extinguisher gives no way out past an arcing fault.'
-    source: 'PEC, Article 1.10'
+    source: 'Based on NEC Article 110'
 
   - id: 812
     stem: >-

@@ -25,16 +25,16 @@ problems:
       'An outlet for a radio antenna': 'Three parallel lines through a circle mark a power receptacle, not a signal outlet.'
 
   - id: 903
-    stem: 'The symbol shown appears on the power layout of a workshop. What should you do before you buy the device for it?'
+    stem: 'The plan of a workshop uses the usual symbols. What does the symbol shown stand for?'
     figure: symbol-triangle-in-circle
-    answer: 'Look up the equipment that it will supply'
+    answer: 'A special-purpose outlet'
     explain: |
       A solid triangle in a circle marks a special-purpose outlet, such as one for a welder or an air conditioner.
-      The symbol gives no rating. The legend, the notes or the load schedule say what it serves.
+      The symbol gives no rating. Before you buy the device, see what it serves in the legend, the notes or the load schedule.
     wrong:
-      'Ask how many telephone lines it will take': 'A telephone outlet is a triangle with no circle around it.'
-      'Find the fire alarm zone that it belongs to': 'This is a power outlet. Fire alarm devices have their own symbols and layout.'
-      'Check which way its exit arrow must point': 'An exit light is usually a circle with an X. This triangle is not an arrow.'
+      'A wall telephone outlet': 'A wall telephone outlet is a triangle with no circle around it.'
+      'A single convenience outlet': 'That is a circle crossed by one line, with no triangle.'
+      'An exit light outlet': 'An exit light is usually a circle with an X. This triangle is not an arrow.'
 
   - id: 904
     stem: >-
@@ -89,8 +89,8 @@ problems:
 
   - id: 908
     stem: >-
-      A power layout has the symbol and note shown. Dimensions on the plan are
-      in millimeters. What do they call for?
+      A power layout uses the usual abbreviations, and its dimensions are in
+      millimeters. What do the symbol and note shown call for?
     figure: symbol-with-note
     answer: 'A weatherproof outlet, 450 mm above the finished floor'
     explain: |
@@ -108,8 +108,8 @@ problems:
     figure: storeroom-switch
     answer: 'A switch with a pilot lamp'
     explain: |
-      The small letter after an S gives the kind of switch. P stands for a pilot lamp.
-      The lamp glows while the load is on, which is useful when the load cannot be seen from the switch.
+      A capital letter after the S gives the kind of switch, and P stands for a pilot lamp. Lower-case letters, such as a and b, name the lights that a switch controls.
+      The pilot lamp glows while the load is on, which is useful when the load cannot be seen from the switch.
     wrong:
       'A switch with a pull cord': 'A ceiling pull switch is usually drawn as an S inside a circle.'
       'A switch with a photocell': 'A photocell senses daylight for outdoor lights, and it has its own mark, such as PC.'

@@ -3,14 +3,15 @@ problems:
   - id: 1001
     stem: 'On the layout shown, one run ends in two arrowheads and a label. What does this tell you?'
     figure: two-arrowheads
-    answer: 'Circuits 1 and 3 go from here to panel LP'
+    answer: 'Circuits 1 and 3 go from here to panel LPA'
     explain: |
       An arrow marks a home run: the wiring goes on to the panel, although the whole route is not drawn.
       There is one arrowhead for each circuit. The label names the panel and the circuit numbers.
+      The four slashes show four wires, two for each circuit.
     wrong:
-      'Circuits 1, 2 and 3 go from here to panel LP': 'Two arrowheads mean two circuits. The label lists them, and it is not a range.'
-      'One circuit of three wires goes to panel LP': 'The numbers are circuit numbers. Wires are counted by slashes across the run.'
-      'Two wires go from here to lamp posts 1 and 3': 'The arrow leads to the source of the circuits, not to more loads.'
+      'Circuits 1, 2 and 3 go from here to panel LPA': 'Two arrowheads mean two circuits. The label lists them, and it is not a range.'
+      'One circuit of three wires goes to panel LPA': 'The numbers are circuit numbers. Wires are counted by the slashes, and there are four.'
+      'Circuits 1 and 3 go from here to more lights': 'The arrow leads to the source of the circuits, not to more loads.'
 
   - id: 1002
     stem: >-

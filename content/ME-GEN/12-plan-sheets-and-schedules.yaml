@@ -28,20 +28,6 @@ problems:
       'The power layout': 'That shows the outlets and circuits inside the building.'
       'The one-line diagram': 'That shows the path of power and the ratings, with no true positions.'
 
-  - id: 1203
-    stem: >-
-      On your last job, S~2~ meant a double-pole switch. The legend of your new
-      plans says that S~2~ is two single-pole switches on one plate. What do you
-      install at each S~2~?
-    answer: 'Two single-pole switches, as this legend says'
-    explain: |
-      Symbols differ from one designer to another, and S~2~ and S~3~ are common examples.
-      The legend fixes their meaning for its own set of plans, so read it before you order anything.
-    wrong:
-      'A double-pole switch, as the usual standard says': 'A general list of symbols does not override the legend of these plans.'
-      'Either kind, since the symbol has both meanings': 'On these plans it has one meaning, and the two devices do different jobs.'
-      'A two-way switch, which can do both jobs': 'That switch controls one load from two places. It does neither job.'
-
   - id: 1204
     stem: >-
       A plan gives a written dimension of 2,400 mm from a wall to a floor outlet.
@@ -50,7 +36,7 @@ problems:
     answer: '2,400 mm, because written dimensions govern'
     explain: |
       A written dimension states what the designer intends.
-      Paper stretches and copies shrink, so scale a print just where no dimension is given.
+      Paper stretches and copies shrink, so scale a print only where no dimension is given.
     wrong:
       '2,350 mm, because the drawing is to scale': 'A print can be slightly off its scale. The written figure does not change.'
       '2,375 mm, because the errors then average out': 'That mixes an exact figure with a rough one.'
