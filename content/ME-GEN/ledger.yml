@@ -8,7 +8,7 @@ problems:
   ME-GEN-0104: { state: passed, fingerprint: 31ebf56abdce, first: agreed, ids: [ 104 ] }
   ME-GEN-0105: { state: passed, fingerprint: 001737327ded, first: agreed, ids: [ 105 ] }
   ME-GEN-0106: { state: passed, fingerprint: 96f696662beb, first: agreed, ids: [ 106 ] }
-  ME-GEN-0107: { state: disputed, fingerprint: 397aecb326c8, first: agreed, ids: [], caught: the key is the one horizontal choice and echoes the stem }
+  ME-GEN-0107: { state: passed, fingerprint: 38694af25fe2, first: agreed, ids: [ 107 ], caught: the key is the one horizontal choice and echoes the stem }
   ME-GEN-0108: { state: passed, fingerprint: d8a72c9e6881, first: agreed, ids: [ 108 ] }
   ME-GEN-0201: { state: passed, fingerprint: ec0cbb1108ac, first: agreed, ids: [ 201 ] }
   ME-GEN-0202: { state: passed, fingerprint: 2106fce44e06, first: agreed, ids: [ 202 ] }
@@ -20,7 +20,7 @@ problems:
   ME-GEN-0208: { state: passed, fingerprint: 1ba7933040f8, first: agreed, ids: [ 208 ] }
   ME-GEN-0301: { state: passed, fingerprint: 3da9c6e7c028, first: agreed, ids: [ 301 ] }
   ME-GEN-0302: { state: passed, fingerprint: 150b7b6b2f24, first: agreed, ids: [ 302 ] }
-  ME-GEN-0303: { state: disputed, fingerprint: 1ca7a16cf9bc, first: agreed, ids: [], caught: "the key is the one choice with the word load, echoing overload" }
+  ME-GEN-0303: { state: passed, fingerprint: f04e4d7aeb4f, first: agreed, ids: [ 303 ], caught: "the key is the one choice with the word load, echoing overload" }
   ME-GEN-0304: { state: passed, fingerprint: c09ed9285c2f, first: agreed, ids: [ 304 ] }
   ME-GEN-0305: { state: passed, fingerprint: 93a85e4f3df3, first: agreed, ids: [ 305 ] }
   ME-GEN-0306: { state: passed, fingerprint: 8c1198596c30, first: agreed, ids: [ 306 ] }
@@ -37,9 +37,9 @@ problems:
   ME-GEN-0408: { state: passed, fingerprint: 95f9f7f81c62, first: agreed, ids: [ 408 ] }
   ME-GEN-0501: { state: passed, fingerprint: d513dd64f7ce, first: agreed, ids: [ 501 ] }
   ME-GEN-0502: { state: passed, fingerprint: b1c43c3cdd08, first: agreed, ids: [ 502 ] }
-  ME-GEN-0503: { state: disputed, fingerprint: "9414885895e3", first: agreed, ids: [], caught: 'the key is the one careful choice, marked by "as the maker directs"' }
-  ME-GEN-0504: { state: disputed, fingerprint: b299063f03ec, first: agreed, ids: [], caught: "the key is the one qualified choice, among three strawmen" }
-  ME-GEN-0505: { state: disputed, fingerprint: 06934350d183, first: agreed, ids: [], caught: the key repeats the stem and is true by its own wording }
+  ME-GEN-0503: { state: passed, fingerprint: fe28c3105675, first: agreed, ids: [ 503 ], caught: 'the key is the one careful choice, marked by "as the maker directs"' }
+  ME-GEN-0504: { state: passed, fingerprint: 340b694feaae, first: agreed, ids: [ 504 ], caught: "the key is the one qualified choice, among three strawmen" }
+  ME-GEN-0505: { state: passed, fingerprint: e0d693aaf322, first: agreed, ids: [ 505 ], caught: the key repeats the stem and is true by its own wording }
   ME-GEN-0506: { state: passed, fingerprint: 8935bb62f1e5, first: agreed, ids: [ 506 ] }
   ME-GEN-0507: { state: passed, fingerprint: 4a3f987b6264, first: agreed, ids: [ 507 ] }
   ME-GEN-0508: { state: passed, fingerprint: a60023043915, first: agreed, ids: [ 508 ] }
@@ -54,7 +54,7 @@ problems:
   ME-GEN-0701: { state: passed, fingerprint: bb2b9c2eaf13, first: agreed, ids: [ 701 ] }
   ME-GEN-0702: { state: passed, fingerprint: e650ba894181, first: agreed, ids: [ 702 ] }
   ME-GEN-0703: { state: passed, fingerprint: 58e7cbb44871, first: agreed, ids: [ 703 ] }
-  ME-GEN-0704: { state: disputed, fingerprint: c5a54670b88f, first: agreed, ids: [], caught: "the key states its own success, among three strawmen" }
+  ME-GEN-0704: { state: passed, fingerprint: bacd4cda6815, first: agreed, ids: [ 704 ], caught: "the key states its own success, among three strawmen" }
   ME-GEN-0705: { state: passed, fingerprint: 96516f1b778f, first: agreed, ids: [ 705 ] }
   ME-GEN-0706: { state: disputed, fingerprint: 1fab64a8fb36, first: agreed, ids: [], caught: "three strawmen, and the same idea of a barrier as 704" }
   ME-GEN-0707: { state: passed, fingerprint: 6d57182072f5, first: agreed, ids: [ 707 ] }
@@ -62,23 +62,23 @@ problems:
   ME-GEN-0801: { state: passed, fingerprint: 4ebbf0fcc611, first: agreed, ids: [ 801 ] }
   ME-GEN-0802: { state: passed, fingerprint: 4e375818256f, first: agreed, ids: [ 802 ] }
   ME-GEN-0803: { state: passed, fingerprint: 81668599d92d, first: agreed, ids: [ 803, 804, 805 ] }
-  ME-GEN-0806: { state: disputed, fingerprint: 107bd46d18cf, first: agreed, ids: [], caught: 'a note uses "just when" for "only when", which a second-language reader misreads' }
+  ME-GEN-0806: { state: passed, fingerprint: eb866f85f64b, first: agreed, ids: [ 806 ], caught: 'a note uses "just when" for "only when", which a second-language reader misreads' }
   ME-GEN-0807: { state: passed, fingerprint: 970f56e7cf0e, first: agreed, ids: [ 807 ] }
   ME-GEN-0808: { state: passed, fingerprint: 91238cc5e6be, first: agreed, ids: [ 808 ] }
   ME-GEN-0809: { state: passed, fingerprint: c1843eeb5e27, first: agreed, ids: [ 809 ] }
-  ME-GEN-0810: { state: disputed, fingerprint: e5abf33e7d15, first: agreed, ids: [], caught: the ceiling must have removable panels to be allowed there; a note uses "just when" for "only when" }
-  ME-GEN-0811: { state: disputed, fingerprint: a3dd3b5dfde2, first: agreed, ids: [], caught: "the explanation allows one door for an unobstructed way out, which the clear aisle drawn seems to meet; the rule rests on the NEC" }
+  ME-GEN-0810: { state: passed, fingerprint: 29ca56fff28c, first: agreed, ids: [ 810 ], caught: the ceiling must have removable panels to be allowed there; a note uses "just when" for "only when" }
+  ME-GEN-0811: { state: passed, fingerprint: bcf71676cfe1, first: agreed, ids: [ 811 ], caught: "the explanation allows one door for an unobstructed way out, which the clear aisle drawn seems to meet; the rule rests on the NEC" }
   ME-GEN-0812: { state: passed, fingerprint: 590ce6d30de0, first: agreed, ids: [ 812 ] }
   ME-GEN-0901: { state: passed, fingerprint: 7dc3b4e864e0, first: agreed, ids: [ 901 ] }
   ME-GEN-0902: { state: passed, fingerprint: c5af973bd380, first: agreed, ids: [ 902 ] }
-  ME-GEN-0903: { state: disputed, fingerprint: 39a83ef5ddc2, first: agreed, ids: [], caught: the key is the one generic action and needs no knowledge of the symbol }
+  ME-GEN-0903: { state: passed, fingerprint: 84d4ce0d6fc2, first: agreed, ids: [ 903 ], caught: the key is the one generic action and needs no knowledge of the symbol }
   ME-GEN-0904: { state: passed, fingerprint: e0fc1292627d, first: agreed, ids: [ 904 ] }
   ME-GEN-0905: { state: passed, fingerprint: a107c0855c37, first: agreed, ids: [ 905 ] }
   ME-GEN-0906: { state: passed, fingerprint: df5b13b5c5a8, first: agreed, ids: [ 906 ] }
   ME-GEN-0907: { state: passed, fingerprint: f5824fb4dcc9, first: agreed, ids: [ 907 ] }
-  ME-GEN-0908: { state: disputed, fingerprint: 348ba4becf35, first: agreed, ids: [], caught: "the stem does not say that the usual abbreviations apply, so water pump can be argued" }
-  ME-GEN-0909: { state: disputed, fingerprint: 9670afc50bcb, first: agreed, ids: [], caught: "says any small letter after S gives the kind of switch, but lower-case letters name the lights controlled" }
-  ME-GEN-1001: { state: disputed, fingerprint: 6c49d8a87958, first: agreed, ids: [], caught: "the label also reads as panel LP-1, circuit 3; two circuits are drawn as a two-wire run; a three-wire circuit can be argued" }
+  ME-GEN-0908: { state: passed, fingerprint: 0276e156c358, first: agreed, ids: [ 908 ], caught: "the stem does not say that the usual abbreviations apply, so water pump can be argued" }
+  ME-GEN-0909: { state: passed, fingerprint: 1360a1e90856, first: agreed, ids: [ 909 ], caught: "says any small letter after S gives the kind of switch, but lower-case letters name the lights controlled" }
+  ME-GEN-1001: { state: passed, fingerprint: 5fd4419d6fc6, first: agreed, ids: [ 1001 ], caught: "the label also reads as panel LP-1, circuit 3; two circuits are drawn as a two-wire run; a three-wire circuit can be argued" }
   ME-GEN-1002: { state: passed, fingerprint: 08720a102afe, first: agreed, ids: [ 1002 ] }
   ME-GEN-1003: { state: passed, fingerprint: 3f600b6fb5e2, first: agreed, ids: [ 1003 ] }
   ME-GEN-1004: { state: passed, fingerprint: d2cb0586d9bf, first: agreed, ids: [ 1004 ] }
@@ -97,7 +97,7 @@ problems:
   ME-GEN-1201: { state: passed, fingerprint: 40e52c076e69, first: agreed, ids: [ 1201 ] }
   ME-GEN-1202: { state: passed, fingerprint: 7c51a3b3199b, first: agreed, ids: [ 1202 ] }
   ME-GEN-1203: { state: disputed, fingerprint: e957acfdc709, first: agreed, ids: [], caught: trivial; the key repeats the stem word for word }
-  ME-GEN-1204: { state: disputed, fingerprint: a64cd1a29012, first: agreed, ids: [], caught: 'the explanation uses "just where" for "only where", which changes the advice' }
+  ME-GEN-1204: { state: passed, fingerprint: b534f644b35f, first: agreed, ids: [ 1204 ], caught: 'the explanation uses "just where" for "only where", which changes the advice' }
   ME-GEN-1205: { state: passed, fingerprint: acd02f2eee7c, first: agreed, ids: [ 1205 ] }
   ME-GEN-1206: { state: passed, fingerprint: df8d38f22aa7, first: agreed, ids: [ 1206 ] }
   ME-GEN-1207: { state: passed, fingerprint: f680651cb811, first: agreed, ids: [ 1207 ] }
