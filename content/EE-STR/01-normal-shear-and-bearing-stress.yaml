@@ -115,7 +115,7 @@ problems:
     wrong:
       median(Ps, Pb, Pt): 'That misses the weakest of the three checks and takes the next one.'
       max(Ps, Pb, Pt): 'That is the highest of the three limits, which breaks the other two.'
-      St * b * t: 'That is the allowable pull on a solid strap, with no joint in it.'
+      min(Ps, Pb) / n: 'That is the allowable load on one rivet, but all {n} share the pull.'
 
   - stem: >-
       The timber bar shown has a cross section of {b} by {h} and carries P =

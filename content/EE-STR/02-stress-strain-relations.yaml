@@ -116,7 +116,7 @@ problems:
       The figure shows the engineering stress-strain curve of mild steel. Why
       does the curve fall between points C and D?
     figure: tensile-curve
-    answer: 'The bar necks, but stress is based on the original area'
+    answer: 'The bar necks, so its shrinking section carries less load'
     explain: |
       Past the ultimate strength at C, one short length thins quickly, so less load keeps it stretching.
       Engineering stress is that load over the starting area. The true stress in the neck keeps rising.
@@ -149,5 +149,5 @@ problems:
       It is the triangle under the elastic line, and it grows with both the stress and the strain at yield.
     wrong:
       'High yield strength and high elastic modulus': 'A stiffer metal reaches the same stress at less strain, so it stores less.'
-      'Low yield strength and low elastic modulus': 'The stored energy falls with the square of the yield strength.'
+      'Low yield strength and low elastic modulus': 'A low modulus helps, but half the yield strength stores only a quarter of the energy.'
       'Low yield strength and high elastic modulus': 'That pair gives the smallest area under the elastic line.'

@@ -53,7 +53,7 @@ problems:
     const: { E: 200 GPa }
     cases:
       307: { L: 6 m, P: 14 kN, S: 140 MPa, x: 2.5 mm }
-      308: { L: 4.5 m, P: 22 kN, S: 125 MPa, x: 1.6 mm }
+      308: { L: 2.5 m, P: 22 kN, S: 110 MPa, x: 2.4 mm }
       309: { L: 7.5 m, P: 9 kN, S: 150 MPa, x: 3.5 mm }
     work:
       Pn: P | N
@@ -61,17 +61,18 @@ problems:
       Em: E | MPa
       A1: Pn / S | mm² | 5sf
       A2: Pn * Lm / (Em * x) | mm² | 6sf
-      answer: sqrt(4 * A2 / pi) | mm
+      A: max(A1, A2) | mm² | 6sf
+      answer: sqrt(4 * A / pi) | mm
     explain: |
       Find the area that each limit needs, and use the larger.
       In N and mm: P = {Pn}, L = {Lm} and E = {Em}.
       For stress: A = P / σ = {Pn} / {S} = {A1}
       For stretch: A = PL / (Eδ) = {Pn} × {Lm} / ({Em} × {x}) = {A2}
-      d = √(4A / π) = √(4 × {A2} / π) = {answer}
+      d = √(4A / π) = √(4 × {A} / π) = {answer}
     wrong:
-      sqrt(4 * A1 / pi): 'That meets the stress limit, but the rod would stretch too far.'
-      sqrt(A2 / pi): 'That is the radius of the rod.'
-      sqrt(A2): 'That is the side of a square bar with the required area.'
+      sqrt(4 * min(A1, A2) / pi): 'That uses the smaller area, which meets one limit but breaks the other.'
+      sqrt(A / pi): 'That is the radius of the rod.'
+      sqrt(4 * (A1 + A2) / pi): 'That adds the two areas, but the larger one alone meets both limits.'
 
   - stem: >-
       The light, rigid bar shown is hinged at A, with a = {a} and L = {L}. The

@@ -130,16 +130,16 @@ problems:
       A statically determinate frame absorbs a small error in length by changing its shape a little.
       The square's second diagonal is redundant: five bars already fix the length of the sixth, so a misfit must be forced in.
     wrong:
-      'The triangle, but not the square': 'It is the frame with a redundant bar that cannot adjust freely.'
+      'The triangle, but not the square': 'The triangle adjusts its shape freely, while the square has a redundant bar and cannot.'
       'Both the square and the triangle': 'Three bars of slightly different lengths still close into a triangle without force.'
       'Neither of the two frames': 'The doubly braced square cannot change shape without straining its bars.'
 
   - id: 416
     stem: >-
-      A load hangs from three ductile rods that meet at one joint: one vertical
-      and two equally inclined. The steel is elastic-perfectly plastic. What
-      happens when the load is raised a little after the vertical rod starts to
-      yield?
+      A load hangs from three rods of elastic-perfectly plastic steel that meet
+      at one joint: one vertical and two equally inclined. The vertical rod is
+      the first to yield. What happens to that rod when the load is then raised
+      a little?
     answer: 'Its force stays fixed, and the others take all the increase'
     explain: |
       A perfectly plastic rod goes on stretching at its yield force.

@@ -118,17 +118,19 @@ problems:
 
   - id: 1016
     stem: >-
-      A very slender tower brace of mild steel buckles elastically. It is
-      replaced by one of the same size in a steel with twice the yield strength.
-      What happens to the buckling load?
-    answer: 'It stays practically unchanged'
+      A very slender tower brace of mild steel buckles elastically when pushed.
+      It is replaced by one of the same size in a steel with twice the yield
+      strength. What happens to its buckling load and to its yield load in
+      tension?
+    answer: 'The yield load doubles, but the buckling load is unchanged'
     explain: |
+      In tension, the brace yields at σ~y~A, which doubles with the yield strength.
       The Euler load, π²EI / (KL)², depends on stiffness and geometry, and not on strength.
       All structural steels have nearly the same E, about 200 GPa.
     wrong:
-      'It rises by about 100%': 'Yield strength sets the capacity of a short block, not of a slender strut.'
-      'It rises by about 41%': 'Strength does not enter the Euler load, even under a square root.'
-      'It rises by about 300%': 'That takes halving the effective length, not doubling the strength.'
+      'The yield load doubles, and the buckling load doubles too': 'Yield strength sets the capacity of a short block in compression, not of a slender strut.'
+      'The yield load is unchanged, but the buckling load doubles': 'That would follow from doubling E instead of the yield strength.'
+      'The yield load is unchanged, and the buckling load is unchanged': 'The size is the same, but each square millimeter now takes twice the pull before it yields.'
 
   - id: 1017
     stem: >-
@@ -165,7 +167,7 @@ problems:
       peak stress?
     answer: 'It more than doubles'
     explain: |
-      The moment is the load times its offset plus the sideways deflection, and that deflection grows with the load.
+      The peak moment is P(e + δ), where e is the offset and δ is the sideways deflection, which itself grows with the load P.
       Stress thus rises faster than load, which is why a column's factor of safety is applied to the load.
     wrong:
       'It very nearly stays the same': 'The direct stress P/A alone doubles.'

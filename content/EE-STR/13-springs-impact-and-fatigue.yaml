@@ -138,16 +138,18 @@ problems:
       'The static strength at the threads is raised': 'The threaded section is unchanged, and so is its static strength.'
       'The shank carries less force than the threads': 'Shank and threads are in series and carry the same force.'
 
-  - id: 1318
+  - id: 1319
     stem: >-
-      A rotating motor shaft carries a steady belt pull. After months of
-      running, it cracks at a sharp shoulder, although its nominal stress is far
-      below yield. Which change to the new shaft best prevents this?
-    answer: 'A well-rounded fillet'
+      A motor shaft turns at constant speed and delivers a constant torque
+      through a belt whose pull is fixed in size and direction. How do the
+      bending and torsional stresses at one spot on the shaft's surface behave
+      as it turns?
+    answer: 'Bending stress reverses; torsional stress is steady'
     explain: |
-      Rotation reverses the bending stress in every turn, so the shaft fails by fatigue.
-      Fatigue cracks start at stress concentrations, and a generous fillet lowers the local peak.
+      The belt bends the shaft in a fixed plane, so each turn carries the spot from the stretched side to the compressed side and back.
+      The torque twists the whole surface equally, at every angle of rotation.
+      The reversing bending stress is why a steadily loaded shaft can fail by fatigue.
     wrong:
-      'A taller shoulder step': 'A greater change of section raises the stress concentration.'
-      'A hard chrome plating': 'Hard chrome resists wear but lowers the fatigue strength.'
-      'A softer grade of steel': 'A softer steel has a lower endurance limit, although it is more ductile.'
+      'Bending stress is steady; torsional stress is steady': 'That holds for a shaft at rest, where the spot stays on one side of the neutral axis.'
+      'Bending stress is steady; torsional stress reverses': 'The moment is steady, but the spot crosses the neutral axis, and the torque never changes direction.'
+      'Bending stress reverses; torsional stress reverses': 'Torsional stress reverses only when the torque does.'
