@@ -6,7 +6,7 @@ problems:
   EE-STR-0104: { state: passed, fingerprint: 6c9978cb553a, first: agreed, ids: [ 104, 105, 106 ] }
   EE-STR-0107: { state: passed, fingerprint: 1bc202d50cc2, first: agreed, ids: [ 107, 108, 109 ] }
   EE-STR-0110: { state: passed, fingerprint: 3070f6137ef3, first: agreed, ids: [ 110, 111, 112 ] }
-  EE-STR-0113: { state: disputed, fingerprint: eb5e9499d882, first: agreed, ids: [], caught: "The weakest limit is asked for and the key is the smallest choice in every case, so no working is needed" }
+  EE-STR-0113: { state: passed, fingerprint: 6eb036d03b66, first: agreed, ids: [ 113, 114, 115 ], caught: "The weakest limit is asked for and the key is the smallest choice in every case, so no working is needed" }
   EE-STR-0116: { state: passed, fingerprint: "688895434e59", first: agreed, ids: [ 116, 117, 118 ] }
   EE-STR-0119: { state: passed, fingerprint: ca0a2cd5441d, first: agreed, ids: [ 119 ] }
   EE-STR-0121: { state: passed, fingerprint: ef852d1f5213, first: agreed, ids: [ 121 ] }
@@ -16,12 +16,12 @@ problems:
   EE-STR-0207: { state: passed, fingerprint: f0fc3ab5ecb4, first: agreed, ids: [ 207, 208, 209 ] }
   EE-STR-0210: { state: passed, fingerprint: 99d4208a063c, first: agreed, ids: [ 210, 211, 212 ] }
   EE-STR-0213: { state: passed, fingerprint: 5a55ea7f50c7, first: agreed, ids: [ 213, 214, 215 ] }
-  EE-STR-0216: { state: disputed, fingerprint: dc274f26a147, first: agreed, ids: [], caught: The key is the only qualified choice and the only one that breaks the shared wording }
+  EE-STR-0216: { state: passed, fingerprint: ed7337ecdbf1, first: agreed, ids: [ 216 ], caught: The key is the only qualified choice and the only one that breaks the shared wording }
   EE-STR-0218: { state: passed, fingerprint: be1a7456079e, first: agreed, ids: [ 218 ] }
-  EE-STR-0219: { state: disputed, fingerprint: c24547ebfefe, first: agreed, ids: [], caught: "A note says that stored energy falls with the square of the yield strength, which reads as the inverse of the truth" }
+  EE-STR-0219: { state: passed, fingerprint: c5212058216b, first: agreed, ids: [ 219 ], caught: "A note says that stored energy falls with the square of the yield strength, which reads as the inverse of the truth" }
   EE-STR-0301: { state: passed, fingerprint: 2cc449d57289, first: agreed, ids: [ 301, 302, 303 ] }
   EE-STR-0304: { state: passed, fingerprint: 694c55ecc36d, first: agreed, ids: [ 304, 305, 306 ] }
-  EE-STR-0307: { state: disputed, fingerprint: 8083117cf8a3, first: agreed, ids: [], caught: "Stretch governs in every case, so skipping the stress limit always gives the key" }
+  EE-STR-0307: { state: passed, fingerprint: 6ea25e5fe479, first: agreed, ids: [ 307, 308, 309 ], caught: "Stretch governs in every case, so skipping the stress limit always gives the key" }
   EE-STR-0310: { state: passed, fingerprint: 9b24e2e50097, first: agreed, ids: [ 310, 311, 312 ] }
   EE-STR-0313: { state: passed, fingerprint: 847f46fccf59, first: agreed, ids: [ 313, 314, 315 ] }
   EE-STR-0316: { state: passed, fingerprint: 68cbc5b1125d, first: agreed, ids: [ 316 ] }
@@ -31,8 +31,8 @@ problems:
   EE-STR-0410: { state: passed, fingerprint: 5c0bdad7bc5b, first: agreed, ids: [ 410, 411, 412 ] }
   EE-STR-0413: { state: passed, fingerprint: 087bcdbbba4e, first: agreed, ids: [ 413 ] }
   EE-STR-0414: { state: passed, fingerprint: e91053dceb34, first: agreed, ids: [ 414 ] }
-  EE-STR-0415: { state: disputed, fingerprint: 8d8ed4aa98ce, first: agreed, ids: [], caught: The note on the triangle reads as saying that the triangle has the redundant bar }
-  EE-STR-0416: { state: disputed, fingerprint: 584e196897aa, first: agreed, ids: [], caught: "The stem does not say that the vertical rod yields first; with a long vertical rod, collapse is defensible" }
+  EE-STR-0415: { state: passed, fingerprint: e900edc73c45, first: agreed, ids: [ 415 ], caught: The note on the triangle reads as saying that the triangle has the redundant bar }
+  EE-STR-0416: { state: passed, fingerprint: 5138aa90ea53, first: agreed, ids: [ 416 ], caught: "The stem does not say that the vertical rod yields first; with a long vertical rod, collapse is defensible" }
   EE-STR-0501: { state: passed, fingerprint: 3f42796cbcdc, first: agreed, ids: [ 501, 502, 503 ] }
   EE-STR-0504: { state: passed, fingerprint: 31e15b384c95, first: agreed, ids: [ 504, 505, 506 ] }
   EE-STR-0507: { state: passed, fingerprint: 3ba6475acf37, first: agreed, ids: [ 507, 508, 509 ] }
@@ -82,10 +82,10 @@ problems:
   EE-STR-1007: { state: passed, fingerprint: 35eb711fe76d, first: agreed, ids: [ 1007, 1008, 1009 ] }
   EE-STR-1010: { state: passed, fingerprint: bfaea26abc2f, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-STR-1013: { state: passed, fingerprint: ccb3efb78b39, first: agreed, ids: [ 1013, 1014, 1015 ] }
-  EE-STR-1016: { state: disputed, fingerprint: a1d5c865820f, first: agreed, ids: [], caught: "The key is the odd one out beside three percentage rises, and one note is garbled" }
+  EE-STR-1016: { state: passed, fingerprint: 933d37f7f41c, first: agreed, ids: [ 1016 ], caught: "The key is the odd one out beside three percentage rises, and one note is garbled" }
   EE-STR-1017: { state: passed, fingerprint: 3686552ab39e, first: agreed, ids: [ 1017 ] }
   EE-STR-1018: { state: passed, fingerprint: 261c52b5a0aa, first: agreed, ids: [ 1018 ] }
-  EE-STR-1019: { state: disputed, fingerprint: 21ff6fd807c3, first: agreed, ids: [], caught: The explanation words the moment as Pe plus the deflection instead of P times their sum }
+  EE-STR-1019: { state: passed, fingerprint: a2699fe06bb9, first: agreed, ids: [ 1019 ], caught: The explanation words the moment as Pe plus the deflection instead of P times their sum }
   EE-STR-1101: { state: passed, fingerprint: 4c5b66a70045, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-STR-1104: { state: passed, fingerprint: 720750f12772, first: agreed, ids: [ 1104, 1105, 1106 ] }
   EE-STR-1107: { state: passed, fingerprint: 7f7be2b47e8f, first: agreed, ids: [ 1107, 1108, 1109 ] }
@@ -110,3 +110,4 @@ problems:
   EE-STR-1316: { state: passed, fingerprint: 337be2137705, first: agreed, ids: [ 1316 ] }
   EE-STR-1317: { state: passed, fingerprint: 434836aefe6e, first: agreed, ids: [ 1317 ] }
   EE-STR-1318: { state: disputed, fingerprint: d690683bbac0, first: agreed, ids: [], caught: "A sharp shoulder in the stem points at the rounded fillet, and the wrong choices are strawmen" }
+  EE-STR-1319: { state: passed, fingerprint: 8c9b1c75a31a, first: agreed, ids: [ 1319 ] }
