@@ -25,7 +25,7 @@ problems:
       w * h: 'That is the pressure with the tank at rest.'
 
   - stem: >-
-      A hoist lowers an open tank that holds oil of {rho} to a depth of {h}.
+      Oil of {rho} stands {h} deep in an open tank that a hoist is lowering.
       Near the ground, the descending tank slows at {a}. With g = {g}, what is
       the gauge pressure at the bottom of the tank while it slows?
     const: { g: 9.81 m/s² }

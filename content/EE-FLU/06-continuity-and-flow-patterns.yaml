@@ -112,11 +112,12 @@ problems:
   - id: 614
     stem: >-
       Dye is fed continuously from a fixed needle into a flow whose direction
-      keeps changing. What does the thread of dye in a single snapshot show?
+      at each point keeps changing with time. What does the thread of dye in a
+      single snapshot show?
     answer: 'A streakline'
     explain: |
       The thread joins all the particles that passed the needle at earlier times.
-      It coincides with a streamline and a pathline when the flow is steady, but not when the direction changes.
+      It coincides with a streamline and a pathline when the flow is steady, but in general not when the direction changes with time.
     wrong:
       'A streamline': 'A streamline is tangent to the velocities at one instant, while the dye records their history.'
       'A pathline': 'A pathline is the track of one particle, seen in a long exposure.'

@@ -150,17 +150,3 @@ problems:
       'Water spurts about 3 m high': 'That would need the grade line to be 3 m above the pipe.'
       'Water seeps out slowly': 'Any outward leak needs a pressure above atmospheric.'
       'Water boils at the hole': 'Cold water boils under a vacuum of about 10 m of head, not 3 m.'
-
-  - id: 718
-    stem: >-
-      Water flows steadily through a sloping pipe of varying bore, with no pump
-      or turbine. Which quantity is certain to be lower at a downstream section
-      than at an upstream one?
-    answer: 'The total head'
-    explain: |
-      Pressure, height and speed can each be traded for the others along a pipe.
-      Friction takes from their total, so that total shows which way the water flows.
-    wrong:
-      'The piezometric head': 'This sum of pressure head and elevation can rise where the pipe widens and the water slows.'
-      'The pressure head': 'It can rise where the pipe runs downhill or widens.'
-      'The velocity head': 'It rises wherever the bore narrows.'

@@ -68,7 +68,7 @@ problems:
     wrong:
       Cd * Cv: 'That multiplies by the velocity coefficient instead of dividing by it.'
       Cv: 'That is the coefficient of velocity.'
-      Cd / (x / sqrt(2 * y * H)): 'That takes the fall of the jet as gt² instead of gt²/2.'
+      Cd / (x^2 / (4 * y * H)): 'That takes the velocity coefficient as x²/(4yH), forgetting the square root.'
 
   - stem: >-
       An open upright tank {D} in diameter drains freely through an orifice {d}

@@ -113,7 +113,7 @@ problems:
       For a fixed area, discharge is greatest when the wetted perimeter b + 2y is least.
       With b = A/y, that minimum falls at A = 2y², so the best section is half of a square.
     wrong:
-      'Width equal to the depth': 'A square is best for a closed duct, but a free surface adds no friction.'
+      'Width equal to the depth': 'A square is the best rectangle for a closed duct, but a free surface is not part of the wetted perimeter.'
       'Width half the depth': 'The tall sides make the wetted perimeter 25% longer than the least possible.'
       'Width four times the depth': 'The wide bed makes the wetted perimeter about 6% longer than the least possible.'
 
@@ -124,7 +124,7 @@ problems:
     answer: 'Its depth is below the critical depth'
     explain: |
       Small waves in shallow water travel at √(gy) relative to the water.
-      If none can move upstream, v exceeds √(gy): the Froude number is above 1, and the flow is fast and shallow.
+      If even the upstream edge of a wave is carried downstream, v exceeds √(gy): the Froude number is above 1, and the flow is fast and shallow.
     wrong:
       'Its depth is above the critical depth': 'Such flow is subcritical, and waves can travel upstream in it.'
       'Its depth is equal to the normal depth': 'Normal depth means uniform flow, which can be either slower or faster than the waves.'

@@ -170,7 +170,7 @@ problems:
     wrong:
       'Churn the oil at a modest shutoff pressure': 'That is a centrifugal pump, whose head is limited by its impeller speed.'
       'Lose its load and let the driving motor overspeed': 'The torque rises with the pressure, so the motor is loaded more heavily.'
-      'Cavitate at the inlet and lose its prime': 'Cavitation comes from a restricted inlet, not a blocked outlet.'
+      'Cavitate at the inlet and lose its prime': 'That comes from low pressure at the inlet, as when the suction strainer clogs.'
 
   - id: 1322
     stem: >-
