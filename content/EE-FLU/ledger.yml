@@ -36,7 +36,7 @@ problems:
   EE-FLU-0417: { state: passed, fingerprint: 75f26fe44c10, first: agreed, ids: [ 417 ] }
   EE-FLU-0418: { state: passed, fingerprint: 1e8ea57ab1f4, first: agreed, ids: [ 418 ] }
   EE-FLU-0501: { state: passed, fingerprint: c696b4935934, first: agreed, ids: [ 501, 502, 503 ] }
-  EE-FLU-0504: { state: disputed, fingerprint: d1ffbf943ee7, first: agreed, ids: [], caught: "the stem reads as if the tank were lowered to that depth, not filled to it" }
+  EE-FLU-0504: { state: passed, fingerprint: e59ed6924a31, first: agreed, ids: [ 504, 505, 506 ], caught: "the stem reads as if the tank were lowered to that depth, not filled to it" }
   EE-FLU-0507: { state: passed, fingerprint: 96d9fedfabd6, first: agreed, ids: [ 507, 508, 509 ] }
   EE-FLU-0510: { state: passed, fingerprint: 358c6e6531d1, first: agreed, ids: [ 510 ] }
   EE-FLU-0511: { state: passed, fingerprint: 203094b67adf, first: agreed, ids: [ 511 ] }
@@ -45,7 +45,7 @@ problems:
   EE-FLU-0607: { state: passed, fingerprint: b33d3aea335a, first: agreed, ids: [ 607, 608, 609 ] }
   EE-FLU-0610: { state: passed, fingerprint: da523c62cc04, first: agreed, ids: [ 610, 611, 612 ] }
   EE-FLU-0613: { state: passed, fingerprint: 88881d150ddf, first: agreed, ids: [ 613 ] }
-  EE-FLU-0614: { state: disputed, fingerprint: 98dcd476d12f, first: agreed, ids: [], caught: the direction is not said to change with time; in a steady winding flow streamline and pathline are also right }
+  EE-FLU-0614: { state: passed, fingerprint: f57d0a8c43d9, first: agreed, ids: [ 614 ], caught: the direction is not said to change with time; in a steady winding flow streamline and pathline are also right }
   EE-FLU-0615: { state: passed, fingerprint: 9ae3de8c7819, first: agreed, ids: [ 615 ] }
   EE-FLU-0701: { state: passed, fingerprint: 7ac80efd170d, first: agreed, ids: [ 701, 702, 703 ] }
   EE-FLU-0704: { state: passed, fingerprint: 2517ddbf6a37, first: agreed, ids: [ 704, 705, 706 ] }
@@ -79,7 +79,7 @@ problems:
   EE-FLU-1015: { state: passed, fingerprint: 91ca54719cc9, first: agreed, ids: [ 1015 ] }
   EE-FLU-1101: { state: passed, fingerprint: 65c32cf0114d, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-FLU-1104: { state: passed, fingerprint: bc2278f559d7, first: agreed, ids: [ 1104, 1105, 1106 ] }
-  EE-FLU-1107: { state: disputed, fingerprint: 6d5e51c541ef, first: agreed, ids: [], caught: "the key is the only plausible contraction coefficient, as two choices lie below the discharge coefficient" }
+  EE-FLU-1107: { state: passed, fingerprint: b4625cf22696, first: agreed, ids: [ 1107, 1108, 1109 ], caught: "the key is the only plausible contraction coefficient, as two choices lie below the discharge coefficient" }
   EE-FLU-1110: { state: passed, fingerprint: 46edc99bb2e0, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-FLU-1113: { state: passed, fingerprint: 3ef759ce7c72, first: agreed, ids: [ 1113, 1114, 1115 ] }
   EE-FLU-1116: { state: passed, fingerprint: 523bb0f093d6, first: agreed, ids: [ 1116, 1117, 1118 ] }
@@ -91,8 +91,8 @@ problems:
   EE-FLU-1207: { state: passed, fingerprint: ac3813d6e72c, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-FLU-1210: { state: passed, fingerprint: 4dce72f75106, first: agreed, ids: [ 1210, 1211, 1212 ] }
   EE-FLU-1213: { state: passed, fingerprint: 4728456eee6b, first: agreed, ids: [ 1213 ] }
-  EE-FLU-1214: { state: disputed, fingerprint: 93af1b56c8ba, first: agreed, ids: [], caught: "a note says a square is the best closed duct, which holds only among rectangles" }
-  EE-FLU-1215: { state: disputed, fingerprint: 0a29e3f6dfe9, first: agreed, ids: [], caught: "the explanation infers supercritical flow from no wave moving upstream, which is also true of critical flow" }
+  EE-FLU-1214: { state: passed, fingerprint: dd5ec439244a, first: agreed, ids: [ 1214 ], caught: "a note says a square is the best closed duct, which holds only among rectangles" }
+  EE-FLU-1215: { state: passed, fingerprint: 523c42d04f88, first: agreed, ids: [ 1215 ], caught: "the explanation infers supercritical flow from no wave moving upstream, which is also true of critical flow" }
   EE-FLU-1301: { state: passed, fingerprint: ebe3bd74b644, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-FLU-1304: { state: passed, fingerprint: 4dbe1ba5c251, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-FLU-1307: { state: passed, fingerprint: 25befa4da459, first: agreed, ids: [ 1307, 1308, 1309 ] }
@@ -101,7 +101,7 @@ problems:
   EE-FLU-1316: { state: passed, fingerprint: 10bf51cf73ac, first: agreed, ids: [ 1316, 1317, 1318 ] }
   EE-FLU-1319: { state: passed, fingerprint: df932fb173c5, first: agreed, ids: [ 1319 ] }
   EE-FLU-1320: { state: passed, fingerprint: 7d63d30a3f92, first: agreed, ids: [ 1320 ] }
-  EE-FLU-1321: { state: disputed, fingerprint: 9c8f175be7f7, first: agreed, ids: [], caught: "a note says a blocked outlet does not cause cavitation, which is too broad for pumps in general" }
+  EE-FLU-1321: { state: passed, fingerprint: a0843a1d7597, first: agreed, ids: [ 1321 ], caught: "a note says a blocked outlet does not cause cavitation, which is too broad for pumps in general" }
   EE-FLU-1322: { state: passed, fingerprint: e415304bcb54, first: agreed, ids: [ 1322 ] }
   EE-FLU-1323: { state: passed, fingerprint: 0d3a0c56fa63, first: agreed, ids: [ 1323 ] }
   EE-FLU-1401: { state: passed, fingerprint: 38513dcbd99a, first: agreed, ids: [ 1401, 1402, 1403 ] }
