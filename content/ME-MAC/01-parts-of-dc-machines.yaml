@@ -76,9 +76,9 @@ problems:
 
   - id: 108
     stem: >-
-      A DC motor runs without sparking. Its commutator is smooth and has an even,
-      glossy brown color. What should you do with this surface during routine
-      maintenance?
+      A DC motor that ran without sparking is isolated, locked out and tested for
+      voltage before routine maintenance. Its commutator is smooth and has an even,
+      glossy brown color. What should you do with this surface?
     answer: 'Wipe off the dust and keep the film'
     explain: |
       A healthy commutator grows a thin brown film of copper oxide and graphite.

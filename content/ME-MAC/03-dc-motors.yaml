@@ -40,7 +40,7 @@ problems:
     wrong:
       V / Rs + If: 'That leaves out the resistance of the armature.'
       V / Ra + If: 'That is the current with no starter in the circuit.'
-      V / Ra + V / Rs + If: 'That puts the starter in parallel with the armature instead of in series.'
+      Ia: 'That is the armature current alone; the line feeds the field too.'
 
   - id: 307
     stem: >-

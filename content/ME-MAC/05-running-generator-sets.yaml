@@ -23,9 +23,9 @@ problems:
       F / (S * c): 'That uses the full kVA rating, with neither the power factor nor the part load.'
 
   - stem: >-
-      A wye-connected generator is rated {S}, three-phase, 400/230 V. One phase
-      already feeds {I} of heaters from line to neutral, at {V}. How much more
-      heater load can this same phase take within its rated current?
+      A three-phase, wye-connected generator is rated {S}, with {V} from each line
+      to neutral. Heaters between one line and neutral already draw {I}. How much
+      more heater load can this same phase take within its rated current?
     const: { V: 230 V }
     cases:
       504: { S: 30 kVA, I: 25 A }

@@ -66,22 +66,22 @@ problems:
       bare(9550 * P / N): 'The formula 9550 × power ÷ rpm needs kilowatts, not horsepower.'
 
   - stem: >-
-      A motor turns at {N1} and has a pulley {d} in diameter. It must drive a
-      blower at {N2} through a belt. Ignore belt slip. What pulley diameter does
-      the blower need?
+      A {N1} motor drives a blower at {N2} through a belt. The blower pulley is
+      {D} in diameter. You must raise the blower speed to {N3} by changing just
+      the motor pulley. Ignore belt slip. What diameter must the new pulley have?
     cases:
-      810: { N1: 1750 rpm, d: 125 mm, N2: 770 rpm }
-      811: { N1: 1160 rpm, d: 140 mm, N2: 690 rpm }
-      812: { N1: 3480 rpm, d: 90 mm, N2: 1450 rpm }
+      810: { N1: 1750 rpm, N2: 700 rpm, D: 300 mm, N3: 815 rpm }
+      811: { N1: 1160 rpm, N2: 580 rpm, D: 280 mm, N3: 725 rpm }
+      812: { N1: 3480 rpm, N2: 1450 rpm, D: 240 mm, N3: 1620 rpm }
     work:
-      answer: d * N1 / N2 | mm | 0dp
+      answer: D * N3 / N1 | mm | 0dp
     explain: |
-      Both pulleys share one belt, so diameter times speed is the same for both. The slower shaft has the larger pulley.
-      D~blower~ = D~motor~ × N~motor~ ÷ N~blower~ = {d} × {N1} ÷ {N2} = {answer}
+      Both pulleys share one belt, so diameter times speed is the same for both. Use the new blower speed.
+      D~motor~ = D~blower~ × N~blower~ ÷ N~motor~ = {D} × {N3} ÷ {N1} = {answer}
     wrong:
-      d * N2 / N1: 'That turns the ratio upside down; a smaller pulley would speed the blower up.'
-      d * sqrt(N1 / N2): 'That matches the areas of the pulleys to the speeds, but belt travel follows the diameter.'
-      d * (1 + (N1 - N2) / N1): 'That enlarges the pulley by the percent drop in speed instead of by the speed ratio.'
+      D * N1 / N3: 'That turns the ratio upside down, so the blower would turn faster than the motor.'
+      D * N2 / N3: 'That is the size for a new blower pulley, with the old motor pulley kept.'
+      D * N3 / N2: 'That enlarges the blower pulley by the ratio of new speed to old, but it is the motor pulley that must grow.'
 
   - stem: >-
       A motor gives {T} at {N1} to a gearbox. The output shaft of the gearbox turns
@@ -127,7 +127,7 @@ problems:
       efficient, and a new one would be {e2} efficient. Energy costs {c}. How much
       would the new motor save in a year?
     cases:
-      819: { P: 15 kW, t: 4200 h, e1: 87%, e2: 93%, c: ₱11.35/kWh }
+      819: { P: 15 kW, t: 4200 h, e1: 87%, e2: 93%, c: ₱11.40/kWh }
       820: { P: 7.5 kW, t: 3100 h, e1: 84%, e2: 91%, c: ₱12.15/kWh }
       821: { P: 22 kW, t: 5200 h, e1: 89%, e2: 94%, c: ₱10.45/kWh }
     work:

@@ -135,9 +135,9 @@ problems:
       The reversed winding works against the other two, so the field no longer rotates evenly.
       The motor is weak and noisy, and it heats quickly.
     wrong:
-      'It runs smoothly in the opposite direction': 'That comes from swapping two supply lines, not the two ends of one winding.'
-      'It runs normally, since AC has no polarity': 'The direction of each winding compared with the others still matters on AC.'
-      'It runs smoothly at twice the normal speed': 'A new speed needs a new number of poles in all three phases.'
+      'It runs backward, with its normal currents': 'That comes from swapping two supply lines, not the two ends of one winding.'
+      'It runs forward, with its normal currents': 'The direction of each winding compared with the others still matters on AC.'
+      'It growls, with no current in one line': 'That shows an open line or winding; a reversed winding still carries current.'
 
   - id: 1014
     stem: >-

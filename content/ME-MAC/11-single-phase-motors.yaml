@@ -77,17 +77,17 @@ problems:
 
   - id: 1108
     stem: >-
-      The 115/230 V motor shown is connected for 230 V. Its two running coils are
-      equal. Why is the starting circuit wired across just one of them?
+      The 115/230 V motor shown is connected for 230 V. Why does its starting
+      circuit go to the joint between the two running coils, instead of to L1?
     figure: dual-voltage-single-phase
-    answer: 'The starting circuit is built for 115 V'
+    answer: 'To give that circuit its rated voltage'
     explain: |
-      The two running coils in series divide the 230 V, so each has about 115 V across it.
+      The starting circuit is built for 115 V. The two running coils in series divide the 230 V, so each has about 115 V across it.
       One starting winding and capacitor can then serve on both supply voltages.
     wrong:
-      'The starting circuit needs the full 230 V': 'It would have to go from L1 to L2 to get 230 V.'
-      'The other running coil is just a spare': 'Both running coils carry current whenever the motor runs.'
-      'The other running coil is used for reverse': 'The motor is reversed by swapping the two leads of the starting circuit.'
+      'To give that circuit its leading current': 'The capacitor makes the current lead, wherever the circuit is connected.'
+      'To cut that circuit out near full speed': 'The switch in the starting circuit does that.'
+      'To reverse the current in that circuit': 'That takes swapping the two leads of the starting circuit, and it reverses the motor.'
 
   - id: 1109
     stem: >-

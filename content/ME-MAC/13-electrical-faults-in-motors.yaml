@@ -116,17 +116,17 @@ problems:
 
   - id: 1312
     stem: >-
-      A 5 hp three-phase motor has a nameplate current of 13 A. Uncoupled, at rated
-      voltage, it runs quietly and draws 5 A in each line. What does this reading
-      show?
-    answer: 'Normal magnetizing current'
+      A 5 hp three-phase induction motor has a nameplate current of 13 A.
+      Uncoupled, at rated voltage, it runs quietly and still draws 5 A in each
+      line. What is most of this current doing?
+    answer: 'Setting up the magnetic field'
     explain: |
-      An induction motor needs current to set up its field, even with no load.
-      About one fourth to one half of full-load current is usual. It is mostly reactive and uses little power.
+      An induction motor needs magnetizing current to set up its field, even with no load.
+      About one fourth to one half of full-load current is usual and is not a fault. It is mostly reactive and uses little power.
     wrong:
-      'Shorted turns in one phase': 'That makes the line currents unequal and the motor noisy.'
-      'Heavy friction in the bearings': 'Even with perfect bearings, the motor would draw about this much.'
-      'Current leaking to the frame': 'Equal no-load currents of this size are no sign of leakage; an insulation test checks for that.'
+      'Overcoming friction and fan drag': 'Even with perfect bearings and no fan, the motor would draw about this much.'
+      'Supplying the losses in the core': 'Core loss takes just a small part of the no-load current.'
+      'Leaking through the insulation': 'Good insulation leaks a few milliamperes at most.'
 
   - id: 1313
     stem: >-

@@ -5,14 +5,14 @@ problems:
       A helper pumps the correct grease into a good motor ball bearing until the
       housing is packed full. He leaves the drain plug in. What is the likely
       result?
-    answer: 'The bearing runs much hotter'
+    answer: 'The bearing runs hotter and fails sooner'
     explain: |
       The balls churn the extra grease, and this makes heat. Grease can also be forced into the winding.
       Add just the amount that the maker gives, and let the excess escape through the drain.
     wrong:
-      'The bearing runs much cooler': 'Grease does not circulate to carry heat away, as oil can.'
-      'The bearing lasts much longer': 'Churning breaks the grease down and shortens the life of the bearing.'
-      'The motor draws less current': 'The extra grease adds drag instead of removing it.'
+      'The bearing runs cooler and lasts longer': 'Grease does not circulate to carry heat away, as oil can.'
+      'The bearing runs hotter but lasts longer': 'The heat breaks the grease down and shortens the life of the bearing.'
+      'The bearing runs cooler but fails sooner': 'The extra grease adds drag, and drag makes heat.'
 
   - id: 1402
     stem: >-
