@@ -7,7 +7,7 @@ problems:
   ME-MAC-0105: { state: passed, fingerprint: 0bbbef4e8b97, first: agreed, ids: [ 105 ] }
   ME-MAC-0106: { state: passed, fingerprint: dbda6fb59f8d, first: agreed, ids: [ 106 ] }
   ME-MAC-0107: { state: passed, fingerprint: 1524048e4ecf, first: agreed, ids: [ 107 ] }
-  ME-MAC-0108: { state: disputed, fingerprint: d76bec7dd226, first: agreed, ids: [], caught: "Unsafe: the key wipes the commutator of a motor that the stem leaves running, with no isolation" }
+  ME-MAC-0108: { state: passed, fingerprint: 4db604d13ee1, first: agreed, ids: [ 108 ], caught: "Unsafe: the key wipes the commutator of a motor that the stem leaves running, with no isolation" }
   ME-MAC-0109: { state: passed, fingerprint: bd9c6f8b8699, first: agreed, ids: [ 109 ] }
   ME-MAC-0110: { state: passed, fingerprint: 1563418f5b90, first: agreed, ids: [ 110 ] }
   ME-MAC-0111: { state: passed, fingerprint: 47b0fb17e6f0, first: agreed, ids: [ 111 ] }
@@ -21,7 +21,7 @@ problems:
   ME-MAC-0214: { state: passed, fingerprint: b4e6265d37c9, first: agreed, ids: [ 214 ] }
   ME-MAC-0215: { state: passed, fingerprint: e2810f121d80, first: agreed, ids: [ 215 ] }
   ME-MAC-0301: { state: passed, fingerprint: a1cbcdeb2f25, first: agreed, ids: [ 301, 302, 303 ] }
-  ME-MAC-0304: { state: disputed, fingerprint: 41c68b7fb47a, first: agreed, ids: [], caught: "The parallel starter is an invented mistake, and skipping the field current still lands nearest the key" }
+  ME-MAC-0304: { state: passed, fingerprint: 9535298a58ea, first: agreed, ids: [ 304, 305, 306 ], caught: "The parallel starter is an invented mistake, and skipping the field current still lands nearest the key" }
   ME-MAC-0307: { state: passed, fingerprint: bb4ad9460b24, first: agreed, ids: [ 307 ] }
   ME-MAC-0308: { state: passed, fingerprint: d703bce10fcb, first: agreed, ids: [ 308 ] }
   ME-MAC-0309: { state: passed, fingerprint: 315b80ccb5b3, first: agreed, ids: [ 309 ] }
@@ -40,7 +40,7 @@ problems:
   ME-MAC-0416: { state: passed, fingerprint: bb19502a37ab, first: agreed, ids: [ 416 ] }
   ME-MAC-0417: { state: passed, fingerprint: 3aca0e6e19f1, first: agreed, ids: [ 417 ] }
   ME-MAC-0501: { state: passed, fingerprint: 35a331859d6e, first: agreed, ids: [ 501, 502, 503 ] }
-  ME-MAC-0504: { state: disputed, fingerprint: 4666e684832e, first: agreed, ids: [], caught: "Working from rated current at 400 V, as the stem invites, gives 5.74 kVA where the key is 5.80 kVA" }
+  ME-MAC-0504: { state: passed, fingerprint: b134981526ed, first: agreed, ids: [ 504, 505, 506 ], caught: "Working from rated current at 400 V, as the stem invites, gives 5.74 kVA where the key is 5.80 kVA" }
   ME-MAC-0507: { state: passed, fingerprint: 9d2163a9ba0a, first: agreed, ids: [ 507 ] }
   ME-MAC-0508: { state: passed, fingerprint: ad9ecab74417, first: agreed, ids: [ 508 ] }
   ME-MAC-0509: { state: passed, fingerprint: 6cece9e77483, first: agreed, ids: [ 509 ] }
@@ -68,10 +68,10 @@ problems:
   ME-MAC-0801: { state: passed, fingerprint: facfb4a0833a, first: agreed, ids: [ 801, 802, 803 ] }
   ME-MAC-0804: { state: passed, fingerprint: 0ce06af6517c, first: agreed, ids: [ 804, 805, 806 ] }
   ME-MAC-0807: { state: passed, fingerprint: e5631d4b3642, first: agreed, ids: [ 807, 808, 809 ] }
-  ME-MAC-0810: { state: disputed, fingerprint: c53d3a4e1b42, first: agreed, ids: [], caught: "Two wrong choices tell invented stories: pulley areas and percent drop in speed" }
+  ME-MAC-0810: { state: passed, fingerprint: 7ad4f74a3b3f, first: agreed, ids: [ 810, 811, 812 ], caught: "Two wrong choices tell invented stories: pulley areas and percent drop in speed" }
   ME-MAC-0813: { state: passed, fingerprint: 169b90501587, first: agreed, ids: [ 813, 814, 815 ] }
   ME-MAC-0816: { state: passed, fingerprint: 5d1f3e862ad5, first: agreed, ids: [ 816, 817, 818 ] }
-  ME-MAC-0819: { state: disputed, fingerprint: 745abc61ab99, first: agreed, ids: [], caught: "The first case works out to 53,026 pesos, but rounded steps make the key 53,025" }
+  ME-MAC-0819: { state: passed, fingerprint: 1b77dd303a88, first: agreed, ids: [ 819, 820, 821 ], caught: "The first case works out to 53,026 pesos, but rounded steps make the key 53,025" }
   ME-MAC-0822: { state: passed, fingerprint: 9231e5d7caf4, first: agreed, ids: [ 822, 823, 824 ] }
   ME-MAC-0825: { state: passed, fingerprint: e7ff2f8b6514, first: agreed, ids: [ 825 ] }
   ME-MAC-0901: { state: passed, fingerprint: b8bf5718c4d6, first: agreed, ids: [ 901, 902, 903 ] }
@@ -92,7 +92,7 @@ problems:
   ME-MAC-1010: { state: passed, fingerprint: 6df6809a0c79, first: agreed, ids: [ 1010 ] }
   ME-MAC-1011: { state: passed, fingerprint: 6d27be5aff1b, first: agreed, ids: [ 1011 ] }
   ME-MAC-1012: { state: passed, fingerprint: 7d4f6991f2cf, first: agreed, ids: [ 1012 ] }
-  ME-MAC-1013: { state: disputed, fingerprint: f54910a7043e, first: agreed, ids: [], caught: The key is the only choice in which the motor does not run well }
+  ME-MAC-1013: { state: passed, fingerprint: a2a799d9a4a7, first: agreed, ids: [ 1013 ], caught: The key is the only choice in which the motor does not run well }
   ME-MAC-1014: { state: passed, fingerprint: aaa6b895f3ed, first: agreed, ids: [ 1014 ] }
   ME-MAC-1015: { state: passed, fingerprint: 38ac9707465c, first: agreed, ids: [ 1015 ] }
   ME-MAC-1101: { state: passed, fingerprint: 658ace021165, first: agreed, ids: [ 1101, 1102, 1103 ] }
@@ -100,7 +100,7 @@ problems:
   ME-MAC-1105: { state: passed, fingerprint: d366e82e12d0, first: agreed, ids: [ 1105 ] }
   ME-MAC-1106: { state: passed, fingerprint: 045f8ff16d97, first: agreed, ids: [ 1106 ] }
   ME-MAC-1107: { state: passed, fingerprint: 992b360fd6a7, first: agreed, ids: [ 1107 ] }
-  ME-MAC-1108: { state: disputed, fingerprint: bf3311c4e5db, first: agreed, ids: [], caught: "Strawmen: a spare coil, and a choice that contradicts the stem" }
+  ME-MAC-1108: { state: passed, fingerprint: e9c6242635b0, first: agreed, ids: [ 1108 ], caught: "Strawmen: a spare coil, and a choice that contradicts the stem" }
   ME-MAC-1109: { state: passed, fingerprint: bbac44474164, first: agreed, ids: [ 1109 ] }
   ME-MAC-1110: { state: passed, fingerprint: 296c47d5fce1, first: agreed, ids: [ 1110 ] }
   ME-MAC-1111: { state: passed, fingerprint: 96fadbce50df, first: agreed, ids: [ 1111 ] }
@@ -119,11 +119,11 @@ problems:
   ME-MAC-1309: { state: passed, fingerprint: 06d54ea5ed91, first: agreed, ids: [ 1309 ] }
   ME-MAC-1310: { state: passed, fingerprint: 901b18bd5d40, first: agreed, ids: [ 1310 ] }
   ME-MAC-1311: { state: passed, fingerprint: 8d1bcc09ec29, first: agreed, ids: [ 1311 ] }
-  ME-MAC-1312: { state: disputed, fingerprint: de738e9e1bdf, first: agreed, ids: [], caught: "The key is the only choice that is not a fault, and the stem says the motor runs quietly" }
+  ME-MAC-1312: { state: passed, fingerprint: "991350754846", first: agreed, ids: [ 1312 ], caught: "The key is the only choice that is not a fault, and the stem says the motor runs quietly" }
   ME-MAC-1313: { state: passed, fingerprint: 25ef64d340b7, first: agreed, ids: [ 1313 ] }
   ME-MAC-1314: { state: passed, fingerprint: 5d1ccc640858, first: agreed, ids: [ 1314 ] }
   ME-MAC-1315: { state: passed, fingerprint: 5a657df3d2f9, first: agreed, ids: [ 1315 ] }
-  ME-MAC-1401: { state: disputed, fingerprint: 62e67df0578f, first: agreed, ids: [], caught: The key is the only harmful result among three benefits }
+  ME-MAC-1401: { state: passed, fingerprint: 13210ad2229b, first: agreed, ids: [ 1401 ], caught: The key is the only harmful result among three benefits }
   ME-MAC-1402: { state: passed, fingerprint: defc5edb98ed, first: agreed, ids: [ 1402 ] }
   ME-MAC-1403: { state: passed, fingerprint: c61193167a05, first: agreed, ids: [ 1403 ] }
   ME-MAC-1404: { state: passed, fingerprint: e7ccc1e51d00, first: agreed, ids: [ 1404 ] }
