@@ -103,19 +103,6 @@ problems:
       Vp * Vs / V: 'That swaps the rated and measured secondary voltages.'
       sqrt(3) * a * V: 'That multiplies by √3, which has no place in the ratio of a single-phase unit.'
 
-  - id: 216
-    stem: >-
-      A transformer steps 230 V up to 460 V for a machine. Ignore the losses.
-      How do the secondary current and kVA compare with those of the primary?
-    answer: 'Half the current and the same kVA'
-    explain: |
-      A transformer passes power along. It cannot add any.
-      Volts times amperes is the same on both sides, so doubling the voltage halves the current.
-    wrong:
-      'Half the current and twice the kVA': 'Half the current at twice the voltage is the same kVA.'
-      'Twice the current and twice the kVA': 'That would give out more power than the transformer takes in.'
-      'Twice the current and the same kVA': 'Current changes the opposite way to voltage, so it is halved.'
-
   - id: 217
     stem: >-
       More lamps are switched on at the secondary of a transformer, and the

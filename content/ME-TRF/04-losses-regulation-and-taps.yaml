@@ -98,16 +98,17 @@ problems:
 
   - id: 414
     stem: >-
-      You must move the handle of a no-load (off-circuit) tap changer on a plant
-      transformer. What must be done first?
-    answer: 'Isolate both sides, lock out and test for voltage'
+      You must move the handle of a no-load tap changer on a plant transformer.
+      A second transformer also feeds the same secondary bus. What must be done
+      first?
+    answer: 'Lock both sides open, and test for zero voltage'
     explain: |
-      "No-load" here means fully de-energized. The tap contacts cannot break even the exciting current.
-      Moving them live draws an arc inside the tank. The secondary is isolated too, since it can feed back.
+      "No-load" here means fully de-energized. The tap contacts are not made to break even the exciting current, and moving them live draws an arc.
+      Either side can energize the windings. Isolate both, lock them out and test for voltage.
     wrong:
-      'Lock the secondary open and leave the primary on': 'The load is off, but the tapped winding is still live and carries exciting current.'
-      'Wait until a clamp meter shows very little load': 'The contacts are not made to switch a live winding at any load.'
-      'Put a second transformer in parallel to take the load': 'The unit would still be live, and unequal taps would drive a circulating current.'
+      'Lock the secondary open, and test for zero load': 'The load is off, but the tapped winding is still live and carries exciting current.'
+      'Lock the primary open, and test for zero load': 'The live bus still feeds back through the secondary, so the tapped winding is at full voltage.'
+      'Lock the loads off, and test for normal voltage': 'The contacts are not made to switch a live winding, even with no load.'
 
   - id: 415
     stem: >-

@@ -65,26 +65,11 @@ problems:
       (PA + PC) / V: 'That puts load C on {V}, but it is across both halves of the winding.'
       (PA - PB) / V: 'That is the current in the neutral.'
 
-  - id: 510
-    stem: >-
-      A transformer has two 120 V secondary coils, X1–X2 and X3–X4, with
-      standard marks. A helper links them as shown. With the primary at rated
-      voltage, what happens?
-    figure: linked-secondary-coils
-    answer: 'The voltmeter reads about 0 V'
-    explain: |
-      X1 and X3 have the same polarity, and so do X2 and X4. Linking X2 to X4 makes the two voltages oppose and cancel.
-      For 240 V, link X2 to X3 and take the output from X1 and X4.
-    wrong:
-      'The voltmeter reads about 240 V': 'The voltages add when unlike ends are linked, such as X2 and X3.'
-      'The voltmeter reads about 120 V': 'That is the voltage of one coil, but the meter spans both.'
-      'The link shorts both coils': 'One link makes no closed loop, so no heavy current flows.'
-
   - id: 511
     stem: >-
       A control transformer has two 230 V primary coils, H1–H2 and H3–H4, with
-      standard marks. A 230 V supply will go to H1 and H4. Which links give the
-      rated output?
+      standard marks. A 230 V supply will go to H1 and H4. Which links let it
+      deliver its full rated load at rated voltage?
     answer: 'H1 to H3, and H2 to H4'
     explain: |
       On the lower of its two voltages, a dual-voltage primary is connected in parallel.
@@ -92,7 +77,7 @@ problems:
     wrong:
       'H2 to H3, and no other link': 'That is the series connection for 460 V; on 230 V it gives half the output voltage.'
       'H1 to H2, and H3 to H4': 'That shorts each coil on itself and leaves no path from H1 to H4.'
-      'H1 to H3, and no other link': 'That feeds just one coil, which can carry about half of the rated load.'
+      'H1 to H3, and no other link': 'The output voltage is right, but just one coil is fed, and it can carry about half of the rated load.'
 
   - id: 512
     stem: >-
@@ -111,14 +96,15 @@ problems:
 
   - id: 513
     stem: >-
-      The two identical transformers shown have 240 V secondaries with no
-      terminal marks. They are to run in parallel. Which voltmeter reading
-      shows that the last connection, at the meter, will be correct?
+      The two transformers shown have the same ratings, and their 240 V
+      secondaries have no terminal marks. They are to run in parallel. Which
+      voltmeter reading shows that the last connection, at the meter, will be
+      correct?
     figure: paralleling-check
     answer: 'About 0 V'
     explain: |
-      Two points may be joined when there is no voltage between them. Equal secondaries of matching polarity cancel around the loop.
-      Prove the meter on a live source. Then isolate, lock out and test before making the joint.
+      When the wire joins ends of like polarity, the two equal voltages cancel around the loop. Closing the gap then drives no circulating current.
+      A faulty meter or a broken wire can also give 0 V, so rule out both. Isolate, lock out and test for voltage before touching any connection.
     wrong:
       'About 120 V': 'Any large voltage across the gap would drive a heavy circulating current.'
       'About 240 V': 'That is the voltage across one secondary, not across the gap.'

@@ -118,7 +118,7 @@ problems:
 
   - id: 614
     stem: >-
-      After a three-phase transformer is replaced, all the secondary voltages
+      After a delta-wye transformer is replaced, all the secondary voltages
       are normal, but every three-phase motor in the plant runs backward. With
       the unit locked out and tested dead, what do you change?
     answer: 'Swap any two of the secondary line leads'

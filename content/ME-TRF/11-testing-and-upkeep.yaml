@@ -32,8 +32,8 @@ problems:
   - stem: >-
       To check a rewound {VH} to {VX} single-phase transformer, you apply {V1}
       to its high-voltage winding on the rated tap. The open secondary reads
-      {V2}. By what percent of the nameplate ratio is the measured ratio too
-      high?
+      {V2}. Find the ratio of high voltage to low voltage. What is its error,
+      as a percent of the nameplate ratio?
     cases:
       1103: { VH: 2400 V, VX: 240 V, V1: 220 V, V2: 21.2 V }
       1104: { VH: 480 V, VX: 120 V, V1: 230 V, V2: 55.0 V }
@@ -57,14 +57,14 @@ problems:
       Oil from an outdoor transformer broke down at 35 kV in last year's test.
       After the rainy season, it breaks down at 16 kV in the same tester. What
       should be done with the oil?
-    answer: 'Dry and filter it, and find the leak'
+    answer: 'Filter it and dry it under vacuum'
     explain: |
       A higher breakdown voltage means better oil. Very little water or dirt is enough to lower it sharply.
-      Filtering and vacuum drying restore the oil, and new gaskets keep the water out.
+      Filtering and vacuum drying restore the oil. The place where the water got in must also be found and sealed.
     wrong:
-      'Top it up with a little new oil': 'The water already in the tank would stay there.'
-      'Keep it, since a lower figure is better': 'The figure is the voltage that the oil can withstand, so lower is worse.'
-      'Add fans so that it runs cooler': 'Cooling takes no water or dirt out of the oil.'
+      'Top it up with some new, dry oil': 'The water already in the tank would stay there.'
+      'Keep it in use and retest it next year': 'The oil has lost over half of its strength and could let the windings flash over before then.'
+      'Mix in an additive that slows aging': 'An inhibitor slows oxidation, but it takes no water or dirt out of the oil.'
 
   - id: 1107
     stem: >-

@@ -53,7 +53,7 @@ problems:
     wrong:
       'Power contacts engaged; control circuit connected': 'That is the connected, or service, position.'
       'Power contacts apart; control circuit cut off': 'That is the disconnected position, where it cannot be operated electrically.'
-      'Power contacts engaged; control circuit cut off': 'That would leave a feeder in service with no way to trip.'
+      'Power contacts engaged; control circuit cut off': 'That could leave a feeder live while its relays are unable to trip the breaker.'
 
   - id: 1405
     stem: >-
@@ -89,7 +89,8 @@ problems:
     answer: 'Wait, test for voltage, then short and ground it'
     explain: |
       Capacitors hold a charge after the supply is removed. Built-in resistors drain it in about five minutes, but they can fail open.
-      Wait the time on the nameplate and test. Then short and ground each unit, using a hot stick.
+      Wait the time on the nameplate. The trapped charge is DC, so test with a high-voltage tester that responds to DC.
+      Then short and ground each unit, using a hot stick.
     wrong:
       'Short and ground it at once, then test for voltage': 'Shorting a fully charged bank makes a violent arc.'
       'Wait five minutes, then rely on its discharge resistors': 'A broken resistor leaves a unit fully charged, with no outward sign.'
