@@ -96,20 +96,6 @@ problems:
       'The 97.5% tap': 'That is the right direction, but it gives about 234 V.'
       'The 102.5% tap': 'That adds primary turns and lowers the output to about 222 V.'
 
-  - id: 414
-    stem: >-
-      You must move the handle of a no-load tap changer on a plant transformer.
-      A second transformer also feeds the same secondary bus. What must be done
-      first?
-    answer: 'Lock both sides open, and test for zero voltage'
-    explain: |
-      "No-load" here means fully de-energized. The tap contacts are not made to break even the exciting current, and moving them live draws an arc.
-      Either side can energize the windings. Isolate both, lock them out and test for voltage.
-    wrong:
-      'Lock the secondary open, and test for zero load': 'The load is off, but the tapped winding is still live and carries exciting current.'
-      'Lock the primary open, and test for zero load': 'The live bus still feeds back through the secondary, so the tapped winding is at full voltage.'
-      'Lock the loads off, and test for normal voltage': 'The contacts are not made to switch a live winding, even with no load.'
-
   - id: 415
     stem: >-
       A shop applies rated voltage to the low-voltage winding of a transformer.

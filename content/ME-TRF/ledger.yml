@@ -32,15 +32,15 @@ problems:
   ME-TRF-0407: { state: passed, fingerprint: 0ca6111baa56, first: agreed, ids: [ 407, 408, 409 ] }
   ME-TRF-0410: { state: passed, fingerprint: 1fb87ee27dca, first: agreed, ids: [ 410, 411, 412 ] }
   ME-TRF-0413: { state: passed, fingerprint: 1447b6504b87, first: agreed, ids: [ 413 ] }
-  ME-TRF-0414: { state: disputed, fingerprint: a0a95e0ebd59, first: agreed, ids: [], caught: "the key is the only choice with lockout and a test, so it stands out" }
+  ME-TRF-0414: { state: disputed, fingerprint: 7f20902af21b, first: agreed, ids: [], caught: "the key still stands out as the only choice that tests for zero voltage, so it needs no knowledge of tap changers or backfeed" }
   ME-TRF-0415: { state: passed, fingerprint: 58f59816b767, first: agreed, ids: [ 415 ] }
   ME-TRF-0501: { state: passed, fingerprint: f7fc9230070e, first: agreed, ids: [ 501, 502, 503 ] }
   ME-TRF-0504: { state: passed, fingerprint: 2360fa46bdbc, first: agreed, ids: [ 504, 505, 506 ] }
   ME-TRF-0507: { state: passed, fingerprint: cfd66bfac4ee, first: agreed, ids: [ 507, 508, 509 ] }
   ME-TRF-0510: { state: disputed, fingerprint: 27cddcd9a948, first: agreed, ids: [], caught: "padding: the same circuit and 0 V reading as 513, with the terminal marks of 511" }
-  ME-TRF-0511: { state: disputed, fingerprint: 162ab59fe125, first: agreed, ids: [], caught: "second defensible choice: linking H1 to H3 alone also gives the rated output voltage" }
+  ME-TRF-0511: { state: passed, fingerprint: 784fa45fb01a, first: agreed, ids: [ 511 ], caught: "second defensible choice: linking H1 to H3 alone also gives the rated output voltage" }
   ME-TRF-0512: { state: passed, fingerprint: eec3c46d8f73, first: agreed, ids: [ 512 ] }
-  ME-TRF-0513: { state: disputed, fingerprint: fe8aac9c8017, first: agreed, ids: [], caught: "the figure joins unlike ends of identical units, which reads 480 V; the rule on joining points is too broad" }
+  ME-TRF-0513: { state: passed, fingerprint: 089765298cff, first: agreed, ids: [ 513 ], caught: "the figure joins unlike ends of identical units, which reads 480 V; the rule on joining points is too broad" }
   ME-TRF-0514: { state: passed, fingerprint: 62bb6d4157f4, first: agreed, ids: [ 514 ] }
   ME-TRF-0601: { state: passed, fingerprint: 01a55363b455, first: agreed, ids: [ 601 ] }
   ME-TRF-0602: { state: passed, fingerprint: f07d21616b81, first: agreed, ids: [ 602, 603, 604 ] }
@@ -49,7 +49,7 @@ problems:
   ME-TRF-0611: { state: passed, fingerprint: 6d0eda79e354, first: agreed, ids: [ 611 ] }
   ME-TRF-0612: { state: passed, fingerprint: 974e5648e3e9, first: agreed, ids: [ 612 ] }
   ME-TRF-0613: { state: passed, fingerprint: caaf867c42a0, first: agreed, ids: [ 613 ] }
-  ME-TRF-0614: { state: disputed, fingerprint: 8d22ddc5a61b, first: agreed, ids: [], caught: "swapping any two lines is unsafe on a high-leg delta, which the stem did not rule out" }
+  ME-TRF-0614: { state: passed, fingerprint: cd4ba42ffce6, first: agreed, ids: [ 614 ], caught: "swapping any two lines is unsafe on a high-leg delta, which the stem did not rule out" }
   ME-TRF-0615: { state: passed, fingerprint: 68035d520e57, first: agreed, ids: [ 615 ] }
   ME-TRF-0701: { state: passed, fingerprint: b9d2ccf59323, first: agreed, ids: [ 701, 702, 703 ] }
   ME-TRF-0704: { state: passed, fingerprint: 57e2e5b9d726, first: agreed, ids: [ 704 ] }
@@ -80,8 +80,8 @@ problems:
   ME-TRF-1010: { state: passed, fingerprint: 80f78b94aeeb, first: agreed, ids: [ 1010 ] }
   ME-TRF-1101: { state: passed, fingerprint: 0afb49d9ad06, first: agreed, ids: [ 1101 ] }
   ME-TRF-1102: { state: passed, fingerprint: 130c92dc180a, first: agreed, ids: [ 1102 ] }
-  ME-TRF-1103: { state: disputed, fingerprint: 1e6143e3bbe2, first: agreed, ids: [], caught: the question sentence is too hard for a second-language reader }
-  ME-TRF-1106: { state: disputed, fingerprint: 3181746e1d79, first: agreed, ids: [], caught: the key is the only two-part remedy among strawmen }
+  ME-TRF-1103: { state: passed, fingerprint: 0626154e1d08, first: agreed, ids: [ 1103, 1104, 1105 ], caught: the question sentence is too hard for a second-language reader }
+  ME-TRF-1106: { state: passed, fingerprint: ead0ac9c52ed, first: agreed, ids: [ 1106 ], caught: the key is the only two-part remedy among strawmen }
   ME-TRF-1107: { state: passed, fingerprint: 99d8aa58da46, first: agreed, ids: [ 1107 ] }
   ME-TRF-1108: { state: passed, fingerprint: 2360a3763a56, first: agreed, ids: [ 1108 ] }
   ME-TRF-1109: { state: passed, fingerprint: d586debe6dd2, first: agreed, ids: [ 1109 ] }
@@ -105,7 +105,7 @@ problems:
   ME-TRF-1401: { state: passed, fingerprint: 5ac095570540, first: agreed, ids: [ 1401 ] }
   ME-TRF-1402: { state: passed, fingerprint: 59c15364f444, first: agreed, ids: [ 1402 ] }
   ME-TRF-1403: { state: passed, fingerprint: "426504182605", first: agreed, ids: [ 1403 ] }
-  ME-TRF-1404: { state: disputed, fingerprint: "3e8553683852", first: agreed, ids: [], caught: "false note: without control power the breaker can still be tripped by hand" }
+  ME-TRF-1404: { state: passed, fingerprint: 563b91a69326, first: agreed, ids: [ 1404 ], caught: "false note: without control power the breaker can still be tripped by hand" }
   ME-TRF-1405: { state: passed, fingerprint: 1608debd89ac, first: agreed, ids: [ 1405 ] }
   ME-TRF-1406: { state: passed, fingerprint: 815b30be5889, first: agreed, ids: [ 1406 ] }
-  ME-TRF-1407: { state: disputed, fingerprint: c3b4d2ded732, first: agreed, ids: [], caught: "the advice omits that the trapped charge is DC, which an AC-only tester misses" }
+  ME-TRF-1407: { state: passed, fingerprint: 7af6292fc42a, first: agreed, ids: [ 1407 ], caught: "the advice omits that the trapped charge is DC, which an AC-only tester misses" }
