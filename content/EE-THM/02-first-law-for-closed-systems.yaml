@@ -131,19 +131,5 @@ problems:
       Then Q = ΔU + pΔV = Δ(U + pV), and U + pV is the enthalpy H.
     wrong:
       'Its internal energy': 'That holds at constant volume; here part of the heat goes to lifting the piston.'
-      'Its entropy': 'The change in entropy is heat divided by absolute temperature, not the heat itself.'
+      'Its entropy': 'Along a reversible path, the change in entropy is the sum of dQ / T, not the heat itself.'
       'Its product pV': 'That change is the work alone and leaves out the rise in internal energy.'
-
-  - id: 216
-    stem: >-
-      A motor drives a paddle that stirs the oil in a rigid, perfectly insulated
-      tank, and the oil warms up. With the oil as the system, how does energy
-      cross the boundary?
-    answer: 'Work enters, and no heat crosses'
-    explain: |
-      Heat is energy that crosses a boundary because of a temperature difference; a turning shaft carries work.
-      Work can raise the internal energy, and with it the temperature, just as heat can.
-    wrong:
-      'Heat enters, and no work crosses': 'A rise in temperature does not prove heat transfer, and a rigid tank rules out only boundary work.'
-      'Both heat and work enter': 'Friction turns the work into internal energy inside the oil; no heat passes the insulation.'
-      'Work enters, and heat leaves': 'The insulation keeps heat from leaving, so the energy stays in the oil.'

@@ -126,14 +126,14 @@ problems:
 
   - id: 315
     stem: >-
-      Two rigid tanks at room temperature hold equal numbers of moles, one of
-      helium and one of nitrogen. Each gas receives the same heat. Which warms
+      A rigid tank of helium and a rigid tank of nitrogen hold equal numbers of
+      moles at room temperature. Each gas receives the same heat. Which warms
       more, and why?
     answer: 'Helium, since none of the energy goes into rotation'
     explain: |
       Temperature measures the energy of translation, and a diatomic molecule puts part of its energy into rotation.
-      The molar specific heat at constant volume is 3R/2 for a monatomic gas and 5R/2 for a diatomic one.
+      With R~u~ as the universal gas constant, the molar specific heat at constant volume is 3R~u~ / 2 for monatomic helium and about 5R~u~ / 2 for diatomic nitrogen.
     wrong:
       'Helium, since it is the better conductor of heat': 'Conductivity sets how fast the heat spreads, not the final temperature.'
       'Nitrogen, since its c~v~ per kilogram is lower': 'The masses are not equal; per mole, nitrogen has the higher specific heat.'
-      'Nitrogen, since its specific heat ratio is lower': 'The molar specific heat is R / (k − 1), so a lower ratio means a smaller rise.'
+      'Nitrogen, since its specific heat ratio is lower': 'The molar specific heat at constant volume is R~u~ / (k − 1), so a lower ratio means a smaller rise.'

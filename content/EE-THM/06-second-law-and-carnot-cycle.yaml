@@ -155,7 +155,7 @@ problems:
       A proposed ship engine would run in a cycle, drawing heat from seawater at
       one uniform temperature and turning all of it into work. Why is it
       impossible?
-    answer: 'A cycle must reject some of its heat to a colder body'
+    answer: 'It needs a colder body to take part of the heat'
     explain: |
       By the Kelvin–Planck statement of the second law, no cycle can deliver net work while exchanging heat with a single reservoir.
       Such a device would be a perpetual-motion machine of the second kind.
@@ -168,11 +168,11 @@ problems:
     stem: >-
       Which of these idealized processes can be reversed so that both the system
       and its surroundings return to their first states?
-    answer: 'Slow, frictionless, adiabatic gas compression'
+    answer: 'Slow, frictionless compression of an insulated gas'
     explain: |
       A process is reversible if it passes through equilibrium states with no friction and no finite driving difference.
       The gas can then expand along the same path and give back all the work that it received.
     wrong:
       'Slow conduction of heat across a 50 K difference': 'However slow the flow, work would be needed to move the heat back to the hotter side.'
-      'Free expansion of an insulated gas into a vacuum': 'The expansion gives no work, but pushing the gas back takes some.'
-      'Slow mixing of two gases at equal temperatures': 'Different gases mix by themselves, and separating them again takes work.'
+      'Expansion of an insulated ideal gas into a vacuum': 'The expansion gives no work, but pushing the gas back takes some.'
+      'Slow, frictionless diffusion of helium into nitrogen': 'Different gases mix by themselves, and separating them again takes work.'

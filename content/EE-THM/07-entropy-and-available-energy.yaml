@@ -152,9 +152,10 @@ problems:
 
   - id: 718
     stem: >-
-      The first law gives only changes in internal energy, yet tables list
-      absolute values of entropy. Which principle supplies their starting point?
-    answer: 'A perfect crystal has zero entropy at absolute zero'
+      Summing dQ / T along a reversible path gives only a change in entropy, yet
+      chemical tables list absolute entropies. Which principle supplies their
+      starting point?
+    answer: 'A pure, perfect crystal has zero entropy at 0 K'
     explain: |
       This is the third law of thermodynamics: a pure, perfect crystal at 0 K has only one possible arrangement.
       Summing dQ / T from there gives the absolute entropy at any other state.

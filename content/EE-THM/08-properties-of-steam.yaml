@@ -105,7 +105,7 @@ problems:
   - id: 814
     stem: >-
       Water is heated at constant pressure from point 1 to point 5 on the
-      diagram shown. Which pair of measurements is not enough to fix its state
+      diagram shown. Which pair of properties is not enough to fix its state
       at point 3?
     figure: steam-dome
     answer: 'Pressure and temperature'

@@ -2,10 +2,10 @@ skill: Rankine cycle
 problems:
   - stem: >-
       In a Rankine cycle, steam enters the turbine with an enthalpy of {h1} and
-      leaves at {h2}.
-      Condensate at {h3}, with a specific volume of {v}, is pumped
-      isentropically from {pc} to {pb}. What is the thermal efficiency of the
-      cycle?
+      leaves at {h2}. Condensate at {h3}, with a specific volume of {v}, is
+      pumped isentropically from {pc} to {pb}. Allowing for the pump work, what
+      is the thermal efficiency of the cycle, to two decimal places?
+    close: true
     cases:
       901: { h1: 3375 kJ/kg, h2: 2090 kJ/kg, h3: 192 kJ/kg, v: 0.00101 m³/kg, pc: 10 kPa, pb: 10000 kPa }
       902: { h1: 3215 kJ/kg, h2: 2230 kJ/kg, h3: 251 kJ/kg, v: 0.00102 m³/kg, pc: 20 kPa, pb: 4000 kPa }
@@ -14,7 +14,7 @@ problems:
       wt: h1 - h2 | kJ/kg
       wp: v * (pb - pc) | kJ/kg | 2dp
       q: h1 - h3 - wp | kJ/kg | 2dp
-      answer: (wt - wp) / q | % | 1dp
+      answer: (wt - wp) / q | % | 2dp
     explain: |
       Efficiency is the net work divided by the heat that the boiler adds to the pumped feedwater.
       w~t~ = h~in~ − h~out~ = {h1} − {h2} = {wt}
@@ -22,9 +22,9 @@ problems:
       q~in~ = h~in~ − h~f~ − w~p~ = {h1} − {h3} − {wp} = {q}
       η = (w~t~ − w~p~) / q~in~ = ({wt} − {wp}) / ({q}) = {answer}
     wrong:
+      wt / (h1 - h3): 'That neglects the pump work in both the net work and the heat added.'
+      wt / q: 'That uses the whole turbine work, though part of it must drive the pump.'
       (wt - wp) / h1: 'That divides by the whole enthalpy of the steam, though the feedwater brings part of it.'
-      (h2 - h3) / q: 'That is the share of the heat that is rejected in the condenser.'
-      (wt - wp) / (h2 - h3): 'That divides the net work by the heat rejected instead of the heat added.'
 
   - stem: >-
       Steam with h = {h1} and s = {s} expands isentropically in a turbine to {p}

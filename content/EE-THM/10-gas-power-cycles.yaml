@@ -142,8 +142,8 @@ problems:
       A diesel injects its fuel near the end of compression, so it can use about 14 to 22, which outweighs the penalty.
     wrong:
       'Their fuel has a much higher heating value per kilogram': 'The two fuels are nearly equal per kilogram, and efficiency is already reckoned per unit of heat.'
-      'They burn a richer mixture, so less air is heated': 'Diesels run lean, with more air than the fuel needs.'
-      'Their long fuel cutoff gives more work per unit of heat': 'A larger cutoff ratio lowers the efficiency of the Diesel cycle.'
+      'They burn a richer mixture, so they compress less air': 'Diesels run lean, with more air than the fuel needs.'
+      'Their high cutoff ratio gives more work per unit of heat': 'A larger cutoff ratio lowers the efficiency of the Diesel cycle.'
 
   - id: 1018
     stem: >-

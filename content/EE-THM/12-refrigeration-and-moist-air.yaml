@@ -99,7 +99,8 @@ problems:
   - stem: >-
       Air at {t} and {p} has a relative humidity of {rh}. The saturation
       pressure of water at this temperature is {ps}. What is the humidity ratio,
-      in grams of vapor per kilogram of dry air?
+      in grams of vapor per kilogram of dry air? The molar mass of water is
+      0.622 times that of dry air.
     const: { p: 101.3 kPa }
     cases:
       1213: { t: 32 °C, rh: 70%, ps: 4.760 kPa }
@@ -140,12 +141,12 @@ problems:
       and the compressor work?
     answer: 'More cooling for the same work'
     explain: |
-      Subcooled liquid enters the evaporator with less enthalpy, so each kilogram can absorb more heat.
+      Subcooled liquid reaches the valve with less enthalpy, so less of it flashes to vapor and each kilogram can absorb more heat in the evaporator.
       The compressor still works between the same two states, so the coefficient of performance rises.
     wrong:
       'More cooling for less work': 'The work per kilogram is set by the inlet state and the pressures, which are unchanged.'
       'The same cooling for less work': 'A fixed load needs less flow and less power, but the work per kilogram does not change.'
-      'The same cooling for the same work': 'The valve keeps enthalpy constant, so the subcooling carries through to the evaporator.'
+      'The same cooling for the same work': 'The valve keeps enthalpy constant, so the refrigerant enters the evaporator with less enthalpy and absorbs more heat.'
 
   - id: 1218
     stem: >-
@@ -164,7 +165,8 @@ problems:
   - id: 1219
     stem: >-
       An absorption chiller is driven by waste heat and uses very little
-      electricity. What does the job of the compressor of an ordinary chiller?
+      electricity. Which parts take the place of the compressor of an ordinary
+      chiller?
     answer: 'An absorber, a pump and a heated generator'
     explain: |
       The low-pressure vapor dissolves in a liquid, which takes little work to pump to the high pressure.
