@@ -15,7 +15,7 @@ problems:
   EE-THM-0210: { state: passed, fingerprint: fb67d4faeca9, first: agreed, ids: [ 210, 211, 212 ] }
   EE-THM-0213: { state: passed, fingerprint: 4a79dfce1c14, first: agreed, ids: [ 213 ] }
   EE-THM-0214: { state: passed, fingerprint: 73b2da1bc5f0, first: agreed, ids: [ 214 ] }
-  EE-THM-0215: { state: disputed, fingerprint: 5f67a1b6b396, first: agreed, ids: [], caught: "A note gives the entropy change as Q / T, which fails here because the temperature may change" }
+  EE-THM-0215: { state: passed, fingerprint: 38b67a2f0b51, first: agreed, ids: [ 215 ], caught: "A note gives the entropy change as Q / T, which fails here because the temperature may change" }
   EE-THM-0216: { state: disputed, fingerprint: 0ab3246168f2, first: agreed, ids: [], caught: "Padding: same fact as 213, and the word insulated in the stem rules out all three wrong choices" }
   EE-THM-0301: { state: passed, fingerprint: f0d75916570c, first: agreed, ids: [ 301, 302, 303 ] }
   EE-THM-0304: { state: passed, fingerprint: f16335f7c7d1, first: agreed, ids: [ 304, 305, 306 ] }
@@ -23,7 +23,7 @@ problems:
   EE-THM-0310: { state: passed, fingerprint: 64f8973e7150, first: agreed, ids: [ 310, 311, 312 ] }
   EE-THM-0313: { state: passed, fingerprint: 25c93dc09a5e, first: agreed, ids: [ 313 ] }
   EE-THM-0314: { state: passed, fingerprint: d0206d1056f1, first: agreed, ids: [ 314 ] }
-  EE-THM-0315: { state: disputed, fingerprint: 039485264fcd, first: agreed, ids: [], caught: "Uses R for the universal gas constant, though R is the specific gas constant in the rest of the skill" }
+  EE-THM-0315: { state: passed, fingerprint: c837dda0f19f, first: agreed, ids: [ 315 ], caught: "Uses R for the universal gas constant, though R is the specific gas constant in the rest of the skill" }
   EE-THM-0401: { state: passed, fingerprint: 3d51596cac7c, first: agreed, ids: [ 401, 402, 403 ] }
   EE-THM-0404: { state: passed, fingerprint: bf05b41bcf3d, first: agreed, ids: [ 404, 405, 406 ] }
   EE-THM-0407: { state: passed, fingerprint: 3ecc72b7310b, first: agreed, ids: [ 407, 408, 409 ] }
@@ -48,8 +48,8 @@ problems:
   EE-THM-0613: { state: passed, fingerprint: a2e0c454fbb4, first: agreed, ids: [ 613, 614, 615 ] }
   EE-THM-0616: { state: passed, fingerprint: fb1f125f6cb0, first: agreed, ids: [ 616 ] }
   EE-THM-0617: { state: passed, fingerprint: d9e00b8457f8, first: agreed, ids: [ 617 ] }
-  EE-THM-0618: { state: disputed, fingerprint: c9c1dbb97a51, first: agreed, ids: [], caught: The key says that any cycle rejects heat to a colder body; that holds only for an engine }
-  EE-THM-0619: { state: disputed, fingerprint: 0377773c09ea, first: agreed, ids: [], caught: "The key is the only choice called frictionless, and the mixed gases are not said to differ" }
+  EE-THM-0618: { state: passed, fingerprint: d9e007054f22, first: agreed, ids: [ 618 ], caught: The key says that any cycle rejects heat to a colder body; that holds only for an engine }
+  EE-THM-0619: { state: passed, fingerprint: ccbb3f6a3b16, first: agreed, ids: [ 619 ], caught: "The key is the only choice called frictionless, and the mixed gases are not said to differ" }
   EE-THM-0701: { state: passed, fingerprint: eae0c10a1dac, first: agreed, ids: [ 701, 702, 703 ] }
   EE-THM-0704: { state: passed, fingerprint: ccd693908234, first: agreed, ids: [ 704, 705, 706 ] }
   EE-THM-0707: { state: passed, fingerprint: 4fb3e8426975, first: agreed, ids: [ 707, 708, 709 ] }
@@ -57,16 +57,16 @@ problems:
   EE-THM-0713: { state: passed, fingerprint: 48c2a71aeac4, first: agreed, ids: [ 713, 714, 715 ] }
   EE-THM-0716: { state: passed, fingerprint: 499c878f512c, first: agreed, ids: [ 716 ] }
   EE-THM-0717: { state: passed, fingerprint: b87cb3073385, first: agreed, ids: [ 717 ] }
-  EE-THM-0718: { state: disputed, fingerprint: fd9c7b47acca, first: agreed, ids: [], caught: "Only the key echoes the word absolute, and the stem's tables can be read as steam tables" }
+  EE-THM-0718: { state: passed, fingerprint: c6a37c8bdeee, first: agreed, ids: [ 718 ], caught: "Only the key echoes the word absolute, and the stem's tables can be read as steam tables" }
   EE-THM-0801: { state: passed, fingerprint: 3515f65fba50, first: agreed, ids: [ 801, 802, 803 ] }
   EE-THM-0804: { state: passed, fingerprint: b4d02d66d338, first: agreed, ids: [ 804, 805, 806 ] }
   EE-THM-0807: { state: passed, fingerprint: 1f7577805e16, first: agreed, ids: [ 807, 808, 809 ] }
   EE-THM-0810: { state: passed, fingerprint: 1aa402a2958e, first: agreed, ids: [ 810, 811, 812 ] }
   EE-THM-0813: { state: passed, fingerprint: 297e7ef2364a, first: agreed, ids: [ 813 ] }
-  EE-THM-0814: { state: disputed, fingerprint: 0a24e7a09eed, first: agreed, ids: [], caught: The stem calls specific entropy a measurement }
+  EE-THM-0814: { state: passed, fingerprint: d20fcd81a3b6, first: agreed, ids: [ 814 ], caught: The stem calls specific entropy a measurement }
   EE-THM-0815: { state: passed, fingerprint: 26ec1215f3d4, first: agreed, ids: [ 815 ] }
   EE-THM-0816: { state: passed, fingerprint: f854a8c6100e, first: agreed, ids: [ 816 ] }
-  EE-THM-0901: { state: disputed, fingerprint: d9a034d3aef8, first: agreed, ids: [], caught: "Skipping the pump work still lands on the key, and two wrong choices are implausible efficiencies" }
+  EE-THM-0901: { state: passed, fingerprint: dc819685a6f3, first: agreed, ids: [ 901, 902, 903 ], caught: "Skipping the pump work still lands on the key, and two wrong choices are implausible efficiencies" }
   EE-THM-0904: { state: passed, fingerprint: 499d489c84a8, first: agreed, ids: [ 904, 905, 906 ] }
   EE-THM-0907: { state: passed, fingerprint: 3d4d2386636e, first: agreed, ids: [ 907, 908, 909 ] }
   EE-THM-0910: { state: passed, fingerprint: 655ffff8f2d3, first: agreed, ids: [ 910, 911, 912 ] }
@@ -81,7 +81,7 @@ problems:
   EE-THM-1010: { state: passed, fingerprint: 0fd522248ad0, first: agreed, ids: [ 1010, 1011, 1012 ] }
   EE-THM-1013: { state: passed, fingerprint: 5e2b08fe7a87, first: agreed, ids: [ 1013, 1014, 1015 ] }
   EE-THM-1016: { state: passed, fingerprint: 69e0a0dcac09, first: agreed, ids: [ 1016 ] }
-  EE-THM-1017: { state: disputed, fingerprint: 093453ab7ad4, first: agreed, ids: [], caught: Only the key echoes the compression ratio of the stem }
+  EE-THM-1017: { state: passed, fingerprint: 4e25db925302, first: agreed, ids: [ 1017 ], caught: Only the key echoes the compression ratio of the stem }
   EE-THM-1018: { state: passed, fingerprint: 909935797fce, first: agreed, ids: [ 1018 ] }
   EE-THM-1019: { state: passed, fingerprint: 12757ea191ba, first: agreed, ids: [ 1019 ] }
   EE-THM-1101: { state: passed, fingerprint: 21c948ae5099, first: agreed, ids: [ 1101, 1102, 1103 ] }
@@ -93,11 +93,11 @@ problems:
   EE-THM-1204: { state: passed, fingerprint: c6d790a571f4, first: agreed, ids: [ 1204, 1205, 1206 ] }
   EE-THM-1207: { state: passed, fingerprint: 618e75473c37, first: agreed, ids: [ 1207, 1208, 1209 ] }
   EE-THM-1210: { state: passed, fingerprint: ae0591ef49b7, first: agreed, ids: [ 1210, 1211, 1212 ] }
-  EE-THM-1213: { state: disputed, fingerprint: 75b76069cc5c, first: agreed, ids: [], caught: The constant 0.622 is neither given nor derivable from the stem }
+  EE-THM-1213: { state: passed, fingerprint: 04fdfcafff5f, first: agreed, ids: [ 1213, 1214, 1215 ], caught: The constant 0.622 is neither given nor derivable from the stem }
   EE-THM-1216: { state: passed, fingerprint: 5426c537d04b, first: agreed, ids: [ 1216 ] }
-  EE-THM-1217: { state: disputed, fingerprint: 7bf0c4e3e1ed, first: agreed, ids: [], caught: The explanation says that subcooled liquid enters the evaporator; after the valve it is a wet mixture }
+  EE-THM-1217: { state: passed, fingerprint: 45f9ce67efdd, first: agreed, ids: [ 1217 ], caught: The explanation says that subcooled liquid enters the evaporator; after the valve it is a wet mixture }
   EE-THM-1218: { state: passed, fingerprint: 2db8c19ecfd4, first: agreed, ids: [ 1218 ] }
-  EE-THM-1219: { state: disputed, fingerprint: 51a6f7137cf9, first: agreed, ids: [], caught: The question reads as a garbled request for the job of a compressor }
+  EE-THM-1219: { state: passed, fingerprint: 5474b4cf20e1, first: agreed, ids: [ 1219 ], caught: The question reads as a garbled request for the job of a compressor }
   EE-THM-1220: { state: passed, fingerprint: d0e466e797d4, first: agreed, ids: [ 1220 ] }
   EE-THM-1301: { state: passed, fingerprint: bbadf2c6de5e, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-THM-1304: { state: passed, fingerprint: e48a1ba22044, first: agreed, ids: [ 1304, 1305, 1306 ] }
