@@ -21,7 +21,7 @@ problems:
     figure: voltmeter-in-line
     answer: 'The lamp stays dark, and the meter reads about 230 V'
     explain: |
-      A voltmeter has millions of ohms, so in series it lets almost no current through.
+      A digital voltmeter usually has millions of ohms, so in series it lets almost no current through.
       In a series circuit the largest resistance takes the largest voltage. Here the meter takes nearly all of it.
     wrong:
       'The lamp lights fully, and the meter reads about 0 V': 'An ammeter in this place would let the lamp light, but a voltmeter has a very high resistance.'

@@ -7,7 +7,7 @@ problems:
     cases:
       201: { S: 250, D: 50, n: 3, m: 100, Rg: 1000 V }
       202: { S: 250, D: 50, n: 2, m: 50, Rg: 1000 V }
-      203: { S: 120, D: 60, n: 3, m: 40, Rg: 600 V }
+      203: { S: 120, D: 60, n: 3, m: 80, Rg: 600 V }
     work:
       d: S / D
       x: m + n * d
@@ -124,16 +124,3 @@ problems:
       V * I: 'That is the volt-amperes of the motor; the wattmeter also takes in its power factor.'
       V * I * d / D: 'That finds full scale from the volts and amperes of the motor instead of from the ranges.'
       F: 'That is the power at full scale, but the pointer is at {d} divisions.'
-
-  - id: 222
-    stem: >-
-      A 500 A ammeter shunt has two large bolts for the cables and two small screws for
-      the meter leads. Why should the meter leads not go under the large bolts?
-    answer: 'The voltage drop in the cable joints would upset the reading'
-    explain: |
-      The meter reads a drop of some tens of millivolts, calibrated between the two small screws.
-      At hundreds of amperes, a bolted joint drops millivolts of its own. The small screws leave that drop out.
-    wrong:
-      'The full load current would flow through the meter': 'The meter would still be in parallel with the shunt, which carries nearly all the current.'
-      'The full supply voltage would appear across the meter': 'Both bolts are in the same line, just millivolts apart.'
-      'The meter current would flow in the opposite direction': 'Each bolt has the same polarity as the small screw beside it.'

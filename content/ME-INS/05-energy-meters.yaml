@@ -58,15 +58,15 @@ problems:
   - id: 511
     stem: >-
       Every lamp in a house is off and every appliance is unplugged, yet the meter disk
-      keeps turning. It stops when you open one branch breaker. What should you look for?
-    answer: 'Leakage to ground or a hidden load on that branch'
+      keeps turning. It stops when you open one branch breaker. Which fault can cause this?
+    answer: 'Leakage to ground on that branch'
     explain: |
       The disk stops with that breaker, so real power is flowing into that branch.
-      Look for a forgotten load or a tap. Then lock out the branch, test for voltage, and test its insulation.
+      First rule out a forgotten load or a tap. Then lock out the branch, test for voltage, and test its insulation.
     wrong:
-      'Creep in the meter from bad adjustment': 'Creep comes from the voltage coil and would go on with the breaker open.'
-      'Leakage between the meter and the panel': 'That part is ahead of the branch breaker, so opening it would change nothing.'
-      'A loose splice in the wiring of that branch': 'A loose splice wastes power when a load draws current through it, not with everything off.'
+      'Creep in a badly adjusted meter': 'Creep comes from the voltage coil and would go on with the breaker open.'
+      'Leakage to ground ahead of the panel': 'That part is ahead of the branch breaker, so opening it would change nothing.'
+      'A loose splice on that branch': 'A loose splice wastes power when a load draws current through it, not with everything off.'
 
   - id: 512
     stem: >-

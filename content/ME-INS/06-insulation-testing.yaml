@@ -62,8 +62,9 @@ problems:
 
   - id: 610
     stem: >-
-      A 460 V feeder keeps tripping on ground fault. With the feeder isolated, a multimeter
-      shows "OL" from each wire to ground. Why can a megohmmeter still find the fault?
+      A 460 V feeder keeps tripping on ground fault. It is locked out and tested dead. On
+      its ohms range, a multimeter shows "OL" from each wire to ground. Why may a
+      megohmmeter still find the fault?
     answer: 'It tests at a much higher voltage'
     explain: |
       A multimeter tests with a few volts, which a crack or a carbon track can hold back.
@@ -86,19 +87,6 @@ problems:
       'L to 1 and E to 2': 'That measures through the element, which reads near zero even in a good heater.'
       'L to 1 and E to 4': 'Paint is an insulator, so a grounded element could still give a high reading.'
       'L to 3 and E to 4': 'That tests the paint on the case and leaves out the element.'
-
-  - id: 612
-    stem: >-
-      A lighting circuit is locked out and tested dead. It has dimmers, LED drivers and a
-      surge protector. What must you do before a 500 V insulation test between its wires?
-    answer: 'Disconnect these devices'
-    explain: |
-      The test voltage can puncture electronic parts.
-      Connected devices also pass current between the wires, so good wiring would seem to be faulty.
-    wrong:
-      'Turn the dimmers to full': 'The dimmers and drivers would still get the test voltage.'
-      'Join the neutral to ground': 'The devices would still be between the two wires under test.'
-      'Reverse the test leads': 'The devices can be harmed by 500 V of either polarity.'
 
   - id: 613
     stem: >-
@@ -129,9 +117,9 @@ problems:
 
   - id: 615
     stem: >-
-      Four like feeders get an insulation test each year, under the same conditions. The
-      readings of the last three years are given in order. Which feeder most needs to be
-      looked into?
+      Four similar feeders get an insulation test each year, under the same conditions.
+      Each choice gives the last three readings of one feeder, oldest first. Which feeder
+      most needs attention?
     answer: '900, 400 and 120 MΩ'
     explain: |
       The trend of the readings tells more than any one value.
@@ -169,16 +157,17 @@ problems:
 
   - id: 618
     stem: >-
-      A lighting circuit is isolated, with its neutral lifted and its wall switches on.
-      A megohmmeter reads 200 MΩ from each wire to ground, but zero from line to neutral.
-      The circuit worked normally just before. What is the likely cause?
+      A lighting circuit that was working normally is locked out and tested dead. Its
+      neutral is lifted at the panel, and its wall switches are on. A megohmmeter reads
+      200 MΩ from each wire to ground, but zero from line to neutral. What is the likely
+      cause?
     answer: 'A filament lamp is still in its lampholder'
     explain: |
-      A load joins line to neutral through some ohms or hundreds of ohms, which is zero on a megohm scale.
-      Remove all lamps and loads before you test between the wires.
+      A cold filament joins line to neutral through tens or hundreds of ohms, which is zero on a megohm scale.
+      Remove all lamps and loads before you test between the wires. Also disconnect dimmers, LED drivers and surge protectors, which the test voltage can damage.
     wrong:
-      'The line wire is touching a metal box': 'Then the reading from line to ground would be near zero too.'
-      'The neutral wire is broken at a splice': 'A break would raise the reading, and the lights would not have worked.'
+      'The line wire is touching a grounded box': 'Then the reading from line to ground would be near zero too.'
+      'The neutral wire is broken at a loose splice': 'A break would raise the reading, and the lights would not have worked.'
       'The two wires are shorted in a conduit': 'A short would have tripped the breaker while the circuit was in use.'
 
   - id: 619

@@ -119,27 +119,27 @@ problems:
     stem: >-
       The struck end of a cold chisel has spread out and curled over, like a mushroom.
       What should be done before it is used again?
-    answer: 'Dress the end back to a slight bevel'
+    answer: 'Grind the curled edge off the end'
     explain: |
       The curled edge is cracked, and a hammer blow can send pieces of it flying.
       File or grind it off and leave a small bevel, or replace the chisel. Wear eye protection for chisel work.
     wrong:
-      'Heat the end and quench it hard': 'The head is left softer on purpose; a hardened one can shatter.'
+      'Heat the end and harden it in water': 'The head is left softer on purpose; a hardened one can shatter.'
       'Wrap the end in electrical tape': 'Tape hides the cracks and cannot hold back steel chips.'
       'Hammer the curled edge flat again': 'That is just the kind of blow that breaks pieces off.'
 
   - id: 812
     stem: >-
-      A long pull of PVC-insulated wires into conduit is getting hard. What should you put
-      on the wires to ease it?
-    answer: 'Water-based cable lubricant'
+      You need a lubricant for a long pull of PVC-insulated wires into conduit. Which
+      kind suits the job?
+    answer: 'Water-based polymer gel'
     explain: |
       A pulling lubricant must cut friction without attacking the insulation.
-      Compounds made and listed for wire pulling are tested for this. Petroleum products can swell or harden insulation over time.
+      Use a compound made and listed for wire pulling, which is tested for this. Most are water-based polymer gels or waxes.
     wrong:
-      'Lithium-based bearing grease': 'Its petroleum oil can harm insulation, and it stays in the conduit for good.'
-      'Clean, light-grade engine oil': 'It is not tested for use on insulation, and it leaves a film that can burn.'
-      'Strong laundry detergent paste': 'Detergents can harm insulation and dry into a cake that locks the wires in.'
+      'Lithium-based grease': 'Its petroleum oil can harm insulation, and it stays in the conduit for good.'
+      'Light mineral machine oil': 'It is not tested for use on insulation, and it leaves a film that can burn.'
+      'Thick detergent paste': 'Detergents can harm insulation and dry into a cake that locks the wires in.'
 
   - id: 813
     stem: >-

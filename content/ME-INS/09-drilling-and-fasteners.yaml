@@ -120,13 +120,13 @@ problems:
 
   - id: 914
     stem: >-
-      You press a powder-actuated fastening tool against a concrete slab and pull the
+      You press a powder-actuated fastening tool against a concrete wall and pull the
       trigger. It does not fire. What do you do first?
-    answer: 'Keep it pressed against the slab for 30 seconds'
+    answer: 'Keep it pressed to the wall for 30 seconds'
     explain: |
       A faulty powder load can still go off after a delay.
-      Held against the work, the tool then drives the pin safely. After the wait, remove the load as the maker directs.
+      Held against the work, the tool then drives the pin safely. After the wait, follow the maker's steps for a misfire.
     wrong:
-      'Open it at once and take out the powder load': 'The load could fire while the tool is open in your hands.'
-      'Lift it and check the barrel for a jam': 'A late shot would send the pin out into the room.'
-      'Strike it on the slab to free the firing pin': 'A blow can fire the load while the tool is not square on the work.'
+      'Open it and drop the powder load in water': 'The wait comes first, because the load could fire while the tool is open in your hands.'
+      'Lift it off and aim it down for 30 seconds': 'The wait is right, but a late shot could send out a loose pin that bounces off the floor.'
+      'Lay it on the floor and clear the area': 'The tool could still fire while it lies there, with nothing to stop the pin.'

@@ -67,18 +67,19 @@ problems:
       'Edge to edge, with the last turns not stretched': 'Turns that do not overlap leave gaps for moisture and contact.'
       'Edge to edge, with the last turns stretched hard': 'The turns leave gaps, and the stretched end comes loose.'
 
-  - id: 1006
+  - id: 1010
     stem: >-
-      The strands of a 38 mm² cable will not all go into the 30 mm² compression lug at
-      hand. What should you do?
-    answer: 'Get a 38 mm² lug and its matching die'
+      A compression lug with a long barrel needs three crimps. One end of the barrel joins
+      the flat bolt pad, and the cable enters the other end. In what order are the crimps
+      normally made?
+    answer: 'Pad end, then middle, then cable end'
     explain: |
-      A crimp works when the wire, the lug and the die are matched, so that the strands are pressed into a solid mass.
-      Too little copper or too little pressure gives a joint that runs hot.
+      Each crimp squeezes the metal and makes it a little longer.
+      Start at the pad and work toward the cable, so that the metal can move toward the open end. Use the die that matches the lug and the cable.
     wrong:
-      'Trim off the outer strands until it fits': 'The strands that remain would carry the whole current and run hot.'
-      'Drill out the barrel to take the cable': 'That thins the barrel, so the crimp cannot hold its pressure.'
-      'Use a 60 mm² lug with the 38 mm² die': 'An oversized barrel folds or cracks in a small die instead of gripping evenly.'
+      'Cable end, then middle, then pad end': 'That locks the open end first and pushes the metal toward the closed end.'
+      'Pad end, then cable end, then middle': 'With both ends locked, the metal under the middle crimp has nowhere to go.'
+      'Middle, then cable end, then pad end': 'The metal under the last crimp is trapped between the middle crimp and the pad.'
 
   - id: 1007
     stem: >-

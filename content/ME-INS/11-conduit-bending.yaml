@@ -144,14 +144,15 @@ problems:
       'Make each bend with one quick jerk': 'A jerk gives less control and lets the tubing leave the groove.'
       'Use a hickey in place of the bender': 'A hickey is for rigid conduit; it does not support a thin wall.'
 
-  - id: 1119
+  - id: 1120
     stem: >-
-      You must make a field bend in rigid PVC conduit. How should you heat it?
-    answer: 'In an electric heater, turning it as it warms'
+      A helper heats rigid PVC conduit and bends it. It folds at one spot instead of making
+      a smooth curve. What is the likely cause?
+    answer: 'He heated a short length of the conduit'
     explain: |
-      The whole length of the bend must soften evenly, all the way round, or it will kink.
-      Use a heating box or blanket made for PVC. Form the bend, then hold it until it cools.
+      PVC bends where it is soft. If the soft part is short, the whole bend gathers there and the wall folds.
+      Heat the full length of the bend evenly, in a heating box or blanket made for PVC. Form the bend, then hold it until it cools.
     wrong:
-      'In an electric heater, warming just one side': 'The cold side stays stiff, so the conduit wrinkles or flattens.'
-      'Over an open flame, until it turns light brown': 'Browning means that the PVC is scorched and weakened.'
-      'With a heat gun, held still at the center mark': 'One soft spot folds into a kink instead of a curve.'
+      'He turned the conduit while heating it': 'Turning is correct; it softens the wall evenly all the way round.'
+      'He plugged both ends before heating it': 'The trapped air expands and helps to keep the conduit round.'
+      'He cooled the finished bend with a wet rag': 'That just sets the shape sooner, after the bend is already made.'

@@ -38,16 +38,17 @@ problems:
 
   - id: 1205
     stem: >-
-      Sixteen lamp posts are fed one after another by one cable, which has a single ground
-      fault. The circuit is locked out and tested dead. Where do you first separate the
-      cable and test, to be sure of finding the fault in the fewest tests?
-    answer: 'At the middle post'
+      One cable runs from a panel to sixteen lamp posts, one after another. One of its
+      sixteen sections has a ground fault. The circuit is locked out and tested dead. Where
+      do you first separate the cable and test, to be sure of finding that section in the
+      fewest tests?
+    answer: 'At the eighth post'
     explain: |
-      One test at the middle clears half of the run, whatever its result.
+      The eighth post has eight sections on each side. One test there clears half of the run, whatever its result.
       Split the faulty half again each time. Sixteen sections then take just four tests: 8, 4, 2 and 1 are left in turn.
     wrong:
       'At the first post': 'Working outward post by post can take up to fifteen tests.'
-      'At the next-to-last post': 'Working back from the far end can take up to fifteen tests.'
+      'At the fifteenth post': 'Working back from the far end can take up to fifteen tests.'
       'At the fourth post': 'The fault may lie in the twelve sections beyond it, which can need four more tests.'
 
   - id: 1206
