@@ -3,14 +3,14 @@
 retired: []
 problems:
   ME-INS-0101: { state: passed, fingerprint: 0befdb3b3704, first: agreed, ids: [ 101 ] }
-  ME-INS-0102: { state: disputed, fingerprint: 91305ada3395, first: agreed, ids: [], caught: '"A voltmeter has millions of ohms" is too broad; many analog ones have far less' }
+  ME-INS-0102: { state: passed, fingerprint: 6e4f73296462, first: agreed, ids: [ 102 ], caught: '"A voltmeter has millions of ohms" is too broad; many analog ones have far less' }
   ME-INS-0103: { state: passed, fingerprint: 0b35b897df73, first: agreed, ids: [ 103 ] }
   ME-INS-0104: { state: passed, fingerprint: 7c67aede8861, first: agreed, ids: [ 104 ] }
   ME-INS-0105: { state: passed, fingerprint: 53c92159980c, first: agreed, ids: [ 105 ] }
   ME-INS-0106: { state: passed, fingerprint: 5f66d9f6685d, first: agreed, ids: [ 106 ] }
   ME-INS-0107: { state: passed, fingerprint: 3c73fa976ddf, first: agreed, ids: [ 107 ] }
   ME-INS-0108: { state: passed, fingerprint: ed0f874f9d5c, first: agreed, ids: [ 108 ] }
-  ME-INS-0201: { state: disputed, fingerprint: b0e0401927b1, first: agreed, ids: [], caught: in the third case the key is the only standard supply voltage }
+  ME-INS-0201: { state: passed, fingerprint: 84f1c8d9c321, first: agreed, ids: [ 201, 202, 203 ], caught: in the third case the key is the only standard supply voltage }
   ME-INS-0204: { state: passed, fingerprint: 53a3598e184a, first: agreed, ids: [ 204, 205, 206 ] }
   ME-INS-0207: { state: passed, fingerprint: d1c3f50aa638, first: agreed, ids: [ 207, 208, 209 ] }
   ME-INS-0210: { state: passed, fingerprint: 9e3d6d69fa91, first: agreed, ids: [ 210, 211, 212 ] }
@@ -40,20 +40,20 @@ problems:
   ME-INS-0501: { state: passed, fingerprint: c762d25a5c5f, first: agreed, ids: [ 501 ] }
   ME-INS-0505: { state: passed, fingerprint: 4a70b5fab4b7, first: agreed, ids: [ 505, 506, 507 ] }
   ME-INS-0508: { state: passed, fingerprint: b7e9821aac53, first: agreed, ids: [ 508, 509, 510 ] }
-  ME-INS-0511: { state: disputed, fingerprint: 710f6a4b327a, first: agreed, ids: [], caught: the key is the longest choice and the only one with two causes }
+  ME-INS-0511: { state: passed, fingerprint: 6f9a0d3fcc99, first: agreed, ids: [ 511 ], caught: the key is the longest choice and the only one with two causes }
   ME-INS-0512: { state: passed, fingerprint: 4cdafbca5075, first: agreed, ids: [ 512 ] }
   ME-INS-0601: { state: passed, fingerprint: eb0da3c32ed4, first: agreed, ids: [ 601, 602, 603 ] }
   ME-INS-0604: { state: passed, fingerprint: 5200bcbee0ba, first: agreed, ids: [ 604, 605, 606 ] }
   ME-INS-0607: { state: passed, fingerprint: 8dace6ccd771, first: agreed, ids: [ 607, 608, 609 ] }
-  ME-INS-0610: { state: disputed, fingerprint: 0c7d37f7de00, first: agreed, ids: [], caught: isolation is given without lockout or a test for voltage }
+  ME-INS-0610: { state: passed, fingerprint: b7d5a3a2a44a, first: agreed, ids: [ 610 ], caught: isolation is given without lockout or a test for voltage }
   ME-INS-0611: { state: passed, fingerprint: 6593850cb89c, first: agreed, ids: [ 611 ] }
   ME-INS-0612: { state: disputed, fingerprint: 9eef2551a3d5, first: agreed, ids: [], caught: "padding: the same rule as 618, with three weak wrong choices" }
   ME-INS-0613: { state: passed, fingerprint: 6b646290d16a, first: agreed, ids: [ 613 ] }
   ME-INS-0614: { state: passed, fingerprint: 314d2755fed3, first: agreed, ids: [ 614 ] }
-  ME-INS-0615: { state: disputed, fingerprint: 7ef325b26eb6, first: agreed, ids: [], caught: '"Four like feeders" and "looked into" are hard for a second-language reader' }
+  ME-INS-0615: { state: passed, fingerprint: 3c37eae09091, first: agreed, ids: [ 615 ], caught: '"Four like feeders" and "looked into" are hard for a second-language reader' }
   ME-INS-0616: { state: passed, fingerprint: 2acc9b98e282, first: agreed, ids: [ 616 ] }
   ME-INS-0617: { state: passed, fingerprint: 2aafed9d117f, first: agreed, ids: [ 617 ] }
-  ME-INS-0618: { state: disputed, fingerprint: 01fa0ba37d02, first: agreed, ids: [], caught: the neutral is lifted with no lockout or test for voltage }
+  ME-INS-0618: { state: passed, fingerprint: cc158c58316d, first: agreed, ids: [ 618 ], caught: the neutral is lifted with no lockout or test for voltage }
   ME-INS-0619: { state: passed, fingerprint: 141532cb1a61, first: agreed, ids: [ 619 ] }
   ME-INS-0701: { state: passed, fingerprint: 56c567d722ba, first: agreed, ids: [ 701, 702, 703 ] }
   ME-INS-0704: { state: passed, fingerprint: 9794a388c402, first: agreed, ids: [ 704, 705, 706 ] }
@@ -73,8 +73,8 @@ problems:
   ME-INS-0808: { state: passed, fingerprint: 86f8eda785f7, first: agreed, ids: [ 808 ] }
   ME-INS-0809: { state: passed, fingerprint: dfd38571bd9e, first: agreed, ids: [ 809 ] }
   ME-INS-0810: { state: passed, fingerprint: "18206431e850", first: agreed, ids: [ 810 ] }
-  ME-INS-0811: { state: disputed, fingerprint: 16e0e1d85e11, first: agreed, ids: [], caught: 'the key rests on "dress", a word that a second-language reader will not know' }
-  ME-INS-0812: { state: disputed, fingerprint: b87b5b447e2f, first: agreed, ids: [], caught: the key is the only choice named as a cable product }
+  ME-INS-0811: { state: passed, fingerprint: 7497fff43dc1, first: agreed, ids: [ 811 ], caught: 'the key rests on "dress", a word that a second-language reader will not know' }
+  ME-INS-0812: { state: passed, fingerprint: d0e262700dc9, first: agreed, ids: [ 812 ], caught: the key is the only choice named as a cable product }
   ME-INS-0813: { state: passed, fingerprint: 31e90abd4657, first: agreed, ids: [ 813 ] }
   ME-INS-0814: { state: passed, fingerprint: b023806294fd, first: agreed, ids: [ 814 ] }
   ME-INS-0815: { state: passed, fingerprint: 3728f2cb8918, first: agreed, ids: [ 815 ] }
@@ -86,7 +86,7 @@ problems:
   ME-INS-0910: { state: passed, fingerprint: 30bbeba72189, first: agreed, ids: [ 910 ] }
   ME-INS-0911: { state: passed, fingerprint: 19e0d7265776, first: agreed, ids: [ 911 ] }
   ME-INS-0913: { state: passed, fingerprint: a25572b41968, first: agreed, ids: [ 913 ] }
-  ME-INS-0914: { state: disputed, fingerprint: 0e1150c4a2b6, first: agreed, ids: [], caught: "the key is the only careful choice, against three reckless ones" }
+  ME-INS-0914: { state: passed, fingerprint: edc96fdcf4c0, first: agreed, ids: [ 914 ], caught: "the key is the only careful choice, against three reckless ones" }
   ME-INS-1001: { state: passed, fingerprint: 2a328c06f808, first: agreed, ids: [ 1001 ] }
   ME-INS-1002: { state: passed, fingerprint: 59c4b0d0ac37, first: agreed, ids: [ 1002 ] }
   ME-INS-1003: { state: passed, fingerprint: 96136b4a2271, first: agreed, ids: [ 1003 ] }
@@ -96,6 +96,7 @@ problems:
   ME-INS-1007: { state: passed, fingerprint: 67299eb8475c, first: agreed, ids: [ 1007 ] }
   ME-INS-1008: { state: passed, fingerprint: e690ef68db5d, first: agreed, ids: [ 1008 ] }
   ME-INS-1009: { state: passed, fingerprint: 1a07af8d173f, first: agreed, ids: [ 1009 ] }
+  ME-INS-1010: { state: passed, fingerprint: 0379b20fbbec, first: agreed, ids: [ 1010 ] }
   ME-INS-1101: { state: passed, fingerprint: 6b03a34fe244, first: agreed, ids: [ 1101, 1102, 1103 ] }
   ME-INS-1104: { state: passed, fingerprint: d9367107a96e, first: agreed, ids: [ 1104, 1105, 1106 ] }
   ME-INS-1107: { state: passed, fingerprint: 1ae815305619, first: agreed, ids: [ 1107, 1108, 1109 ] }
@@ -105,9 +106,10 @@ problems:
   ME-INS-1117: { state: passed, fingerprint: 2203d4fb6cd6, first: agreed, ids: [ 1117 ] }
   ME-INS-1118: { state: passed, fingerprint: 2979b8ecafa0, first: agreed, ids: [ 1118 ] }
   ME-INS-1119: { state: disputed, fingerprint: bcd0af756b97, first: agreed, ids: [], caught: each wrong choice carries a phrase that rules it out }
+  ME-INS-1120: { state: passed, fingerprint: 1de984208a1d, first: agreed, ids: [ 1120 ] }
   ME-INS-1201: { state: passed, fingerprint: 965f67a7850c, first: agreed, ids: [ 1201, 1202, 1203 ] }
   ME-INS-1204: { state: passed, fingerprint: bfd5afbf278a, first: agreed, ids: [ 1204 ] }
-  ME-INS-1205: { state: disputed, fingerprint: 25606c40a035, first: agreed, ids: [], caught: "sixteen posts have no middle post, and the key is worded unlike the rest" }
+  ME-INS-1205: { state: passed, fingerprint: 974368f50b62, first: agreed, ids: [ 1205 ], caught: "sixteen posts have no middle post, and the key is worded unlike the rest" }
   ME-INS-1206: { state: passed, fingerprint: cf743c616c79, first: agreed, ids: [ 1206 ] }
   ME-INS-1207: { state: passed, fingerprint: 5f32414298eb, first: agreed, ids: [ 1207 ] }
   ME-INS-1208: { state: passed, fingerprint: ada5047d36a6, first: agreed, ids: [ 1208 ] }
