@@ -19,7 +19,7 @@ const CONSTANTS = {
   deg: DEGREE,
 };
 
-function refusing<T>(text: string, work: () => T): T {
+function refusing<T>(text: string | MathNode, work: () => T): T {
   try {
     return work();
   } catch (error) {
@@ -54,5 +54,5 @@ export function evaluate(
   }
   const called = checkDeclaredNames(node, new Set(names.keys()), functions);
   called.forEach(name => names.set(name, functions[name]));
-  return refusing(node.toString(), () => node.evaluate(names));
+  return refusing(node, () => node.evaluate(names));
 }

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { BANK_FONT_FILE } from '../figures/font';
 import { hash } from '../hash';
-import { type Command, unlessFaulty } from './command';
+import { type Command, withFaults } from './command';
 
 const ROOT = path.join(__dirname, '../../..');
 
@@ -40,12 +40,16 @@ export const build: Command = async ({ contentDir, outDir }) => {
   const { compileBank } = await import('../compile/compileBank');
   const { writeBank } = await import('../output/writeBank');
   const bank = compileBank(contentDir);
-  return unlessFaulty(bank.faults, () => {
-    writeBank(bank, bankDir);
-    writeFileSync(stampFile, stamp());
-    const problems = bank.topics.flatMap(topic => topic.problems);
-    return [
-      `Built ${problems.flatMap(({ variants }) => variants).length} questions from ${problems.length} problems.`,
-    ];
-  });
+  if (bank.faults.list.length > 0) return withFaults([], bank.faults);
+
+  await writeBank(bank, bankDir);
+  writeFileSync(stampFile, stamp());
+  const problems = bank.topics.flatMap(topic => topic.problems);
+  const questions = problems.flatMap(({ variants }) => variants);
+  return {
+    ok: true,
+    lines: [
+      `Built ${questions.length} questions from ${problems.length} problems.`,
+    ],
+  };
 };

@@ -1,7 +1,7 @@
 import { chunksOf } from '../../../src/domain/collections';
 import type { Figure } from '../model';
 import { writeFile } from '../output/writeFile';
-import { renderPng } from './render';
+import { renderOnWhite } from './render';
 import type { Symbols } from './symbols';
 
 interface Tile {
@@ -28,7 +28,7 @@ function sheetOf(
   );
   const rows = Math.max(1, Math.ceil(tiles.length / columns));
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${columns * width} ${rows * pitch}">${cells.join('')}</svg>`;
-  return renderPng(svg, symbols, 1500, 'white');
+  return renderOnWhite(svg, symbols, 1500);
 }
 
 export function symbolSheet(symbols: Symbols): Buffer {
@@ -43,7 +43,7 @@ function figureSheet(figures: Figure[], symbols: Symbols): Buffer {
   const heightOf = (figure: Figure) => (320 * figure.height) / figure.width;
   const tiles = figures.map(figure => ({
     caption: figure.name,
-    drawing: `<image x="10" y="5" width="320" height="${heightOf(figure)}" href="data:image/png;base64,${renderPng(figure.svg, symbols).toString('base64')}"/>`,
+    drawing: `<image x="10" y="5" width="320" height="${heightOf(figure)}" href="data:image/png;base64,${renderOnWhite(figure.svg, symbols).toString('base64')}"/>`,
   }));
   return sheetOf(tiles, 340, Math.max(0, ...figures.map(heightOf)), 3, symbols);
 }

@@ -1,9 +1,11 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import sharp from 'sharp';
 import type { CompiledBank } from '../compile/compileBank';
 import { assetNameOf } from '../figures/readFigure';
-import { renderPng } from '../figures/render';
-import type { CompiledTopic } from '../model';
+import { renderFigure } from '../figures/render';
+import type { Symbols } from '../figures/symbols';
+import type { CompiledTopic, Figure } from '../model';
 import { indexOf } from './bankIndex';
 import { writeFile } from './writeFile';
 
@@ -39,7 +41,19 @@ function loaderOf(topics: CompiledTopic[]): string {
   ].join('\n');
 }
 
-export function writeBank(bank: CompiledBank, dir: string): void {
+/** Grey with alpha, which is all that a tinted drawing needs. */
+async function pngOf(figure: Figure, symbols: Symbols): Promise<Buffer> {
+  const { pixels, width, height } = await renderFigure(figure.svg, symbols);
+  return sharp(pixels, { raw: { width, height, channels: 4 } })
+    .toColourspace('b-w')
+    .png()
+    .toBuffer();
+}
+
+export async function writeBank(
+  bank: CompiledBank,
+  dir: string,
+): Promise<void> {
   rmSync(dir, { recursive: true, force: true });
   writeFile(path.join(dir, 'index.json'), JSON.stringify(indexOf(bank)));
   writeFile(path.join(dir, 'bundledBank.ts'), loaderOf(bank.topics));
@@ -51,10 +65,12 @@ export function writeBank(bank: CompiledBank, dir: string): void {
       path.join(dir, 'topics', `${id}.json`),
       JSON.stringify(questions),
     );
-    figures.forEach(figure =>
-      writeFile(
-        path.join(dir, 'figures', assetNameOf(id, figure)),
-        renderPng(figure.svg, bank.symbols),
+    await Promise.all(
+      figures.map(async figure =>
+        writeFile(
+          path.join(dir, 'figures', assetNameOf(id, figure)),
+          await pngOf(figure, bank.symbols),
+        ),
       ),
     );
   }

@@ -1,9 +1,9 @@
-import { openDrawing } from '../../figures/render';
+import { parseDrawing } from '../../figures/render';
 import type { FigureRule } from '../rule';
 
 export const drawable: FigureRule = {
   name: 'figure-shape',
-  check({ figure, symbols }, report) {
+  check({ figure }, report) {
     const place = { file: figure.file, line: 1 };
     if (!figure.alt)
       report(
@@ -11,7 +11,7 @@ export const drawable: FigureRule = {
         'A screen reader has nothing to say here. Describe the drawing in a <desc>.',
       );
     try {
-      openDrawing(figure.svg, symbols);
+      parseDrawing(figure.svg);
     } catch (error) {
       report(
         place,
