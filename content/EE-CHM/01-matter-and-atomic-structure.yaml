@@ -18,7 +18,7 @@ problems:
     wrong:
       (M - m1) / (m2 - m1): 'That is the share of the heavier isotope.'
       m1 / (m1 + m2): 'That compares the two isotope masses, which says nothing of how common each is.'
-      m1 / M: 'That solves M = xm~1~, leaving the heavier isotope out of the average.'
+      m1 / M: 'That divides the lighter mass by the atomic mass, which compares masses instead of counting atoms.'
 
   - stem: >-
       The energy levels of the hydrogen atom are E = −{E0} / n². What is the

@@ -56,14 +56,14 @@ problems:
     stem: >-
       Four oxides found in the ash and flue gas of a boiler are each mixed with pure
       water. Which one makes the water basic?
-    answer: 'Calcium oxide, CaO'
+    answer: 'CaO'
     explain: |
       Oxides of the metals at the left of the periodic table are basic, while those of nonmetals are mostly acidic.
-      CaO + H₂O → Ca(OH)₂, which releases hydroxide ions.
+      Calcium is in group 2: CaO + H₂O → Ca(OH)₂, which releases hydroxide ions.
     wrong:
-      'Sulfur dioxide, SO₂': 'Sulfur is a nonmetal, and its dioxide gives an acidic solution.'
-      'Carbon dioxide, CO₂': 'Carbon is a nonmetal, and its dioxide forms carbonic acid.'
-      'Silicon dioxide, SiO₂': 'Silica barely dissolves, and it is a weakly acidic oxide.'
+      'SO₃': 'Sulfur is a nonmetal, and its trioxide forms sulfuric acid.'
+      'CO': 'Carbon monoxide barely dissolves, and it leaves the water neutral.'
+      'SiO₂': 'Silica barely dissolves, and it is a weakly acidic oxide.'
 
   - id: 206
     stem: >-

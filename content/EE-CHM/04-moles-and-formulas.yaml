@@ -1,7 +1,7 @@
 skill: Moles and formulas
 problems:
   - stem: >-
-      How many atoms are in a {L} length of {A} copper wire? Copper has atomic
+      How many atoms are in {L} of {A} copper wire? Copper has atomic
       number {Z}, a molar mass of {M} and a density of {rho}. One mole is {NA}
       atoms.
     const: { Z: 29, M: 63.55 g/mol, rho: 8.96 g/cm³, NA: 6.022e23 }

@@ -75,8 +75,8 @@ problems:
 
   - stem: >-
       Excess hydrochloric acid dissolves {m} of aluminum ({M}), forming AlCl₃ and
-      hydrogen gas. What volume of hydrogen is released, measured where one mole of
-      gas occupies {Vm}?
+      hydrogen gas. What volume of hydrogen is released, measured where the molar
+      volume of a gas is {Vm}?
     const: { M: 26.98 g/mol, Vm: 22.4 L/mol }
     cases:
       510: { m: 6.4 g }
@@ -137,7 +137,7 @@ problems:
     wrong:
       'The strip is heavier, and the total is greater': 'The oxygen that the strip gained was already inside the flask.'
       'The strip is lighter, and the total is unchanged': 'The oxide is a solid that stays on the strip, adding oxygen to it.'
-      'The strip is lighter, and the total is smaller': 'Oxidizing a metal gives off no gas, and nothing can leave a sealed flask.'
+      'The strip is lighter, and the total is smaller': 'Copper and oxygen form only a solid, and nothing can leave a sealed flask.'
 
   - id: 516
     stem: >-

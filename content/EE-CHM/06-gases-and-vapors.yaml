@@ -141,6 +141,6 @@ problems:
       The vapor pressure of a pure liquid depends on its temperature, not on the amount of liquid or the space above it.
       Liquid evaporates until that pressure is restored, so a pressure gauge cannot show how much is left.
     wrong:
-      'It is about half, since half the liquid is gone': 'Pressure follows the amount stored in a cylinder of gas alone, with no liquid to replace it.'
+      'It is about half, since half the liquid is gone': 'That would hold for a cylinder of gas alone, but here liquid evaporates to restore the pressure.'
       'It is lower, since the vapor has more space to fill': 'More liquid evaporates to fill the added space at the same pressure.'
       'It is higher, since more of the propane is vapor': 'There is more vapor, but it fills a larger space at the same density.'

@@ -131,14 +131,14 @@ problems:
     stem: >-
       Seawater and fresh water are separated by a membrane that passes water but not
       salt. What must be done to make water flow from the seawater to the fresh side?
-    answer: 'Pressurize the seawater beyond its osmotic pressure'
+    answer: 'Apply more than the osmotic pressure to the seawater'
     explain: |
       Left alone, water moves by osmosis from the dilute side to the concentrated side.
       An excess pressure equal to the osmotic pressure stops that flow, and a greater one reverses it. This is reverse osmosis.
     wrong:
-      'Pressurize the fresh water above the seawater': 'That speeds up the natural flow of water into the seawater.'
-      'Raise both sides to the same high pressure': 'With no difference in pressure, water still flows into the seawater.'
-      'Dissolve more salt on the seawater side': 'That raises the osmotic pressure and draws in more fresh water.'
+      'Apply more than the osmotic pressure to the fresh water': 'That speeds up the natural flow of water into the seawater.'
+      'Apply half of the osmotic pressure to the seawater': 'That slows the flow of water into the seawater, but does not reverse it.'
+      'Apply half of the osmotic pressure to the fresh water': 'Any excess pressure on the fresh side pushes more water into the seawater.'
 
   - id: 717
     stem: >-

@@ -134,15 +134,15 @@ problems:
   - id: 816
     stem: >-
       A laboratory reports both a proximate and an ultimate analysis of a coal. Which
-      quantity comes from the proximate analysis?
-    answer: 'The share of volatile matter'
+      two quantities both come from the proximate analysis?
+    answer: 'Fixed carbon and volatile matter'
     explain: |
       A proximate analysis heats the coal in stages to find moisture, volatile matter, fixed carbon and ash.
       An ultimate analysis gives the elements: carbon, hydrogen, oxygen, nitrogen and sulfur.
     wrong:
-      'The share of total carbon': 'A proximate analysis gives fixed carbon, which omits the carbon driven off as vapor.'
-      'The share of total hydrogen': 'Hydrogen is an element, so it is found by the ultimate analysis.'
-      'The share of combined nitrogen': 'Nitrogen is reported with the other elements in the ultimate analysis.'
+      'Total carbon and volatile matter': 'A proximate analysis gives fixed carbon, which omits the carbon driven off as vapor.'
+      'Fixed carbon and total hydrogen': 'The hydrogen content is found by the ultimate analysis.'
+      'Total carbon and total hydrogen': 'Both are reported with the other elements in the ultimate analysis.'
 
   - id: 817
     stem: >-

@@ -6,7 +6,7 @@ problems:
       energy per nucleon?
     const: { mp: 1.00728, mn: 1.00866, k: 931.5 MeV }
     cases:
-      1301: { el: lithium, A: 7, Z: 3, m: 7.01436 }
+      1301: { el: beryllium, A: 9, Z: 4, m: 9.00999 }
       1302: { el: iron, A: 56, Z: 26, m: 55.92068 }
       1303: { el: boron, A: 11, Z: 5, m: 11.00656 }
     work:
