@@ -2,7 +2,7 @@
 
 retired: []
 problems:
-  EE-CHM-0101: { state: disputed, fingerprint: c7cf536914c5, first: agreed, ids: [], caught: "a note does not produce its number: solving M = x m1 gives over 100%, not 99.03%" }
+  EE-CHM-0101: { state: passed, fingerprint: fe349e626337, first: agreed, ids: [ 101, 102, 103 ], caught: "a note does not produce its number: solving M = x m1 gives over 100%, not 99.03%" }
   EE-CHM-0104: { state: passed, fingerprint: fbf4e1af16e2, first: agreed, ids: [ 104, 105, 106 ] }
   EE-CHM-0107: { state: passed, fingerprint: 1059a7687d32, first: agreed, ids: [ 107 ] }
   EE-CHM-0108: { state: passed, fingerprint: 27bbb5232580, first: agreed, ids: [ 108 ] }
@@ -15,7 +15,7 @@ problems:
   EE-CHM-0202: { state: passed, fingerprint: d99823be75df, first: agreed, ids: [ 202 ] }
   EE-CHM-0203: { state: passed, fingerprint: 7b7a7eb3326d, first: agreed, ids: [ 203 ] }
   EE-CHM-0204: { state: passed, fingerprint: 6d20a8b89920, first: agreed, ids: [ 204 ] }
-  EE-CHM-0205: { state: disputed, fingerprint: 6d130be1d8ea, first: agreed, ids: [], caught: the key stands out as the only choice that is not a dioxide }
+  EE-CHM-0205: { state: passed, fingerprint: 435c7c556ace, first: agreed, ids: [ 205 ], caught: the key stands out as the only choice that is not a dioxide }
   EE-CHM-0206: { state: passed, fingerprint: 71a47c765802, first: agreed, ids: [ 206 ] }
   EE-CHM-0301: { state: passed, fingerprint: bc956da65cdf, first: agreed, ids: [ 301 ] }
   EE-CHM-0302: { state: passed, fingerprint: 680cf2b3e5a5, first: agreed, ids: [ 302 ] }
@@ -25,7 +25,7 @@ problems:
   EE-CHM-0306: { state: passed, fingerprint: 454076af6455, first: agreed, ids: [ 306 ] }
   EE-CHM-0307: { state: passed, fingerprint: 30629f29d3fb, first: agreed, ids: [ 307 ] }
   EE-CHM-0308: { state: passed, fingerprint: b3c99a63a67c, first: agreed, ids: [ 308 ] }
-  EE-CHM-0401: { state: disputed, fingerprint: 30e12f4275b7, first: agreed, ids: [], caught: one case reads "a 85 cm length" }
+  EE-CHM-0401: { state: passed, fingerprint: b6fabf421bb6, first: agreed, ids: [ 401, 402, 403 ], caught: one case reads "a 85 cm length" }
   EE-CHM-0404: { state: passed, fingerprint: 2e168d987fc9, first: agreed, ids: [ 404, 405, 406 ] }
   EE-CHM-0407: { state: passed, fingerprint: 28607eb26396, first: agreed, ids: [ 407, 408, 409 ] }
   EE-CHM-0410: { state: passed, fingerprint: 6f4e6d493bc1, first: agreed, ids: [ 410, 411, 412 ] }
@@ -34,10 +34,10 @@ problems:
   EE-CHM-0501: { state: passed, fingerprint: 978eb92a0dff, first: agreed, ids: [ 501, 502, 503 ] }
   EE-CHM-0504: { state: passed, fingerprint: 20c3772cf865, first: agreed, ids: [ 504, 505, 506 ] }
   EE-CHM-0507: { state: passed, fingerprint: 438ddc18d225, first: agreed, ids: [ 507, 508, 509 ] }
-  EE-CHM-0510: { state: disputed, fingerprint: e428f64da859, first: agreed, ids: [], caught: "doubled unit in the stem: one mole occupies 22.4 L/mol" }
+  EE-CHM-0510: { state: passed, fingerprint: f0ea6f1312a2, first: agreed, ids: [ 510, 511, 512 ], caught: "doubled unit in the stem: one mole occupies 22.4 L/mol" }
   EE-CHM-0513: { state: passed, fingerprint: 59eb4db435b0, first: agreed, ids: [ 513 ] }
   EE-CHM-0514: { state: passed, fingerprint: 18626bc46138, first: agreed, ids: [ 514 ] }
-  EE-CHM-0515: { state: disputed, fingerprint: dc25ffafb668, first: agreed, ids: [], caught: "a note says that oxidizing a metal gives off no gas, which is untrue of a metal in acid" }
+  EE-CHM-0515: { state: passed, fingerprint: 15bf6998cd8d, first: agreed, ids: [ 515 ], caught: "a note says that oxidizing a metal gives off no gas, which is untrue of a metal in acid" }
   EE-CHM-0516: { state: passed, fingerprint: 84daa513b625, first: agreed, ids: [ 516 ] }
   EE-CHM-0601: { state: passed, fingerprint: d2ce9302cd23, first: agreed, ids: [ 601, 602, 603 ] }
   EE-CHM-0604: { state: passed, fingerprint: 6a6a3e9b3f01, first: agreed, ids: [ 604, 605, 606 ] }
@@ -46,7 +46,7 @@ problems:
   EE-CHM-0613: { state: passed, fingerprint: 9e39cf61c287, first: agreed, ids: [ 613 ] }
   EE-CHM-0614: { state: passed, fingerprint: 035bb67b8e97, first: agreed, ids: [ 614 ] }
   EE-CHM-0615: { state: passed, fingerprint: 52eddcd2bb34, first: agreed, ids: [ 615 ] }
-  EE-CHM-0616: { state: disputed, fingerprint: 70ad21dc82fc, first: agreed, ids: [], caught: the note on half the pressure is garbled and reads as support for that choice }
+  EE-CHM-0616: { state: passed, fingerprint: 9a53aa16a5ba, first: agreed, ids: [ 616 ], caught: the note on half the pressure is garbled and reads as support for that choice }
   EE-CHM-0701: { state: passed, fingerprint: 53bd0296e8e7, first: agreed, ids: [ 701, 702, 703 ] }
   EE-CHM-0704: { state: passed, fingerprint: 9d6f9a4c5822, first: agreed, ids: [ 704, 705, 706 ] }
   EE-CHM-0707: { state: passed, fingerprint: 17e9c4c0d225, first: agreed, ids: [ 707, 708, 709 ] }
@@ -54,7 +54,7 @@ problems:
   EE-CHM-0713: { state: passed, fingerprint: ce1c2d32c86d, first: agreed, ids: [ 713 ] }
   EE-CHM-0714: { state: passed, fingerprint: 5519a0a4bc5f, first: agreed, ids: [ 714 ] }
   EE-CHM-0715: { state: passed, fingerprint: 57b05416106c, first: agreed, ids: [ 715 ] }
-  EE-CHM-0716: { state: disputed, fingerprint: 04e2acd457df, first: agreed, ids: [], caught: the key stands out as the only choice that names osmotic pressure }
+  EE-CHM-0716: { state: passed, fingerprint: 968712167d4e, first: agreed, ids: [ 716 ], caught: the key stands out as the only choice that names osmotic pressure }
   EE-CHM-0717: { state: passed, fingerprint: bdd70608e8e8, first: agreed, ids: [ 717 ] }
   EE-CHM-0801: { state: passed, fingerprint: eeacdc5db435, first: agreed, ids: [ 801, 802, 803 ] }
   EE-CHM-0804: { state: passed, fingerprint: f97aa98875ac, first: agreed, ids: [ 804, 805, 806 ] }
@@ -63,7 +63,7 @@ problems:
   EE-CHM-0813: { state: passed, fingerprint: 0b15a3a942c6, first: agreed, ids: [ 813 ] }
   EE-CHM-0814: { state: passed, fingerprint: 86d0c22361c3, first: agreed, ids: [ 814 ] }
   EE-CHM-0815: { state: passed, fingerprint: d120d3f93fc1, first: agreed, ids: [ 815 ] }
-  EE-CHM-0816: { state: disputed, fingerprint: 8df4c197d22f, first: agreed, ids: [], caught: the key stands out as the only choice that is not an element }
+  EE-CHM-0816: { state: passed, fingerprint: a3cef653f29b, first: agreed, ids: [ 816 ], caught: the key stands out as the only choice that is not an element }
   EE-CHM-0817: { state: passed, fingerprint: 68eefddc9254, first: agreed, ids: [ 817 ] }
   EE-CHM-0901: { state: passed, fingerprint: b5e4c1aa981b, first: agreed, ids: [ 901, 902, 903 ] }
   EE-CHM-0904: { state: passed, fingerprint: 3076e7e1d49f, first: agreed, ids: [ 904, 905, 906 ] }
@@ -98,7 +98,7 @@ problems:
   EE-CHM-1213: { state: passed, fingerprint: fd08624d5255, first: agreed, ids: [ 1213 ] }
   EE-CHM-1214: { state: passed, fingerprint: 30bec97a3dca, first: agreed, ids: [ 1214 ] }
   EE-CHM-1215: { state: passed, fingerprint: 00038c58c3ce, first: agreed, ids: [ 1215 ] }
-  EE-CHM-1301: { state: disputed, fingerprint: f0cebc1baf3e, first: agreed, ids: [], caught: "double rounding prints 5.61 MeV for lithium-7, where the givens yield 5.60 MeV" }
+  EE-CHM-1301: { state: passed, fingerprint: 22dcf9600798, first: agreed, ids: [ 1301, 1302, 1303 ], caught: "double rounding prints 5.61 MeV for lithium-7, where the givens yield 5.60 MeV" }
   EE-CHM-1304: { state: passed, fingerprint: 12ba04d0d18f, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-CHM-1307: { state: passed, fingerprint: 6506d229ee20, first: agreed, ids: [ 1307, 1308, 1309 ] }
   EE-CHM-1310: { state: passed, fingerprint: bee9edcfe72b, first: agreed, ids: [ 1310 ] }
