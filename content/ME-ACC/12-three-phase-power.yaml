@@ -1,0 +1,117 @@
+skill: Three-phase power
+problems:
+  - stem: >-
+      A balanced three-phase load draws {I} in each line at {V} between lines. Its
+      power factor is {pf}. What real power does it take?
+    cases:
+      1201: { I: 42 A, V: 230 V, pf: 0.84 }
+      1202: { I: 65 A, V: 400 V, pf: 0.78 }
+      1203: { I: 28 A, V: 440 V, pf: 0.82 }
+    work:
+      S: 1.732 * V * I | kVA | 5sf
+      answer: S * pf | kW | 1dp
+    explain: |
+      With line values, the same formula serves both wye and delta loads.
+      S = √3 × V × I ÷ 1000 = 1.732 × {V} × {I} ÷ 1000 = {S}
+      P = S × pf = {S} × {pf} = {answer}
+    wrong:
+      V * I * pf: 'That is the single-phase formula; it leaves out √3.'
+      S: 'That is the apparent power in kVA; it leaves out the power factor.'
+      3 * V * I * pf: 'The factor 3 goes with phase values; line values take √3.'
+
+  - stem: >-
+      A balanced three-phase feeder supplies a heater of {P1} and motors that take
+      {P2} and {Q}. The voltage between lines is {V}. What is the line current?
+    cases:
+      1204: { P1: 18 kW, P2: 30 kW, Q: 26 kVAR, V: 230 V }
+      1205: { P1: 36 kW, P2: 55 kW, Q: 48 kVAR, V: 400 V }
+      1206: { P1: 24 kW, P2: 42 kW, Q: 38 kVAR, V: 440 V }
+    work:
+      P: P1 + P2 | kW
+      S: hypot(P, Q) | kVA
+      answer: S / (1.732 * V) | A | 0dp
+    explain: |
+      Add the kilowatts, then combine them with the kilovars at right angles. The kVA sets the current.
+      P = {P1} + {P2} = {P}
+      S = √(P² + Q²) = √({P}^2^ + {Q}^2^) = {S}
+      I = S × 1000 ÷ (√3 × V) = {S} × 1000 ÷ (1.732 × {V}) = {answer}
+    wrong:
+      P / (1.732 * V): 'That uses the kilowatts alone, but the feeder carries the kilovars too.'
+      (P + Q) / (1.732 * V): 'That adds kilowatts and kilovars directly.'
+      S / (3 * V): 'That divides by 3, but with the line voltage the factor is √3.'
+
+  - stem: >-
+      A chiller runs at a steady, balanced three-phase load. Its meter records {W}
+      in {t}. It draws {I} in each line at {V} between lines. What is its power
+      factor?
+    cases:
+      1207: { W: 138 kWh, t: 4 h, I: 60 A, V: 400 V }
+      1208: { W: 129 kWh, t: 5 h, I: 85 A, V: 230 V }
+      1209: { W: 216 kWh, t: 8 h, I: 48 A, V: 440 V }
+    work:
+      P: W / t | kW
+      S: 1.732 * V * I | kVA
+      answer: P / S | 2dp
+    explain: |
+      The energy meter gives the real power, and the volts and amperes give the apparent power.
+      P = energy ÷ time = {W} ÷ {t} = {P}
+      S = √3 × V × I ÷ 1000 = 1.732 × {V} × {I} ÷ 1000 = {S}
+      pf = P ÷ S = {P} ÷ {S} = {answer}
+    wrong:
+      P / (3 * V * I): 'That uses 3 in place of √3 for the kVA.'
+      sqrt(S^2 - P^2) / S: 'That is kVAR ÷ kVA, the sine of the angle; power factor is the cosine.'
+      sqrt(S^2 - P^2) / P: 'That is kVAR ÷ kW, the tangent of the angle; power factor is the cosine.'
+
+  - stem: >-
+      Two wattmeters measure a lightly loaded three-phase motor. One reads {W1}.
+      The other pushes below zero, and reads {W2} after its voltage leads are
+      reversed. What power does the motor take?
+    cases:
+      1210: { W1: 2650 W, W2: 820 W }
+      1211: { W1: 1840 W, W2: 460 W }
+      1212: { W1: 4270 W, W2: 1530 W }
+    work:
+      P: W1 - W2 | W
+      answer: P | kW | 2dp
+    explain: |
+      The total power is the sum of the two readings, with their signs.
+      A meter that had to be reversed counts as negative. This happens when the power factor is below 0.5.
+      P = W~1~ − W~2~ = {W1} − {W2} = {P} = {answer}
+    wrong:
+      W1 + W2: 'That counts the reversed reading as positive.'
+      1.732 * P: 'That multiplies by √3, but the two meters already give the power of all three phases.'
+      W1: 'That drops the negative reading, which is part of the total.'
+
+  - stem: >-
+      A three-phase, three-wire feeder carries a balanced load of {S} at {V} between
+      lines. Each wire has a resistance of {R}. How much power is lost as heat in
+      the feeder?
+    cases:
+      1213: { S: 30 kVA, V: 230 V, R: 0.04 Ω }
+      1214: { S: 45 kVA, V: 400 V, R: 0.07 Ω }
+      1215: { S: 75 kVA, V: 440 V, R: 0.05 Ω }
+    work:
+      I: S / (1.732 * V) | A
+      answer: 3 * I^2 * R | kW | 2dp
+    explain: |
+      Each of the three wires carries the line current and loses I²R.
+      I = S × 1000 ÷ (√3 × V) = {S} × 1000 ÷ (1.732 × {V}) = {I}
+      Loss = 3 × I²R ÷ 1000 = 3 × {I}^2^ × {R} ÷ 1000 = {answer}
+    wrong:
+      I^2 * R: 'That is the loss in one wire.'
+      1.732 * I^2 * R: 'That multiplies by √3, but the heat of three wires simply adds.'
+      2 * I^2 * R: 'That counts two wires, as in a single-phase circuit.'
+
+  - id: 1216
+    stem: >-
+      A balanced wye load is on a four-wire supply. One wattmeter has its current
+      coil in line A and its voltage coil from line A to the neutral. How do you
+      get the total power from its reading?
+    answer: 'Multiply it by 3'
+    explain: |
+      The meter sees the voltage and current of one phase, so it reads the real power of that phase.
+      The three phases of a balanced load take equal power, and real powers add directly.
+    wrong:
+      'Multiply it by 1.732': 'The factor √3 goes with the line-to-line voltage, which this meter does not see.'
+      'Multiply it by 3 and by the power factor': 'A wattmeter reading already includes the power factor.'
+      'Multiply it by 1.732 and by the power factor': 'That is for line volts times line amperes, not for a wattmeter reading.'
