@@ -107,19 +107,6 @@ problems:
       'At the same moment that the voltage does': 'Current and voltage peak together in a resistor.'
       'A half cycle after the voltage does': 'That is 180°, and a coil cannot delay its current by more than 90°.'
 
-  - id: 315
-    stem: >-
-      A choke ballast made for 230 V, 50 Hz is used on 230 V, 60 Hz with the same
-      lamp. What happens to its reactance and to the lamp current?
-    answer: 'More reactance and less current'
-    explain: |
-      X~L~ = 2πfL, so the same coil has 20% more reactance at 60 Hz than at 50 Hz.
-      The ballast is what limits the lamp current, so the lamp runs dimmer.
-    wrong:
-      'Less reactance and more current': 'That happens the other way around, with a 60 Hz ballast on 50 Hz.'
-      'More reactance and more current': 'At the same voltage, more reactance lets less current through.'
-      'Less reactance and less current': 'The reactance of a coil rises with frequency; that is why the current falls.'
-
   - id: 316
     stem: >-
       Either a choke or a resistor could limit the current of an AC arc welder.

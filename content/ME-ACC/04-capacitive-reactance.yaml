@@ -84,7 +84,7 @@ problems:
       A smaller capacitor moves less charge in each half-cycle, so it opposes AC more: X~C~ = 1 ÷ (2πfC).
       The series current falls. Capacitor-type fan speed controls use the same idea.
     wrong:
-      'Less reactance, so more heat': 'Reactance falls with size for a coil, but rises as a capacitor gets smaller.'
+      'Less reactance, so more heat': 'Fewer henries mean less reactance in a coil, but fewer microfarads mean more in a capacitor.'
       'More reactance, so more heat': 'Reactance makes no heat itself; more of it cuts the heater current.'
       'Less reactance, so less heat': 'Less reactance would pass more current, and a smaller capacitor has more reactance.'
 
@@ -109,7 +109,7 @@ problems:
     answer: 'Capacitance between the two switch wires'
     explain: |
       Two wires side by side act as the plates of a small capacitor, here connected across the open switch.
-      The longer the cable, the lower its reactance. The tiny AC that passes is enough to make an LED glow.
+      A longer cable has more capacitance and passes more AC. Even this tiny current can make an LED glow.
     wrong:
       'Self-inductance of the two switch wires': 'That inductance is in series with the open switch, so it gives no path around it.'
       'Skin effect along the two switch wires': 'Skin effect changes the resistance of a wire; it cannot bridge an open switch.'

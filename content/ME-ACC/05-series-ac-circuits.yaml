@@ -100,7 +100,8 @@ problems:
 
   - stem: >-
       A coil has a resistance of {R} and a reactance of {X}. A series resistor
-      must limit its current to {I} on a {V} AC supply. What resistance is needed?
+      must limit its current to {I} on a {V} AC supply. What resistance must the
+      added resistor have?
     cases:
       516: { R: 15 Ω, X: 70 Ω, I: 2.1 A, V: 230 V }
       517: { R: 12 Ω, X: 45 Ω, I: 3 A, V: 220 V }

@@ -108,13 +108,14 @@ problems:
 
   - id: 615
     stem: >-
-      Two loads are in parallel on one single-phase circuit. When is the line
-      current exactly the sum of their two clamp-meter readings?
+      Two loads are in parallel on one single-phase circuit. Both draw sine-wave
+      current. When must the line current equal the sum of their two clamp-meter
+      readings?
     answer: 'When both have the same phase angle'
     explain: |
       AC currents add directly when they reach their peaks at the same instant, as with two heaters.
       If one lags more than the other, the line current is less than the sum of the readings.
     wrong:
-      'When both have the same impedance': 'That makes the currents equal in size, but they may still peak at different times.'
+      'When both draw the same amperes': 'Currents of equal size may still peak at different times.'
       'When both have the same power in watts': 'Loads of equal watts can have very different power factors.'
       'When both have the same rated voltage': 'All parallel loads share one voltage, yet their currents can be out of step.'

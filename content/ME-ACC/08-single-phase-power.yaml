@@ -147,15 +147,15 @@ problems:
   - id: 821
     stem: >-
       A UPS is rated 1000 VA and 600 W. Which of these loads can it carry without
-      passing either rating?
+      going over either rating?
     answer: '540 W at 0.6 power factor'
     explain: |
       Check the watts first, then the volt-amperes, which are watts ÷ power factor.
       540 W is under 600 W, and 540 ÷ 0.6 = 900 VA is under 1000 VA.
     wrong:
-      '700 W at 1.0 power factor': 'That is just 700 VA, but it passes the 600 W rating.'
-      '520 W at 0.5 power factor': 'The watts fit, but 520 ÷ 0.5 = 1040 VA passes the 1000 VA rating.'
-      '640 W at 0.8 power factor': 'That is just 800 VA, but it passes the 600 W rating.'
+      '700 W at 1.0 power factor': 'That is just 700 VA, but 700 W is over the 600 W rating.'
+      '520 W at 0.5 power factor': 'The watts fit, but 520 ÷ 0.5 = 1040 VA is over the 1000 VA rating.'
+      '640 W at 0.8 power factor': 'That is just 800 VA, but 640 W is over the 600 W rating.'
 
   - id: 822
     stem: >-

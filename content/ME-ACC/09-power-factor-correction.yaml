@@ -161,15 +161,15 @@ problems:
     stem: >-
       A plug-in "power saver" is just a capacitor. It cuts the supply current to a
       home's refrigerator from 1.5 A to 1.2 A. The home is billed by the
-      kilowatt-hour. What happens to the cost of running the refrigerator?
-    answer: 'It stays almost the same'
+      kilowatt-hour. How much of the cost of running the refrigerator does it save?
+    answer: 'About 0%'
     explain: |
       The capacitor cancels reactive current, which a kilowatt-hour meter does not record.
       The refrigerator takes the same watts as before. The saving in the house wires is tiny.
     wrong:
-      'It falls by about 20%': 'The amperes and volt-amperes fall by 20%, but the watts do not.'
-      'It falls by about 36%': 'That is the fall in the I²R loss of the wires, which is a tiny part of the bill.'
-      'It rises by about 25%': 'The power factor rises by 25%, but the current falls to match.'
+      'About 20%': 'The amperes and volt-amperes fall by 20%, but the watts do not.'
+      'About 36%': 'That is the fall in the I²R loss of the wires, which is a tiny part of the bill.'
+      'About 25%': 'That is the rise in the power factor, but the bill depends on the watts.'
 
   - id: 921
     stem: >-

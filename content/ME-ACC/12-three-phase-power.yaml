@@ -25,7 +25,7 @@ problems:
     cases:
       1204: { P1: 18 kW, P2: 30 kW, Q: 26 kVAR, V: 230 V }
       1205: { P1: 36 kW, P2: 55 kW, Q: 48 kVAR, V: 400 V }
-      1206: { P1: 24 kW, P2: 42 kW, Q: 38 kVAR, V: 440 V }
+      1206: { P1: 27 kW, P2: 42 kW, Q: 38 kVAR, V: 440 V }
     work:
       P: P1 + P2 | kW
       S: hypot(P, Q) | kVA
@@ -45,7 +45,7 @@ problems:
       in {t}. It draws {I} in each line at {V} between lines. What is its power
       factor?
     cases:
-      1207: { W: 138 kWh, t: 4 h, I: 60 A, V: 400 V }
+      1207: { W: 131 kWh, t: 4 h, I: 60 A, V: 400 V }
       1208: { W: 129 kWh, t: 5 h, I: 85 A, V: 230 V }
       1209: { W: 216 kWh, t: 8 h, I: 48 A, V: 440 V }
     work:
@@ -58,9 +58,9 @@ problems:
       S = √3 × V × I ÷ 1000 = 1.732 × {V} × {I} ÷ 1000 = {S}
       pf = P ÷ S = {P} ÷ {S} = {answer}
     wrong:
+      P / (V * I): 'That leaves √3 out of the kVA; a power factor cannot be more than 1.'
       P / (3 * V * I): 'That uses 3 in place of √3 for the kVA.'
-      sqrt(S^2 - P^2) / S: 'That is kVAR ÷ kVA, the sine of the angle; power factor is the cosine.'
-      sqrt(S^2 - P^2) / P: 'That is kVAR ÷ kW, the tangent of the angle; power factor is the cosine.'
+      P / (1.414 * V * I): 'That uses 1.414, which is √2, in place of 1.732.'
 
   - stem: >-
       Two wattmeters measure a lightly loaded three-phase motor. One reads {W1}.

@@ -51,17 +51,17 @@ problems:
 
   - id: 1306
     stem: >-
-      Two heater circuits share one neutral wire. They draw 16 A and 12 A. During
-      panel work, both breakers are put on the same phase by mistake. What is the
-      result?
-    answer: 'The neutral carries 28 A and may overheat'
+      Two heater circuits share one neutral wire. Each has a 20 A single-pole
+      breaker, and they draw 16 A and 12 A. During panel work, both breakers are put
+      on the same phase by mistake. What is the result?
+    answer: 'The neutral carries 28 A and neither breaker trips'
     explain: |
       Currents from different phases partly cancel in a shared neutral. From the same phase they add: 16 A + 12 A = 28 A.
-      Each breaker still sees its own normal current, so nothing protects the neutral.
+      Each breaker still sees its own normal current, so nothing protects the neutral from overheating.
     wrong:
-      'The neutral carries 4 A and stays cool': 'The currents subtract on opposite legs of a single-phase, three-wire supply.'
-      'The neutral carries 28 A and both breakers trip': 'Each breaker carries just its own heater current, so neither trips.'
-      'The neutral carries 4 A and both heaters run weak': 'In-phase currents add, and each heater still gets its full voltage.'
+      'The neutral carries 4 A and neither breaker trips': 'The currents would subtract on opposite legs of a single-phase, three-wire supply.'
+      'The neutral carries 28 A and both breakers trip': 'Each breaker carries just its own heater current, which is under 20 A.'
+      'The neutral carries 4 A and both breakers trip': 'In-phase currents add in the neutral, and each breaker carries less than 20 A.'
 
   - id: 1307
     stem: >-

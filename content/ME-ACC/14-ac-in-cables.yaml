@@ -56,8 +56,9 @@ problems:
   - id: 1408
     stem: >-
       The single-core cables of a long AC feeder were tied close together. They are
-      laid again, far apart, with the same length and the same lagging load. What
-      happens to the feeder's reactance and voltage drop?
+      laid again, far apart, with the same length and the same lagging load. Ignore
+      any change in resistance. What happens to the feeder's reactance and voltage
+      drop?
     answer: 'More reactance and more drop'
     explain: |
       Close together, the magnetic fields of the outgoing and returning currents mostly cancel.
