@@ -20,27 +20,6 @@ problems:
       3 * V * I * pf: 'The factor 3 goes with phase values; line values take √3.'
 
   - stem: >-
-      A balanced three-phase feeder supplies a heater of {P1} and motors that take
-      {P2} and {Q}. The voltage between lines is {V}. What is the line current?
-    cases:
-      1204: { P1: 18 kW, P2: 30 kW, Q: 26 kVAR, V: 230 V }
-      1205: { P1: 36 kW, P2: 55 kW, Q: 48 kVAR, V: 400 V }
-      1206: { P1: 27 kW, P2: 42 kW, Q: 38 kVAR, V: 440 V }
-    work:
-      P: P1 + P2 | kW
-      S: hypot(P, Q) | kVA
-      answer: S / (1.732 * V) | A | 0dp
-    explain: |
-      Add the kilowatts, then combine them with the kilovars at right angles. The kVA sets the current.
-      P = {P1} + {P2} = {P}
-      S = √(P² + Q²) = √({P}^2^ + {Q}^2^) = {S}
-      I = S × 1000 ÷ (√3 × V) = {S} × 1000 ÷ (1.732 × {V}) = {answer}
-    wrong:
-      P / (1.732 * V): 'That uses the kilowatts alone, but the feeder carries the kilovars too.'
-      (P + Q) / (1.732 * V): 'That adds kilowatts and kilovars directly.'
-      S / (3 * V): 'That divides by 3, but with the line voltage the factor is √3.'
-
-  - stem: >-
       A chiller runs at a steady, balanced three-phase load. Its meter records {W}
       in {t}. It draws {I} in each line at {V} between lines. What is its power
       factor?

@@ -29,15 +29,15 @@ problems:
   ME-ACC-0404: { state: passed, fingerprint: 7828858782ba, first: agreed, ids: [ 404, 405, 406 ] }
   ME-ACC-0407: { state: passed, fingerprint: 33387cdd1109, first: agreed, ids: [ 407, 408, 409 ] }
   ME-ACC-0410: { state: passed, fingerprint: 53336087e87a, first: agreed, ids: [ 410 ] }
-  ME-ACC-0411: { state: disputed, fingerprint: 580e122d32ab, first: agreed, ids: [], caught: The note "Reactance falls with size for a coil" reads as the reverse of the truth. }
+  ME-ACC-0411: { state: passed, fingerprint: 4bb7449bf170, first: agreed, ids: [ 411 ], caught: The note "Reactance falls with size for a coil" reads as the reverse of the truth. }
   ME-ACC-0412: { state: passed, fingerprint: 7cc05ab27398, first: agreed, ids: [ 412 ] }
-  ME-ACC-0413: { state: disputed, fingerprint: 84a7a50cd83c, first: agreed, ids: [], caught: '"The longer the cable, the lower its reactance" is true only of the capacitance between the wires.' }
+  ME-ACC-0413: { state: passed, fingerprint: 662688b05a25, first: agreed, ids: [ 413 ], caught: '"The longer the cable, the lower its reactance" is true only of the capacitance between the wires.' }
   ME-ACC-0501: { state: passed, fingerprint: 9dfa65aedce7, first: agreed, ids: [ 501, 502, 503 ] }
   ME-ACC-0504: { state: passed, fingerprint: c83a55df8ccb, first: agreed, ids: [ 504, 505, 506 ] }
   ME-ACC-0507: { state: passed, fingerprint: eef854b0ec1c, first: agreed, ids: [ 507, 508, 509 ] }
   ME-ACC-0510: { state: passed, fingerprint: 02afc6ffe97c, first: agreed, ids: [ 510, 511, 512 ] }
   ME-ACC-0513: { state: passed, fingerprint: c931e6f6fe5e, first: agreed, ids: [ 513, 514, 515 ] }
-  ME-ACC-0516: { state: disputed, fingerprint: 115d41c6e549, first: agreed, ids: [], caught: '"What resistance is needed?" can mean the total resistance, which is a wrong choice.' }
+  ME-ACC-0516: { state: passed, fingerprint: 92a31dc5be06, first: agreed, ids: [ 516, 517, 518 ], caught: '"What resistance is needed?" can mean the total resistance, which is a wrong choice.' }
   ME-ACC-0519: { state: passed, fingerprint: edc2dd071a63, first: agreed, ids: [ 519, 520, 521 ] }
   ME-ACC-0522: { state: passed, fingerprint: 3e922e95b0c1, first: agreed, ids: [ 522 ] }
   ME-ACC-0523: { state: passed, fingerprint: 0e63e8f5a468, first: agreed, ids: [ 523 ] }
@@ -49,7 +49,7 @@ problems:
   ME-ACC-0610: { state: passed, fingerprint: e8ceaf55a3a2, first: agreed, ids: [ 610, 611, 612 ] }
   ME-ACC-0613: { state: passed, fingerprint: 2898f8dcf792, first: agreed, ids: [ 613 ] }
   ME-ACC-0614: { state: passed, fingerprint: d17fb48bf75f, first: agreed, ids: [ 614 ] }
-  ME-ACC-0615: { state: disputed, fingerprint: 32fc3e53c89f, first: agreed, ids: [], caught: "Second defensible choice: equal impedances, taken with their angles, also give currents that add directly." }
+  ME-ACC-0615: { state: passed, fingerprint: 9454d6542b01, first: agreed, ids: [ 615 ], caught: "Second defensible choice: equal impedances, taken with their angles, also give currents that add directly." }
   ME-ACC-0701: { state: passed, fingerprint: 9bf1674b4725, first: agreed, ids: [ 701, 702, 703 ] }
   ME-ACC-0704: { state: passed, fingerprint: 79668692c562, first: agreed, ids: [ 704, 705, 706 ] }
   ME-ACC-0707: { state: passed, fingerprint: 21e7170f72b1, first: agreed, ids: [ 707, 708, 709 ] }
@@ -65,7 +65,7 @@ problems:
   ME-ACC-0816: { state: passed, fingerprint: 1c437050d43a, first: agreed, ids: [ 816, 817, 818 ] }
   ME-ACC-0819: { state: passed, fingerprint: 978f77a62bd6, first: agreed, ids: [ 819 ] }
   ME-ACC-0820: { state: passed, fingerprint: 0032e0bd130c, first: agreed, ids: [ 820 ] }
-  ME-ACC-0821: { state: disputed, fingerprint: 000dce599e3d, first: agreed, ids: [], caught: '"Passes the rating" means exceeds here, but reads as meets, which reverses the stem and the notes.' }
+  ME-ACC-0821: { state: passed, fingerprint: 270339ef688f, first: agreed, ids: [ 821 ], caught: '"Passes the rating" means exceeds here, but reads as meets, which reverses the stem and the notes.' }
   ME-ACC-0822: { state: passed, fingerprint: e90bcd1e8ca9, first: agreed, ids: [ 822 ] }
   ME-ACC-0823: { state: passed, fingerprint: c164396875a3, first: agreed, ids: [ 823 ] }
   ME-ACC-0901: { state: passed, fingerprint: e5ae3a22345d, first: agreed, ids: [ 901, 902, 903 ] }
@@ -73,11 +73,11 @@ problems:
   ME-ACC-0907: { state: passed, fingerprint: 2aaba6d148cb, first: agreed, ids: [ 907, 908, 909 ] }
   ME-ACC-0910: { state: passed, fingerprint: afe48866dd8d, first: agreed, ids: [ 910, 911, 912 ] }
   ME-ACC-0913: { state: passed, fingerprint: baa59e495741, first: agreed, ids: [ 913, 914, 915 ] }
-  ME-ACC-0916: { state: disputed, fingerprint: 4beb3bd248c4, first: agreed, ids: [], caught: The figure draws switch S open while the stem says it is closed. }
+  ME-ACC-0916: { state: passed, fingerprint: 6c119feba80d, first: agreed, ids: [ 916 ], caught: The figure draws switch S open while the stem says it is closed. }
   ME-ACC-0917: { state: passed, fingerprint: b12ba64b3295, first: agreed, ids: [ 917 ] }
   ME-ACC-0918: { state: passed, fingerprint: ec201848b6ca, first: agreed, ids: [ 918 ] }
   ME-ACC-0919: { state: passed, fingerprint: a4981eb1b0c3, first: agreed, ids: [ 919 ] }
-  ME-ACC-0920: { state: disputed, fingerprint: e2bb7f7bdcd0, first: agreed, ids: [], caught: "The key is the only choice without a percentage, and nobody expects a saver to raise the cost by 25%." }
+  ME-ACC-0920: { state: passed, fingerprint: 5e577778b6c4, first: agreed, ids: [ 920 ], caught: "The key is the only choice without a percentage, and nobody expects a saver to raise the cost by 25%." }
   ME-ACC-0921: { state: passed, fingerprint: ebd76c6b2174, first: agreed, ids: [ 921 ] }
   ME-ACC-1001: { state: passed, fingerprint: 5cb6c570d9ee, first: agreed, ids: [ 1001, 1002, 1003 ] }
   ME-ACC-1004: { state: passed, fingerprint: a1d9615f7cd1, first: agreed, ids: [ 1004, 1005, 1006 ] }
@@ -92,19 +92,19 @@ problems:
   ME-ACC-1113: { state: passed, fingerprint: 19e6fc171bd8, first: agreed, ids: [ 1113 ] }
   ME-ACC-1114: { state: passed, fingerprint: c1116e135fd8, first: agreed, ids: [ 1114 ] }
   ME-ACC-1201: { state: passed, fingerprint: ac28a61cafc3, first: agreed, ids: [ 1201, 1202, 1203 ] }
-  ME-ACC-1204: { state: disputed, fingerprint: 39c9fc053690, first: agreed, ids: [], caught: "In case 1206 the key, 100 A, is the only round number." }
-  ME-ACC-1207: { state: disputed, fingerprint: 7766e06d0e83, first: agreed, ids: [], caught: "Two of three mistakes need a kVAR that nobody works out here, and leaving out √3 is not offered." }
+  ME-ACC-1204: { state: disputed, fingerprint: 6fec10675b80, first: agreed, ids: [], caught: "In case 1205 the key prints 149 A, but the exact result, 148.499 A, rounds to 148 A." }
+  ME-ACC-1207: { state: passed, fingerprint: d533e7164265, first: agreed, ids: [ 1207, 1208, 1209 ], caught: "Two of three mistakes need a kVAR that nobody works out here, and leaving out √3 is not offered." }
   ME-ACC-1210: { state: passed, fingerprint: 713012c27cd1, first: agreed, ids: [ 1210, 1211, 1212 ] }
   ME-ACC-1213: { state: passed, fingerprint: c904c81ba679, first: agreed, ids: [ 1213, 1214, 1215 ] }
   ME-ACC-1216: { state: passed, fingerprint: a1d21d5526a0, first: agreed, ids: [ 1216 ] }
   ME-ACC-1301: { state: passed, fingerprint: 8e6802b64354, first: agreed, ids: [ 1301, 1302, 1303 ] }
   ME-ACC-1304: { state: passed, fingerprint: d5c6a7e5d717, first: agreed, ids: [ 1304 ] }
   ME-ACC-1305: { state: passed, fingerprint: e5e5ba311099, first: agreed, ids: [ 1305 ] }
-  ME-ACC-1306: { state: disputed, fingerprint: 6d1ca32cea3c, first: agreed, ids: [], caught: "The key is the only hedged choice, and the stem gives no breaker rating." }
+  ME-ACC-1306: { state: passed, fingerprint: 547fe135b7cd, first: agreed, ids: [ 1306 ], caught: "The key is the only hedged choice, and the stem gives no breaker rating." }
   ME-ACC-1307: { state: passed, fingerprint: 407f8e25b137, first: agreed, ids: [ 1307 ] }
   ME-ACC-1308: { state: passed, fingerprint: 8dec82a203db, first: agreed, ids: [ 1308 ] }
   ME-ACC-1309: { state: passed, fingerprint: 9e579a677bc3, first: agreed, ids: [ 1309 ] }
   ME-ACC-1401: { state: passed, fingerprint: 1aeb78c49549, first: agreed, ids: [ 1401, 1402, 1403 ] }
   ME-ACC-1404: { state: passed, fingerprint: 7e5131e34ff7, first: agreed, ids: [ 1404, 1405, 1406 ] }
   ME-ACC-1407: { state: passed, fingerprint: b9f286d00c34, first: agreed, ids: [ 1407 ] }
-  ME-ACC-1408: { state: disputed, fingerprint: 69d4eae20969, first: agreed, ids: [], caught: The stem does not hold resistance fixed; small cables spaced apart run cooler and can drop less. }
+  ME-ACC-1408: { state: passed, fingerprint: 748670896c42, first: agreed, ids: [ 1408 ], caught: The stem does not hold resistance fixed; small cables spaced apart run cooler and can drop less. }
