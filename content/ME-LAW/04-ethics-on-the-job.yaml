@@ -33,15 +33,15 @@ problems:
   - id: 403
     stem: >-
       A 20 A breaker keeps tripping from overload. The customer tells you to fit a 40 A
-      breaker on the same small wires. He offers to sign a paper taking all the blame. What
-      should you do?
+      breaker on the same 3.5 mm² outlet wiring. He offers to sign a paper taking all the
+      blame. What should you do?
     answer: 'Refuse, and offer to add another circuit'
     explain: |
       A customer may decide on cost and looks, but may not order work that endangers people.
       The larger breaker would let the wires overheat. His signature would not protect his family or his neighbors.
     wrong:
       'Agree, once the paper is notarized': 'No waiver makes unsafe work ethical, and it does not stop a fire.'
-      'Refuse, and fit a 30 A breaker as a compromise': 'A smaller step still leaves the wires without proper protection.'
+      'Refuse, and fit a 30 A breaker as a compromise': 'That is still too large. Outlet wiring of 3.5 mm² copper takes 20 A at the most.'
       'Agree, and put a warning on the panel': 'A label does not stop the wires from overheating.'
     source: 'General principle of professional ethics'
 
@@ -82,7 +82,7 @@ problems:
     answer: 'Decline, and raise the matter with his office'
     explain: |
       A private payment to an official for doing his duty is a bribe, even when the work is sound.
-      It destroys the value of inspection for everyone. Pay the official fees, and take a delay to his superiors.
+      It destroys the value of inspection for everyone. Pay only the official fees, and report his request to his superiors.
     wrong:
       'Pay, and list it openly on the final bill': 'Telling the customer does not make the payment lawful.'
       'Decline, and let the customer hand it over': 'Arranging for someone else to pay is still taking part in the bribe.'

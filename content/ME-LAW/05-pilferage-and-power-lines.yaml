@@ -25,7 +25,7 @@ problems:
       The act punishes more than the person who tampers.
       Knowingly using electricity obtained through a tap or a tampered meter is itself illegal use. He should have reported the bypass.
     wrong:
-      'Yes, because a tenant is guilty even if unaware': 'This offense depends on using the power knowingly.'
+      'Yes, but only because it lasted over six months': 'The act sets no such period. Knowing use is an offense from the first day.'
       'No, because another person installed the bypass': 'Installing the bypass and knowingly using it are separate offenses.'
       'No, because the account is not in his own name': 'The act covers any person, not just the registered customer.'
     source: 'RA 7832, Section 2'
@@ -109,17 +109,17 @@ problems:
       'No, because he did not cut it from a tower': 'Taking and storing the material are offenses too, apart from cutting it.'
     source: 'RA 7832, Section 3'
 
-  - id: 510
+  - id: 511
     stem: >-
-      A power line crosses the private lot where your crew is working. Under the
-      Anti-Obstruction of Power Lines Act (RA 11361), which of these is unlawful inside the
-      power line corridor?
-    answer: 'Burning a large pile of site waste'
+      A power line crosses a private lot, where trees could grow into it. Under the
+      Anti-Obstruction of Power Lines Act (RA 11361), who has the primary duty to prevent such
+      an obstruction, and who to remove one?
+    answer: 'The lot owner prevents it; the line operator removes it'
     explain: |
-      The corridor is the land under a line and the space around it. It must be kept clear, even on private property.
-      The act bans tall growing plants there, and any burning, digging or building that endangers the line.
+      The land under a line and the space around it must be kept clear, even on private property.
+      The lot owner must prevent obstructions, report any that appear, and let the line crew in. Removing them is the duty of the owner or operator of the line.
     wrong:
-      'Cutting the grass with hand tools': 'Keeping plants low does not threaten the line.'
-      'Driving a pickup along an existing road': 'Ordinary passage at a safe clearance does not threaten the line.'
-      'Letting the line crew in to trim trees': 'The act tells the property owner to give the line crew this access.'
-    source: 'RA 11361, Sections 4 to 6 and 8'
+      'The lot owner prevents it; the lot owner also removes it': 'Removal is the duty of the line operator. Cutting trees near a live line can kill.'
+      'The line operator prevents it; the lot owner removes it': 'That swaps the two duties.'
+      'The line operator prevents it; the barangay removes it': 'Prevention falls on the lot owner. Local officials just assist the line operator when asked.'
+    source: 'RA 11361, Sections 5, 8 and 9'

@@ -87,20 +87,6 @@ problems:
       'Fitting outlets on a new, dead circuit': 'That needs trade skill, but the act does not name it for specialized training.'
     source: 'RA 11058, Section 16'
 
-  - id: 607
-    stem: >-
-      An imported switchboard at your site has danger signs in a language that the workers
-      cannot read. There are no other signs. What does RA 11058 require?
-    answer: 'Prominent signs in a language that everyone there understands'
-    explain: |
-      Safety signs must warn both the workers and the public of the hazards.
-      They must be posted where they are easily seen, in a language understandable to all, and follow the standard of the labor department.
-    wrong:
-      'A translation of the signs, kept on file by the safety officer': 'A paper in an office does not warn a person who is at the switchboard.'
-      'A spoken explanation of the signs at each toolbox meeting': 'A briefing does not replace signs, and visitors do not hear it.'
-      'Nothing more, if the signs are in the standard danger colors': 'The language must be understood too.'
-    source: 'RA 11058, Section 9'
-
   - id: 608
     stem: >-
       Your company wants you to serve as the certified first-aider of its crew. Under

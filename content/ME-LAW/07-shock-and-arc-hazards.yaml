@@ -41,12 +41,13 @@ problems:
 
   - id: 704
     stem: >-
-      A helper once touched 230 V with dry hands and felt just a sting. Today he is soaked
-      with sweat. Why could the same contact kill him now?
+      A helper once brushed a 230 V terminal with a dry fingertip and was lucky to be unhurt.
+      Today he is soaked with sweat. Why is the same contact even more dangerous now?
     answer: 'His skin has less resistance, so more current flows'
     explain: |
-      Dry skin gives much of the resistance of the body. Salty sweat takes most of that away.
+      In a light, brief touch, dry skin gives much of the resistance of the body. Salty sweat takes most of that away.
       By I = V ÷ R, the same voltage then drives a larger current, and it is the current that harms.
+      Dry skin is not protection: 230 V can break it down and kill.
     wrong:
       'His skin has more resistance, so more heat is made': 'Sweat is a conductor. It lowers the resistance of the skin.'
       'His skin has less resistance, so the voltage rises': 'The supply stays at 230 V. It is the current that rises.'
@@ -59,7 +60,7 @@ problems:
       from it. Why?
     answer: 'The other circuit feeds the open neutral through its lamps'
     explain: |
-      A neutral that carries current reads near 0 V as long as it is unbroken. Once opened, its load side rises to line voltage.
+      A neutral that carries current reads near 0 V as long as it is unbroken. Once opened, its load side rises to the full voltage of the live wire.
       Isolate, lock out and test every circuit that shares the neutral before you open it.
     wrong:
       'The lamps of the locked-out circuit have kept their charge': 'Dead lamps cannot keep a wire live. The second circuit was never switched off.'
@@ -86,7 +87,8 @@ problems:
     answer: 'Stay inside until the utility says it is safe'
     explain: |
       In the cab, his whole body is at one voltage, so no current flows through him.
-      The danger comes from touching the truck and the ground together. He should jump clear, with feet together, only if fire forces him out.
+      The danger comes from touching the truck and the ground together. Keep everyone over 10 m away, and call 911 and the utility.
+      If fire forces him out, he must jump clear, land with his feet together, and shuffle away without touching the truck.
     wrong:
       'Climb down slowly, holding the door handle': 'He would touch the truck and the ground at once and carry the current.'
       'Stay inside until the sparks stop, then climb down': 'The line may still be live, or it may be switched on again automatically.'

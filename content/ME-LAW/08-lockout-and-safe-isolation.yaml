@@ -68,15 +68,16 @@ problems:
   - id: 806
     stem: >-
       A machine is needed, but its switch still has the personal lock of an electrician. He
-      seems to have gone home. What is the proper way to get the lock off?
-    answer: 'The supervisor traces him, then follows the written removal procedure'
+      seems to have gone home, and he does not answer calls. Under a proper written lockout
+      procedure, who may have the lock removed, and when?
+    answer: 'The supervisor, after confirming that he has left and the machine is safe'
     explain: |
       A lock is normally removed by its owner and nobody else. He might still be inside the machine.
-      If he cannot return, the employer confirms that he is off the site, checks the machine, and makes sure he is told before he works again.
+      If he cannot return, the supervisor follows the written procedure: confirm that he is off the site, try to reach him, and check the machine. He must be told before he works again.
     wrong:
-      'Another electrician tests the machine, then cuts off the lock': 'A co-worker has no authority to do this, and a test does not find the owner.'
-      'The operator calls out a warning, then opens it with a spare key': 'A man inside the machine may not hear, and the repair may be unfinished.'
-      'The guard waits until the shift has ended, then cuts off the lock': 'A lock does not expire with the shift.'
+      'Any electrician, after confirming that he has left and the machine is safe': 'The checks are right, but a co-worker has no authority to remove the lock.'
+      'The supervisor, after calling out a warning at the machine and getting no reply': 'A man inside the machine may not hear, and the repair may be unfinished.'
+      'Any electrician, after waiting until the next shift has started work': 'A lock does not expire with the shift, and a co-worker may not remove it.'
 
   - id: 807
     stem: >-

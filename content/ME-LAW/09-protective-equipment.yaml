@@ -86,10 +86,11 @@ problems:
     explain: |
       An arc flash throws intense heat as well as molten metal.
       The shield needs an arc rating, in cal/cm², at least as high as the energy expected at that panel. The glasses stay on under it.
+      It goes with arc-rated clothing and head cover, and insulating gloves. Where the energy is high, a full arc flash hood must replace the shield.
     wrong:
       'A clear grinding shield rated for high impact': 'It stops chips, but it lets the heat of an arc through and can melt.'
       'A steel mesh visor that covers the whole face': 'Mesh lets heat through, and the metal is a conductor.'
-      'A pair of dark goggles made for gas welding': 'They leave the face bare and make the test points hard to see.'
+      'A pair of arc-rated goggles over the glasses': 'Goggles cover the eyes but leave the rest of the face bare.'
 
   - id: 908
     stem: >-

@@ -101,13 +101,14 @@ problems:
 
   - id: 1010
     stem: >-
-      Floodwater covered the panelboard of a house for two days. The utility has cut off the
-      supply. The breakers now look dry, and their handles move. What should be done with
-      them before power returns?
+      Floodwater covered the panelboard of a house for two days. Its supply is now isolated,
+      locked out and tested dead. The breakers look dry, and their handles move. What should
+      be done with them before power returns?
     answer: 'Replace them with new ones'
     explain: |
       Floodwater leaves mud, salt and rust inside a molded breaker, where they cannot be cleaned out.
       The breaker may still switch by hand but fail to trip on a fault. The rest of the flooded wiring must be inspected and tested too.
+      An outage is not isolation, because power can return at any time. Lock out and test for voltage before this work.
     wrong:
       'Dry them with a heat gun': 'Drying leaves the mud and rust inside.'
       'Spray them with contact cleaner': 'A spray does not restore the trip mechanism, and it can harm the plastic.'

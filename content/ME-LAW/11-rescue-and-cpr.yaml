@@ -7,7 +7,8 @@ problems:
     answer: 'Open the disconnect switch'
     explain: |
       His body is live while he is in contact, and each second of current adds to the harm.
-      Cutting the power frees him without making you a second victim. Then call for help and check his breathing.
+      Cutting the power frees him without making you a second victim. Do not touch him until you are sure that the power is off, and let nobody switch it back on.
+      Then have 911 called, and check him. If he does not respond and is not breathing normally, start CPR.
     wrong:
       'Pull him away by the arm': 'The current could pass through you too.'
       'Call 911 for an ambulance': 'The call comes next. The current must be stopped first, and the switch is close.'

@@ -8,6 +8,7 @@ problems:
     explain: |
       Heat keeps damaging the skin after the contact ends. Running water draws it out safely.
       Take off any watch or ring before the arm swells, and leave the blisters unbroken.
+      After cooling, cover the burn loosely with a clean dressing that does not stick. Have a doctor or nurse check a burn that blisters.
     wrong:
       'Ice held on the skin for about 20 minutes': 'Ice cuts the blood flow and can deepen the injury.'
       'A quick rinse, then a coat of toothpaste': 'A quick rinse cools too little, and toothpaste irritates the wound.'
@@ -43,10 +44,10 @@ problems:
     stem: >-
       The edge of a steel panel cuts deep into the forearm of a helper. The wound bleeds
       heavily, and nothing is stuck in it. Someone is calling 911. What do you do first?
-    answer: 'Press hard on the wound with a cloth pad'
+    answer: 'Press hard on the wound with a clean pad'
     explain: |
-      Firm, steady pressure right on the wound closes the vessels and lets a clot form.
-      Do not lift the pad to look. If life-threatening bleeding from a limb goes on, apply a tourniquet.
+      Firm, steady pressure right on the wound closes the vessels and lets a clot form. Wear gloves, or put a plastic bag over your hand, if either is within reach.
+      Do not lift the pad to look. If life-threatening bleeding from a limb goes on, put a tourniquet 5 to 7 cm above the wound, not on a joint. Tighten it until the bleeding stops.
     wrong:
       'Raise the arm high and wait for it to clot': 'Raising the arm does not stop heavy bleeding.'
       'Press on the artery under his armpit': 'Pressure points are no longer advised. Direct pressure works better.'
@@ -100,7 +101,8 @@ problems:
     answer: 'Cool his whole body quickly with cold water'
     explain: |
       Confusion with a very hot body means heatstroke, which can kill. The faster he is cooled, the better his chance.
-      Remove his outer clothes. Put him in cold water with his head held clear, or keep soaking and fanning him.
+      Remove his outer clothes. A tub of cold water up to the neck cools fastest, but someone must hold his head above the water the whole time. With no tub, keep soaking and fanning him.
+      Take him out of the tub after about 15 minutes, or sooner if his mind clears. Never leave him, and start CPR if he stops responding and is not breathing normally.
     wrong:
       'Make him drink plenty of salted water': 'A person who is barely awake can choke, and a drink cools too slowly.'
       'Give him paracetamol to bring down the fever': 'Fever medicine does not work on heatstroke.'

@@ -30,7 +30,8 @@ problems:
   - id: 1303
     stem: >-
       A carton of wire scraps is burning on the floor. The alarm has been raised, and the exit
-      is behind you. You have pulled the pin of a dry chemical extinguisher. How do you apply it?
+      is behind you. You have pulled the pin of an ABC dry chemical extinguisher. How do you
+      apply it?
     answer: 'Aim at the base, and sweep from side to side'
     explain: |
       The agent must cover the fuel, which is at the bottom of the flames.
@@ -42,14 +43,15 @@ problems:
 
   - id: 1304
     stem: >-
-      You have emptied one extinguisher on a fire in a storeroom. The flames now reach the
-      ceiling, and the smoke is getting thick. Nobody else is inside. What should you do?
-    answer: 'Get out, close the door and call the fire service'
+      A storeroom is on fire. The alarm is ringing, and the fire service has been called. You
+      have emptied one extinguisher, but the flames now reach the ceiling and the smoke is
+      getting thick. Nobody else is inside. What should you do?
+    answer: 'Get out, close the door behind you and stay out'
     explain: |
-      A portable extinguisher is for a small fire that has just started. Beyond that, smoke can overcome you in a few breaths.
+      Raise the alarm before you fight any fire. A portable extinguisher is for a small fire that has just started. Beyond that, smoke can overcome you in a few breaths.
       A closed door starves the fire of air and holds back the smoke while everyone escapes.
     wrong:
-      'Get out, leave the door open and call the fire service': 'An open door feeds the fire and lets smoke into the escape route.'
+      'Get out, and leave the door open for the firefighters': 'An open door feeds the fire and lets smoke into the escape route.'
       'Fetch a second extinguisher and go back inside': 'The fire is already too large for a portable extinguisher.'
       'Open the windows to clear the smoke, then get out': 'Fresh air makes the fire grow, and the delay can trap you.'
 
@@ -96,14 +98,14 @@ problems:
 
   - id: 1308
     stem: >-
-      Your crew is pulling cable in a hotel that is full of guests. Which of these shortcuts
-      is a prohibited act under the Fire Code (RA 9514)?
-    answer: 'Wedging a self-closing stairway fire door open'
+      Your crew is pulling cable in a hotel that is full of guests. Which of these acts is
+      prohibited under the Fire Code (RA 9514)?
+    answer: 'Wedging a self-closing fire door open for easy passage'
     explain: |
-      A fire door keeps smoke out of the escape route, but it must be free to close.
+      A fire door keeps smoke out of the escape route, but it must be free to close by itself.
       The Fire Code forbids preventing this. It also forbids blocking exit ways and locking fire exits while people are inside.
     wrong:
-      'Locking the empty electrical room during lunch': 'That room is not an exit, and locking it keeps guests away from live parts.'
-      'Stacking the cable reels in a basement storeroom': 'Reels in a storeroom block no exit way.'
-      'Holding the freight elevator to unload tools': 'That may annoy the staff, but a freight elevator is not a fire exit.'
+      'Locking the fire door of the empty electrical room': 'That room is not an exit, and locking it keeps guests away from live parts.'
+      'Leaving a fire exit door shut, though it is not locked': 'A door that is shut but not locked still lets people out. The offense is locking it.'
+      'Using the fire exit stairs to walk between floors': 'Walking on the stairs does not block them. Storing reels there would.'
     source: 'RA 9514, Section 8'
