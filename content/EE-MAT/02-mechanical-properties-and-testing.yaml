@@ -118,7 +118,7 @@ problems:
       A metal unloads along a line parallel to its elastic line, so that line is drawn from the permanent strain.
     wrong:
       'One parallel to the elastic part, from a strain of 0.02': 'A strain of 0.02 is 2%, ten times the offset.'
-      'One parallel to the stress axis, from a strain of 0.002': 'That marks a total strain of 0.2%, most or all of it elastic.'
+      'One parallel to the stress axis, from a strain of 0.002': 'That marks a total strain of 0.2%, which includes the elastic strain that springs back.'
       'One parallel to the stress axis, from a strain of 0.02': 'That marks a total strain of 2%, not a permanent strain of 0.2%.'
 
   - id: 214

@@ -60,7 +60,7 @@ problems:
       answer: bare(Ia * B / (q * tm * Vv))
     choice: '{answer} per m³'
     explain: |
-      The Hall voltage is Bvw and the current is nqvwt, so the width cancels and the thickness along the field remains.
+      For electrons drifting at speed v in a strip of width w and thickness t, V~H~ = Bvw and I = nqvwt. Dividing one by the other cancels v and w.
       I = {Ia}, t = {tm} and V~H~ = {Vv}
       n = IB / (qtV~H~) = {Ia} × {B} / ({q} × {tm} × {Vv}) = {answer} per m³
     wrong:
@@ -91,15 +91,16 @@ problems:
   - id: 613
     stem: >-
       Silver conducts better than copper. A small amount of silver is dissolved
-      in pure copper. What happens to the resistivity of the copper, and why?
+      in pure copper. What happens to the resistivity of the copper, and what is
+      the main reason?
     answer: 'It rises, because electrons are scattered more often'
     explain: |
       Any dissolved atom disturbs the regular lattice and shortens the free path of the electrons, however well its own metal conducts.
       By Matthiessen's rule, this impurity term adds to the resistivity from thermal vibration.
     wrong:
-      'It rises, because there are far fewer free electrons': 'Silver and copper each give one free electron per atom.'
-      'It falls, because electrons are scattered much less often': 'Foreign atoms add scattering; they cannot remove it.'
-      'It falls, because there are many more free electrons': 'The number of free electrons is practically unchanged.'
+      'It rises, because there are fewer free electrons': 'Silver and copper each give one free electron per atom.'
+      'It falls, because electrons are scattered less often': 'Foreign atoms add scattering; they cannot remove it.'
+      'It falls, because there are more free electrons': 'The number of free electrons is practically unchanged.'
 
   - id: 614
     stem: >-

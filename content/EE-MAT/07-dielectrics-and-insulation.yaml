@@ -86,9 +86,10 @@ problems:
 
   - id: 711
     stem: >-
-      Under AC voltage, partial discharges start in a flat air void inside cast
-      epoxy long before the epoxy is overstressed. Compared with the epoxy, what
-      field and what dielectric strength does the void have?
+      A thin, flat air void in cast epoxy lies at right angles to an AC electric
+      field. Partial discharges start in it long before the epoxy is
+      overstressed. Compared with the epoxy, what field and what dielectric
+      strength does the void have?
     answer: 'A higher field and a lower strength'
     explain: |
       The flux density D = εE is the same on both sides of the void's flat wall, so the low permittivity of air raises the field there.

@@ -57,7 +57,7 @@ problems:
     answer: 'Old predatory fish'
     explain: |
       Methylmercury is absorbed from food much faster than it is excreted.
-      Each animal keeps the dose of everything it has eaten, so the concentration multiplies up the food chain. This is biomagnification.
+      Each animal keeps much of what its prey held, so the concentration grows with age and multiplies up the food chain. This is biomagnification.
     wrong:
       'Floating microalgae': 'They take it from the water, but they are just the first step of the buildup.'
       'Filter-feeding mussels': 'They filter much water, but they feed low on the food chain.'

@@ -125,13 +125,14 @@ problems:
   - id: 1115
     stem: >-
       A boiler that burns natural gas returns some of its cooled flue gas to the
-      burners. How does this cut its emission of nitrogen oxides?
+      burners. What is the main way that this cuts its emission of nitrogen
+      oxides?
     answer: 'It lowers the peak flame temperature'
     explain: |
       Thermal NO~x~ forms from the nitrogen and oxygen of the air at a rate that climbs steeply with temperature.
       The nearly inert flue gas absorbs heat and dilutes the oxygen, so less is formed.
     wrong:
-      'It burns the oxides on their second pass': 'Nitrogen oxides are not a fuel; a hot flame with spare oxygen makes more of them.'
+      'It makes the fuel burn more completely': 'More complete burning cuts carbon monoxide and soot, but nitrogen oxides are not unburned fuel.'
       'It strips the bound nitrogen from the fuel': 'Natural gas has almost no bound nitrogen; the oxides come from the air.'
       'It raises the oxygen level in the flame': 'Flue gas is poor in oxygen, so it lowers that level.'
 

@@ -132,7 +132,7 @@ problems:
       Ultraviolet light acts only while the water passes the lamps.
       A chlorine residual travels with the water and guards against regrowth and against germs that enter through leaks.
     wrong:
-      'To kill Cryptosporidium cysts': 'That parasite resists chlorine; it is the ultraviolet light that inactivates it.'
+      'To kill Cryptosporidium oocysts': 'That parasite resists chlorine; it is the ultraviolet light that inactivates it.'
       'To remove hardness from the water': 'Chlorine does not remove calcium or magnesium.'
       'To keep the iron pipes from rusting': 'Chlorine is an oxidizer and tends to increase corrosion.'
 

@@ -85,7 +85,7 @@ problems:
       Water that seeps through waste picks up organic matter, ammonia and metals.
       The liner holds this liquid back, and the pipes drain it to treatment before it builds up enough head to leak.
     wrong:
-      'Feeding air to the decaying waste': 'Air is kept out of an ordinary landfill, where it could start a fire.'
+      'Collecting landfill gas for use as a fuel': 'Gas for fuel is drawn mainly from wells sunk into the waste from above.'
       'Letting rainwater soak into the subsoil': 'The membrane and the clay are there to stop that very seepage.'
       'Keeping rats and flies from the waste': 'That is the job of the daily soil cover on top.'
 
@@ -119,15 +119,15 @@ problems:
   - id: 1312
     stem: >-
       An environmental impact assessment is to be made for a new transmission
-      line. At what stage does it best serve its purpose?
-    answer: 'While routes are still being compared'
+      line. At what stage of the project does it best serve its purpose?
+    answer: 'During the feasibility study'
     explain: |
       An assessment predicts the effects of a project so that they can shape the decision.
-      Harm is avoided most cheaply while the site and the design can still be changed.
+      Harm is avoided most cheaply at the feasibility stage, while routes are being compared and the project can still be changed or dropped.
     wrong:
-      'Once the right-of-way has been cleared': 'By then the route is fixed and much of the harm is done.'
-      'Just before the line is energized': 'A finished line leaves no alternatives to weigh.'
-      'After a full year of operation': 'That is monitoring or auditing, which checks predictions made earlier.'
+      'During the detailed design': 'By then the route is chosen, so harm can be reduced but seldom avoided.'
+      'During right-of-way purchase': 'Buying the land commits the project to one route before its effects are known.'
+      'During construction bidding': 'The bid documents should already hold the safeguards that the assessment calls for.'
 
   - id: 1313
     stem: >-
