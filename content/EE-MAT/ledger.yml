@@ -16,7 +16,7 @@ problems:
   EE-MAT-0210: { state: passed, fingerprint: a4f961dc7ab3, first: agreed, ids: [ 210 ] }
   EE-MAT-0211: { state: passed, fingerprint: 4e2efbe48e26, first: agreed, ids: [ 211 ] }
   EE-MAT-0212: { state: passed, fingerprint: 61c210ef2853, first: agreed, ids: [ 212 ] }
-  EE-MAT-0213: { state: disputed, fingerprint: 9fa5648de9c6, first: agreed, ids: [], caught: "a note calls a total strain of 0.2% mostly elastic, which is untrue of annealed aluminum alloys" }
+  EE-MAT-0213: { state: passed, fingerprint: 623f8f0e4d0e, first: agreed, ids: [ 213 ], caught: "a note calls a total strain of 0.2% mostly elastic, which is untrue of annealed aluminum alloys" }
   EE-MAT-0214: { state: passed, fingerprint: f03a99d0d1cf, first: agreed, ids: [ 214 ] }
   EE-MAT-0301: { state: passed, fingerprint: 7f0a646aa377, first: agreed, ids: [ 301, 302, 303 ] }
   EE-MAT-0304: { state: passed, fingerprint: 6bea4b397035, first: agreed, ids: [ 304, 305, 306 ] }
@@ -42,9 +42,9 @@ problems:
   EE-MAT-0512: { state: passed, fingerprint: cef170d1f101, first: agreed, ids: [ 512 ] }
   EE-MAT-0601: { state: passed, fingerprint: 300bd0bccfbe, first: agreed, ids: [ 601, 602, 603 ] }
   EE-MAT-0604: { state: passed, fingerprint: f96db706acb8, first: agreed, ids: [ 604, 605, 606 ] }
-  EE-MAT-0607: { state: disputed, fingerprint: 43573bc9fdd2, first: agreed, ids: [], caught: the explanation rests on Bvw and nqvwt without saying what v is }
+  EE-MAT-0607: { state: passed, fingerprint: 54d7f7667922, first: agreed, ids: [ 607, 608, 609 ], caught: the explanation rests on Bvw and nqvwt without saying what v is }
   EE-MAT-0610: { state: passed, fingerprint: 7b4cb2d53c63, first: agreed, ids: [ 610, 611, 612 ] }
-  EE-MAT-0613: { state: disputed, fingerprint: 421f23437ef9, first: agreed, ids: [], caught: "the key is the only choice without an exaggerating word (much, many, far)" }
+  EE-MAT-0613: { state: passed, fingerprint: 766adc2cb9b6, first: agreed, ids: [ 613 ], caught: "the key is the only choice without an exaggerating word (much, many, far)" }
   EE-MAT-0614: { state: passed, fingerprint: aaf5db85858d, first: agreed, ids: [ 614 ] }
   EE-MAT-0615: { state: passed, fingerprint: df5ba4f5683e, first: agreed, ids: [ 615 ] }
   EE-MAT-0616: { state: passed, fingerprint: 5334ea0a3944, first: agreed, ids: [ 616 ] }
@@ -53,7 +53,7 @@ problems:
   EE-MAT-0704: { state: passed, fingerprint: 42e5e7be32a6, first: agreed, ids: [ 704, 705, 706 ] }
   EE-MAT-0707: { state: passed, fingerprint: 1633b844e835, first: agreed, ids: [ 707, 708, 709 ] }
   EE-MAT-0710: { state: passed, fingerprint: 1003692c48e7, first: agreed, ids: [ 710 ] }
-  EE-MAT-0711: { state: disputed, fingerprint: b4fa9a3e2271, first: agreed, ids: [], caught: "the field is raised only in a void lying across it, and the stem gives no orientation" }
+  EE-MAT-0711: { state: passed, fingerprint: 1f6de9b1d40a, first: agreed, ids: [ 711 ], caught: "the field is raised only in a void lying across it, and the stem gives no orientation" }
   EE-MAT-0712: { state: passed, fingerprint: 3f71a2502481, first: agreed, ids: [ 712 ] }
   EE-MAT-0713: { state: passed, fingerprint: 1e1554bdad27, first: agreed, ids: [ 713 ] }
   EE-MAT-0714: { state: passed, fingerprint: 14fda50ecaa6, first: agreed, ids: [ 714 ] }
@@ -79,7 +79,7 @@ problems:
   EE-MAT-0914: { state: passed, fingerprint: 9d40683aaab3, first: agreed, ids: [ 914 ] }
   EE-MAT-1001: { state: passed, fingerprint: e45f3fe47c5c, first: agreed, ids: [ 1001, 1002, 1003 ] }
   EE-MAT-1004: { state: passed, fingerprint: 37026d1ce912, first: agreed, ids: [ 1004, 1005, 1006 ] }
-  EE-MAT-1007: { state: disputed, fingerprint: 19624f999cb7, first: agreed, ids: [], caught: "the explanation says an animal keeps all the methylmercury it eats, but some is excreted" }
+  EE-MAT-1007: { state: passed, fingerprint: e2ace3a1bfd2, first: agreed, ids: [ 1007 ], caught: "the explanation says an animal keeps all the methylmercury it eats, but some is excreted" }
   EE-MAT-1008: { state: passed, fingerprint: 8c4f6a5b81a6, first: agreed, ids: [ 1008 ] }
   EE-MAT-1009: { state: passed, fingerprint: d4e1e30de0be, first: agreed, ids: [ 1009 ] }
   EE-MAT-1010: { state: passed, fingerprint: d7469a79a51b, first: agreed, ids: [ 1010 ] }
@@ -91,7 +91,7 @@ problems:
   EE-MAT-1110: { state: passed, fingerprint: e6824f68edd7, first: agreed, ids: [ 1110, 1111, 1112 ] }
   EE-MAT-1113: { state: passed, fingerprint: efddf5b0acb1, first: agreed, ids: [ 1113 ] }
   EE-MAT-1114: { state: passed, fingerprint: 76a7d19a454a, first: agreed, ids: [ 1114 ] }
-  EE-MAT-1115: { state: disputed, fingerprint: c33ca23d413c, first: agreed, ids: [], caught: "second defensible choice: some recirculated NO is destroyed by reburning, and the stem does not ask for the main effect" }
+  EE-MAT-1115: { state: passed, fingerprint: 237a138a6aed, first: agreed, ids: [ 1115 ], caught: "second defensible choice: some recirculated NO is destroyed by reburning, and the stem does not ask for the main effect" }
   EE-MAT-1116: { state: passed, fingerprint: 69b72d0bccf3, first: agreed, ids: [ 1116 ] }
   EE-MAT-1201: { state: passed, fingerprint: d1538ed94ec0, first: agreed, ids: [ 1201, 1202, 1203 ] }
   EE-MAT-1204: { state: passed, fingerprint: 9a426c05f7b5, first: agreed, ids: [ 1204, 1205, 1206 ] }
@@ -100,14 +100,14 @@ problems:
   EE-MAT-1211: { state: passed, fingerprint: 7eea106cf920, first: agreed, ids: [ 1211 ] }
   EE-MAT-1212: { state: passed, fingerprint: 39a22a338c94, first: agreed, ids: [ 1212 ] }
   EE-MAT-1213: { state: passed, fingerprint: 4e6533541ecb, first: agreed, ids: [ 1213 ] }
-  EE-MAT-1214: { state: disputed, fingerprint: 3361e4c074ba, first: agreed, ids: [], caught: "Cryptosporidium forms oocysts, not cysts" }
+  EE-MAT-1214: { state: passed, fingerprint: 88431b9a49c4, first: agreed, ids: [ 1214 ], caught: "Cryptosporidium forms oocysts, not cysts" }
   EE-MAT-1215: { state: passed, fingerprint: d13adef4e3a9, first: agreed, ids: [ 1215 ] }
   EE-MAT-1301: { state: passed, fingerprint: 322b99e1fe0f, first: agreed, ids: [ 1301, 1302, 1303 ] }
   EE-MAT-1304: { state: passed, fingerprint: d230d9505965, first: agreed, ids: [ 1304, 1305, 1306 ] }
   EE-MAT-1307: { state: passed, fingerprint: 499d764b2688, first: agreed, ids: [ 1307 ] }
   EE-MAT-1308: { state: passed, fingerprint: 07fa24538637, first: agreed, ids: [ 1308 ] }
-  EE-MAT-1309: { state: disputed, fingerprint: 589749fadfed, first: agreed, ids: [], caught: "a wrong choice can be argued: in a semi-aerobic landfill the same gravel and pipes feed air to the waste" }
+  EE-MAT-1309: { state: passed, fingerprint: 76bfc71ec9c5, first: agreed, ids: [ 1309 ], caught: "a wrong choice can be argued: in a semi-aerobic landfill the same gravel and pipes feed air to the waste" }
   EE-MAT-1310: { state: passed, fingerprint: 9a4da46ed464, first: agreed, ids: [ 1310 ] }
   EE-MAT-1311: { state: passed, fingerprint: a19244c07c3e, first: agreed, ids: [ 1311 ] }
-  EE-MAT-1312: { state: disputed, fingerprint: 74fa57b7363b, first: agreed, ids: [], caught: "three strawmen: the key is the only stage before work on the ground begins" }
+  EE-MAT-1312: { state: passed, fingerprint: c43252dde425, first: agreed, ids: [ 1312 ], caught: "three strawmen: the key is the only stage before work on the ground begins" }
   EE-MAT-1313: { state: passed, fingerprint: b182ecd60221, first: agreed, ids: [ 1313 ] }
