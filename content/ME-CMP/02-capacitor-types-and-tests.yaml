@@ -109,16 +109,24 @@ problems:
       'Magnetism left in the plates induced a voltage': 'The foil is not magnetic, and a steady field induces nothing.'
       'Leakage between the plates built up a charge': 'Leakage drains a capacitor; it cannot charge one.'
 
-  - id: 212
-    stem: >-
-      The electrolytic capacitors of a power supply in a hot, closed cabinet dry
-      out every year. Their voltage is well within its rating. Which change will
-      do most to make them last?
-    answer: 'Ventilate the cabinet'
+  - stem: >-
+      An electrolytic capacitor is rated to last {L} at {T1}. Assume that its life
+      doubles for each {step} that it runs cooler. How long should it last if it
+      runs at {T2}?
+    const: { step: 10 °C }
+    cases:
+      212: { L: 3000 h, T1: 85 °C, T2: 55 °C }
+      213: { L: 2000 h, T1: 105 °C, T2: 55 °C }
+      214: { L: 5000 h, T1: 105 °C, T2: 75 °C }
+    work:
+      n: (T1 - T2) / step
+      answer: L * 2^n | h
     explain: |
-      Heat drives the liquid electrolyte out through the seal.
-      As a rule of thumb, running 10 °C cooler doubles the life of these capacitors.
+      Heat dries out the liquid electrolyte, so these capacitors last longer in a cool, ventilated cabinet.
+      Doublings, n = (T~rated~ − T) ÷ {step} = ({T1} − {T2}) ÷ {step} = {n}
+      Life = rated life × 2^n^ = {L} × 2^{n}^ = {answer}
     wrong:
-      'Add a surge protector': 'Surges puncture a dielectric, but they are not what dries it out.'
-      'Fit a faster input fuse': 'A fuse acts after a fault and does not slow the drying.'
-      'Add bleeder resistors': 'They drain the charge after switch-off, and add a little heat.'
+      L * 2 * n: 'That multiplies the life by 2 × {n} instead of doubling it {n} times.'
+      L * n: 'That multiplies the life by {n}, which is the number of doublings.'
+      L * 2: 'That doubles the life just once, but it doubles again for each {step}.'
+      L * (1 + n): 'That adds {L} for each {step} instead of doubling the life each time.'

@@ -109,7 +109,8 @@ problems:
     answer: 'The highest peak voltage it can block'
     explain: |
       PIV means peak inverse voltage. The diode must hold off this voltage while it is reverse biased.
-      Compare it with the peak of the wave, not the rms value, and leave a margin for surges.
+      The rating must be above the highest reverse voltage in the circuit, with a margin for surges.
+      In a half-wave rectifier with a filter capacitor, that voltage is about twice the AC peak.
     wrong:
       'The highest rms voltage it can rectify': 'The rating is a peak value, and a 400 V rms wave peaks at about 566 V.'
       'The voltage needed to make it conduct forward': 'A silicon diode conducts forward at about 0.7 V.'

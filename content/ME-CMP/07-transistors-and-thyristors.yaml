@@ -113,7 +113,7 @@ problems:
       Before any work, open the disconnect, lock it out and test for voltage.
     wrong:
       'The contacts inside the relay have welded': 'A solid-state relay has no moving contacts.'
-      'The relay needs load current to turn off': 'A triac needs current to stay on, not to turn off.'
+      'The control input feeds the relay output': 'The input is isolated from the output, usually by an optocoupler.'
       'The outlet wires have stored the AC voltage': 'Stored charge gives a fading DC voltage, not a steady AC one.'
 
   - id: 714

@@ -20,7 +20,7 @@ problems:
     wrong:
       round(V / Vd): 'That uses {Vd}, the voltage of a carbon-zinc or alkaline dry cell.'
       n: 'That takes both kinds of cell as having the same voltage.'
-      ceil(n * Vn / Vl): 'That swaps the voltages of the two kinds of cell.'
+      ceil(n * Vn / Vl): 'That swaps the voltages of the two kinds of cell, then rounds up.'
 
   - id: 904
     stem: >-
@@ -91,16 +91,16 @@ problems:
   - id: 909
     stem: >-
       The management board (BMS) of a lithium-ion pack keeps stopping the charge
-      early. The charger voltage is correct for the whole pack. Why is it dangerous
-      to bypass the board?
-    answer: 'One cell could be overcharged and catch fire'
+      early. The cells are in series, and the charger is good and correct for the
+      pack. What is the danger during a charge with the board bypassed?
+    answer: 'One cell could get too high a voltage'
     explain: |
       Series cells can drift apart, so one may be too high while the total looks right.
-      The board watches each cell. An overcharged lithium-ion cell can overheat and burn.
+      The board watches each cell. Never bypass it: an overcharged lithium-ion cell can overheat and burn.
     wrong:
-      'The cells could develop a memory effect': 'Memory is linked with nickel-cadmium cells, and it is not a safety hazard.'
-      'The cells would get AC from the charger': 'The charger already gives DC; the board is not a rectifier.'
-      'The plates could become coated with sulfate': 'Sulfation happens in lead-acid cells that are left discharged.'
+      'The whole pack could get too high a voltage': 'A correct charger limits the total voltage, but not how the cells share it.'
+      'One cell could have its polarity reversed': 'That can happen to a weak cell in a deep discharge, not during a charge.'
+      'The whole pack could get AC, not DC': 'The charger already gives DC; the board is not a rectifier.'
 
   - id: 910
     stem: >-

@@ -17,7 +17,7 @@ problems:
       Cells = n × V~battery~ ÷ V~cell~ = {n} × {Vb} ÷ {Vc} = {N}
       V = cells × V~float~ = {N} × {Vf} = {answer}
     wrong:
-      N * Ve: 'That is the equalizing voltage, which is for a few hours at a time.'
+      N * Ve: 'That is the equalizing voltage, which is used only now and then, for a limited time.'
       n * Vb: 'That is the nominal voltage, which is too low to keep the bank charged.'
       n * Vf: 'That counts each battery as one cell.'
 

@@ -113,7 +113,7 @@ problems:
       The light has no time to fade between pulses, and the frequency is too high to hear.
     wrong:
       'With smooth, filtered DC': 'DC would drive the mercury to one end of the tube.'
-      'With AC at exactly 120 Hz': 'That is the flicker rate with a choke on 60 Hz, and it is easy to hear.'
+      'With AC at exactly 120 Hz': 'That is the frequency of the old hum and flicker. A ballast working at 120 Hz would still hum.'
       'With 60 Hz at a higher voltage': 'The light would still dip 120 times each second.'
 
   - id: 1212

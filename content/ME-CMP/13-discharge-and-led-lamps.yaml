@@ -100,17 +100,17 @@ problems:
 
   - id: 1312
     stem: >-
-      The filament lamps on an old wall dimmer are replaced by ordinary LED bulbs.
-      The bulbs flicker and buzz when dimmed, but work well on a plain switch. What
-      is the proper cure?
-    answer: 'Use dimmable bulbs and a matching dimmer'
+      The filament lamps on an old wall dimmer are replaced by ordinary LED bulbs
+      of the same brightness. The bulbs flicker and buzz when dimmed, but work well
+      on a plain switch. What is the likely cause?
+    answer: 'The bulbs are not made for a chopped wave'
     explain: |
-      The driver in an ordinary LED bulb is not made for a chopped wave.
-      An old dimmer may also need more load than LEDs give, so both parts must suit each other.
+      The dimmer cuts out part of each half cycle, but the driver in an ordinary LED bulb needs the whole wave.
+      Use bulbs marked dimmable, with a dimmer made for LEDs. An old dimmer may need more load than LEDs give.
     wrong:
-      'Use the same kind of dimmer in a larger size': 'The dimmer is not overloaded, and a larger one often needs even more load.'
-      'Use ordinary LED bulbs of lower wattage': 'Their drivers still cannot dim, and the load gets even smaller.'
-      'Swap the two wires at the wall dimmer': 'The dimmer chops both half cycles the same way in either direction.'
+      'The bulbs take too many watts for the dimmer': 'LED bulbs take far fewer watts than filament lamps of the same brightness.'
+      'The dimmer gives the bulbs DC instead of AC': 'A wall dimmer passes part of both half cycles, so its output is still AC.'
+      'The dimmer has its two wires swapped': 'The dimmer works the same way in either direction.'
 
   - id: 1313
     stem: >-
