@@ -1,27 +1,5 @@
 skill: Kinds of cells
 problems:
-  - stem: >-
-      A control battery has {n} lead-acid cells in series. It will be replaced by
-      nickel-cadmium cells. How many are needed in series for the same nominal
-      voltage?
-    const: { Vl: 2 V, Vn: 1.2 V, Vd: 1.5 V }
-    cases:
-      901: { n: 12 }
-      902: { n: 24 }
-      903: { n: 54 }
-    work:
-      V: n * Vl | V
-      answer: round(V / Vn)
-    choice: '{answer} cells'
-    explain: |
-      The materials of a cell set its voltage: {Vl} for lead-acid and {Vn} for nickel-cadmium.
-      V = cells × V~lead~ = {n} × {Vl} = {V}
-      New cells = V ÷ V~nickel~ = {V} ÷ {Vn} = {answer}
-    wrong:
-      round(V / Vd): 'That uses {Vd}, the voltage of a carbon-zinc or alkaline dry cell.'
-      n: 'That takes both kinds of cell as having the same voltage.'
-      ceil(n * Vn / Vl): 'That swaps the voltages of the two kinds of cell, then rounds up.'
-
   - id: 904
     stem: >-
       Two clean metal strips stand in a jar of liquid without touching. Which set

@@ -17,7 +17,7 @@ problems:
   ME-CMP-0209: { state: passed, fingerprint: ae8cecdde331, first: agreed, ids: [ 209 ] }
   ME-CMP-0210: { state: passed, fingerprint: e06f9acca0cb, first: agreed, ids: [ 210 ] }
   ME-CMP-0211: { state: passed, fingerprint: df45d506a3f3, first: agreed, ids: [ 211 ] }
-  ME-CMP-0212: { state: disputed, fingerprint: d61b7a3da1af, first: agreed, ids: [], caught: 'The key alone echoes the hot, closed cabinet of the stem, beside three strawmen; "their voltage ... its rating" is garbled' }
+  ME-CMP-0212: { state: passed, fingerprint: d5a1859b0a76, first: agreed, ids: [ 212, 213, 214 ], caught: 'The key alone echoes the hot, closed cabinet of the stem, beside three strawmen; "their voltage ... its rating" is garbled' }
   ME-CMP-0301: { state: passed, fingerprint: 23c6ba701851, first: agreed, ids: [ 301, 302, 303 ] }
   ME-CMP-0304: { state: passed, fingerprint: d8dec38e294e, first: agreed, ids: [ 304, 305, 306 ] }
   ME-CMP-0307: { state: passed, fingerprint: a42cc2afcb93, first: agreed, ids: [ 307, 308, 309 ] }
@@ -38,7 +38,7 @@ problems:
   ME-CMP-0508: { state: passed, fingerprint: 4734d00f85b6, first: agreed, ids: [ 508 ] }
   ME-CMP-0509: { state: passed, fingerprint: c3e8c3097a10, first: agreed, ids: [ 509 ] }
   ME-CMP-0510: { state: passed, fingerprint: 691964ccae17, first: agreed, ids: [ 510 ] }
-  ME-CMP-0511: { state: disputed, fingerprint: a9d6ca9e3f92, first: agreed, ids: [], caught: '"Compare it with the peak of the wave" is too broad: half-wave with a filter capacitor puts twice the peak on the diode' }
+  ME-CMP-0511: { state: passed, fingerprint: 0233a8f0b0b3, first: agreed, ids: [ 511 ], caught: '"Compare it with the peak of the wave" is too broad: half-wave with a filter capacitor puts twice the peak on the diode' }
   ME-CMP-0512: { state: passed, fingerprint: fadc71df132f, first: agreed, ids: [ 512 ] }
   ME-CMP-0601: { state: passed, fingerprint: 5729fed45c3b, first: agreed, ids: [ 601, 602, 603 ] }
   ME-CMP-0604: { state: passed, fingerprint: 98a19ba3e2cd, first: agreed, ids: [ 604, 605, 606 ] }
@@ -56,7 +56,7 @@ problems:
   ME-CMP-0710: { state: passed, fingerprint: f173119be292, first: agreed, ids: [ 710 ] }
   ME-CMP-0711: { state: passed, fingerprint: 1d55b3d20001, first: agreed, ids: [ 711 ] }
   ME-CMP-0712: { state: passed, fingerprint: b12a1eb68a2c, first: agreed, ids: [ 712 ] }
-  ME-CMP-0713: { state: disputed, fingerprint: 5671d01619bf, first: agreed, ids: [], caught: '"Needs load current to turn off" can be defended, since makers set a minimum load and cure this symptom with a bleeder' }
+  ME-CMP-0713: { state: passed, fingerprint: a172786123cf, first: agreed, ids: [ 713 ], caught: '"Needs load current to turn off" can be defended, since makers set a minimum load and cure this symptom with a bleeder' }
   ME-CMP-0714: { state: passed, fingerprint: 0583f20a5ed9, first: agreed, ids: [ 714 ] }
   ME-CMP-0801: { state: passed, fingerprint: de8b34057fa6, first: agreed, ids: [ 801, 802, 803 ] }
   ME-CMP-0804: { state: passed, fingerprint: faccfe487ea3, first: agreed, ids: [ 804 ] }
@@ -64,13 +64,13 @@ problems:
   ME-CMP-0806: { state: passed, fingerprint: c07d36ceaeb1, first: agreed, ids: [ 806 ] }
   ME-CMP-0807: { state: passed, fingerprint: 5a81e17ec464, first: agreed, ids: [ 807 ] }
   ME-CMP-0808: { state: passed, fingerprint: be836227073b, first: agreed, ids: [ 808 ] }
-  ME-CMP-0901: { state: disputed, fingerprint: 8c1ae1143084, first: agreed, ids: [], caught: "The swapped-voltages note gives 7.2, 14.4 and 32.4, not its choices; the rounding up is hidden" }
+  ME-CMP-0901: { state: disputed, fingerprint: 6234beba52e1, first: agreed, ids: [], caught: "In every case the key (20, 40, 90) is the only round number" }
   ME-CMP-0904: { state: passed, fingerprint: 6191a0fb59dd, first: agreed, ids: [ 904 ] }
   ME-CMP-0905: { state: passed, fingerprint: 2ec4effb04f1, first: agreed, ids: [ 905 ] }
   ME-CMP-0906: { state: passed, fingerprint: 22961d0aad3e, first: agreed, ids: [ 906 ] }
   ME-CMP-0907: { state: passed, fingerprint: a290635d14bc, first: agreed, ids: [ 907 ] }
   ME-CMP-0908: { state: passed, fingerprint: 8540f7b38ab5, first: agreed, ids: [ 908 ] }
-  ME-CMP-0909: { state: disputed, fingerprint: b0edb49d85ff, first: agreed, ids: [], caught: The stem asks for a danger and only the key names one }
+  ME-CMP-0909: { state: passed, fingerprint: ea0a6dc79395, first: agreed, ids: [ 909 ], caught: The stem asks for a danger and only the key names one }
   ME-CMP-0910: { state: passed, fingerprint: 2f49d4389aed, first: agreed, ids: [ 910 ] }
   ME-CMP-1001: { state: passed, fingerprint: "2567e5365657", first: agreed, ids: [ 1001, 1002, 1003 ] }
   ME-CMP-1004: { state: passed, fingerprint: 22abd62c8d8e, first: agreed, ids: [ 1004, 1005, 1006 ] }
@@ -80,7 +80,7 @@ problems:
   ME-CMP-1014: { state: passed, fingerprint: f5e4541dc7cd, first: agreed, ids: [ 1014 ] }
   ME-CMP-1015: { state: passed, fingerprint: ad20be499758, first: agreed, ids: [ 1015 ] }
   ME-CMP-1016: { state: passed, fingerprint: a21e907f9cae, first: agreed, ids: [ 1016 ] }
-  ME-CMP-1101: { state: disputed, fingerprint: 1a62c62ab3d5, first: agreed, ids: [], caught: "The note says that equalizing takes a few hours, but at these voltages a standby bank can need a day or more" }
+  ME-CMP-1101: { state: passed, fingerprint: 0ba2af34d37e, first: agreed, ids: [ 1101, 1102, 1103 ], caught: "The note says that equalizing takes a few hours, but at these voltages a standby bank can need a day or more" }
   ME-CMP-1104: { state: passed, fingerprint: 77ec67734dea, first: agreed, ids: [ 1104, 1105, 1106 ] }
   ME-CMP-1107: { state: passed, fingerprint: bc3311484bdc, first: agreed, ids: [ 1107 ] }
   ME-CMP-1108: { state: passed, fingerprint: 792a21a9a1c6, first: agreed, ids: [ 1108 ] }
@@ -97,7 +97,7 @@ problems:
   ME-CMP-1207: { state: passed, fingerprint: 0fe526659b64, first: agreed, ids: [ 1207 ] }
   ME-CMP-1208: { state: passed, fingerprint: f09c6bcd4792, first: agreed, ids: [ 1208 ] }
   ME-CMP-1209: { state: passed, fingerprint: b54e63cb3301, first: agreed, ids: [ 1209 ] }
-  ME-CMP-1211: { state: disputed, fingerprint: 03081a5e86fc, first: agreed, ids: [], caught: "The 120 Hz note is garbled: it says that a flicker rate is easy to hear" }
+  ME-CMP-1211: { state: passed, fingerprint: 7edb1bf3ba3b, first: agreed, ids: [ 1211 ], caught: "The 120 Hz note is garbled: it says that a flicker rate is easy to hear" }
   ME-CMP-1212: { state: passed, fingerprint: bc1809ca8f99, first: agreed, ids: [ 1212 ] }
   ME-CMP-1301: { state: passed, fingerprint: 5743db6d49ac, first: agreed, ids: [ 1301, 1302, 1303 ] }
   ME-CMP-1304: { state: passed, fingerprint: dfaccb52f338, first: agreed, ids: [ 1304, 1305, 1306 ] }
@@ -105,7 +105,7 @@ problems:
   ME-CMP-1308: { state: passed, fingerprint: ac9670c4c872, first: agreed, ids: [ 1308 ] }
   ME-CMP-1310: { state: passed, fingerprint: cf3f8777c8f0, first: agreed, ids: [ 1310 ] }
   ME-CMP-1311: { state: passed, fingerprint: 964f2283c385, first: agreed, ids: [ 1311 ] }
-  ME-CMP-1312: { state: disputed, fingerprint: 96b16efa5a66, first: agreed, ids: [], caught: "The key, dimmable bulbs and a matching dimmer, is right by its wording alone" }
+  ME-CMP-1312: { state: passed, fingerprint: 957d20bac640, first: agreed, ids: [ 1312 ], caught: "The key, dimmable bulbs and a matching dimmer, is right by its wording alone" }
   ME-CMP-1313: { state: passed, fingerprint: ee1a3416ecfc, first: agreed, ids: [ 1313 ] }
   ME-CMP-1401: { state: passed, fingerprint: 57284fa735d0, first: agreed, ids: [ 1401, 1402, 1403 ] }
   ME-CMP-1404: { state: passed, fingerprint: 1acd2078ed2d, first: agreed, ids: [ 1404, 1405, 1406 ] }
