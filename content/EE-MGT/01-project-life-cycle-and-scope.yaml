@@ -47,7 +47,7 @@ problems:
       {s2} for fit. What readiness rating would bring it exactly to the cutoff
       score of {S}?
     cases:
-      104: { w1: 45%, w2: 25%, w3: 30%, s1: 72, s2: 64, S: 75 }
+      104: { w1: 45%, w2: 25%, w3: 30%, s1: 63, s2: 79, S: 74 }
       105: { w1: 50%, w2: 15%, w3: 35%, s1: 77, s2: 68, S: 80 }
       106: { w1: 40%, w2: 25%, w3: 35%, s1: 68, s2: 55, S: 70 }
     work:
@@ -58,8 +58,8 @@ problems:
       Points so far = w~1~s~1~ + w~2~s~2~ = {w1} × {s1} + {w2} × {s2} = {have}
       s~3~ = (cutoff − points so far) / w~3~ = ({S} − {have}) / {w3} = {answer}
     wrong:
+      3 * S - s1 - s2: 'That ignores the weights and makes the plain average of the three ratings {S}.'
       S - have: 'That is the weighted points still needed, not yet divided by the weight of readiness.'
-      2 * S - have / (w1 + w2): 'That gives readiness the same weight as the other two criteria together.'
       have / (w1 + w2): 'That is the weighted average of the two known ratings, which falls short of the cutoff.'
 
   - id: 107
@@ -120,11 +120,11 @@ problems:
     stem: >-
       A sponsor permanently cancels a plant automation project when it is 40%
       complete. What should the project manager do about the closing process?
-    answer: 'Carry it out now, settling contracts and recording lessons'
+    answer: 'Carry it out now, for the work done so far'
     explain: |
       Every project is formally closed, whether it is completed or terminated.
       Closing ends obligations to suppliers, records the state of the work and why it stopped, and releases the team.
     wrong:
       'Skip it, since there is no deliverable to accept': 'Open contracts, accounts and records remain even without a finished product.'
       'Defer it until the completion date in the schedule': 'That date no longer applies, and open commitments would keep costing money.'
-      'Start it after spending the rest of the budget': 'Cancellation withdraws the authority to go on with the work.'
+      'Limit it to releasing the team to other work': 'Contracts must also be settled, and the records and lessons kept.'

@@ -163,7 +163,7 @@ problems:
     wrong:
       T: 'That gives each activity its own {TF} days of float, but the two share them.'
       T + a + b: 'That adds both overruns to the critical path, ignoring the float.'
-      P + max(a, b): 'That adds only the larger overrun to the shorter path and ignores the other path.'
+      T + max(a, b): 'That delays the project by the larger overrun, but the two add up and the float absorbs part of their sum.'
 
   - id: 421
     stem: >-

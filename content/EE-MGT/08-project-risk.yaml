@@ -7,7 +7,7 @@ problems:
     answer: 'Insuring the shipment for its full value'
     explain: |
       Transfer shifts the financial effect of a threat to another party, for a price.
-      The event remains just as likely, unlike with avoidance or mitigation.
+      The damage is no less likely or severe, but someone else pays for it.
     wrong:
       'Hauling it slowly on a padded trailer': 'That lowers the probability of damage, which is mitigation.'
       'Moving it by barge instead of by road': 'That removes the exposure to the road, which is avoidance.'
@@ -40,8 +40,8 @@ problems:
       Developing a sensor costs ₱{C} million, and it works with probability {p}.
       The firm can then sell the design for S = ₱{S} million or make it. Making
       returns H = ₱{H} million with probability {q}, and otherwise L = ₱{L}
-      million. With the best choice, what is the expected value after development
-      cost?
+      million. With the best choice, what is the net expected value of the
+      project before development starts?
     figure: decision-tree
     cases:
       805: { C: 2.5, p: 0.7, S: 8, H: 20, q: 0.4, L: 3 }
@@ -58,6 +58,7 @@ problems:
       Best of making and selling = max({M}, {S}) = {best}
       EMV = P(works) × best − cost = {p} × {best} − {C} = {answer}
     wrong:
+      p * min(M, S) - C: 'That follows the poorer branch at the decision node: making is worth ₱{M} million and selling ₱{S} million.'
       p * (best - C): 'That charges the development cost only when the sensor works, but it is paid either way.'
       best - C: 'That assumes the sensor is sure to work.'
       p * H - C: 'That takes the high return as a choice, although chance decides it.'

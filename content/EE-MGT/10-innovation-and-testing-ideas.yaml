@@ -83,16 +83,15 @@ problems:
 
   - id: 1007
     stem: >-
-      Trials show that households will not pay for a startup's outage alarm, but
-      that cold storage firms are eager for it. Which response is a pivot, in the
-      sense of the lean startup method?
-    answer: 'Rebuilding the business around cold storage firms'
+      Trials show that households will not pay for a startup's outage alarm.
+      Which response is a pivot, in the sense of the lean startup method?
+    answer: 'Offering the same alarm to cold storage firms instead'
     explain: |
       A pivot changes a basic hypothesis of the business, such as who the customer is, while keeping what has been learned.
       Tuning the product or its promotion under the old hypothesis is persevering.
     wrong:
-      'Advertising the alarm more heavily to households': 'That perseveres with the hypothesis that the trials refuted.'
-      'Restyling the case and the app for households': 'That tunes the product and leaves the strategy unchanged.'
+      'Doubling the budget for advertising the alarm': 'That perseveres with the hypothesis that the trials refuted.'
+      'Giving the alarm a slimmer case and a neater app': 'That tunes the product and leaves the strategy unchanged.'
       'Closing the firm and returning the unspent funds': 'That ends the venture instead of redirecting it.'
 
   - id: 1008

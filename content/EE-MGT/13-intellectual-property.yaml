@@ -5,22 +5,24 @@ problems:
       An engineer independently devises a surge suppressor. A search then shows
       that a stranger fully described the same device in a foreign journal five
       years ago, but never patented or built it. Can the engineer patent it in
-      the Philippines?
+      the Philippines under RA 8293?
     answer: 'No, because the article destroys its novelty'
+    source: 'RA 8293, Sections 23 and 24'
     explain: |
       An invention must be new against the prior art: all that was made public anywhere in the world before filing.
       It does not matter whether the applicant knew of the earlier disclosure.
     wrong:
       'No, because the copyright in the article covers it': 'Copyright covers the text and drawings, not the device that they describe.'
       'Yes, because the article was published abroad': 'Prior art is worldwide.'
-      'Yes, because nobody has patented it before': 'Any public disclosure is prior art, whether or not it is a patent.'
+      'Yes, because nobody has patented it before': 'Prior art includes publications as well as patents.'
 
   - id: 1302
     stem: >-
       A technician's improved cable clamp is new and can be made in industry, but
       the improvement would be obvious to a person skilled in the field. Which
-      Philippine form of protection can still cover the way it works?
+      form of protection under RA 8293 can still cover the way it works?
     answer: 'A utility model'
+    source: 'RA 8293, Section 109'
     explain: |
       An invention patent needs novelty, an inventive step and industrial applicability.
       A utility model drops the inventive step, and in return gives a shorter term of protection.
@@ -32,8 +34,9 @@ problems:
   - id: 1303
     stem: >-
       A firm has developed a new desk lamp. Which of its features is a proper
-      subject for registration as an industrial design?
+      subject for registration as an industrial design under RA 8293?
     answer: 'The ornamental shape of its housing'
+    source: 'RA 8293, Sections 112 and 113'
     explain: |
       An industrial design protects the appearance of an article: its shape, lines or pattern.
       Features dictated by a technical result are left to patents and utility models.
@@ -45,8 +48,10 @@ problems:
   - id: 1304
     stem: >-
       A startup's program for sizing feeders is protected by copyright alone.
-      Which act by a rival, done without permission, infringes that right?
+      Under RA 8293, which act by a rival, done without permission, infringes
+      that right?
     answer: 'Copying its source code into a product given away free'
+    source: 'RA 8293, Sections 172, 175 and 177'
     explain: |
       Copyright protects the expression of a work, such as its code, from the moment of creation.
       It does not reach ideas, methods or formulas, and copying can infringe even when no price is charged.
@@ -78,16 +83,17 @@ problems:
       A patent is territorial: it gives rights only in the country that granted it.
       There it covers making, using, selling and importing, wherever the goods were made.
     wrong:
-      'Making the chargers in Cebu for local sale': 'A Japanese patent has no force in the Philippines.'
+      'Selling the chargers to a Japanese-owned hotel in Cebu': 'A Japanese patent has no force in the Philippines, whoever the buyer is.'
       'Exporting the chargers from Cebu to Vietnam': 'Neither country has granted a patent on the charger.'
-      'Studying the patent to design a rival charger': 'Patents are published so that anyone may learn from them.'
+      'Studying the Japanese patent to design a rival charger': 'Patents are published so that anyone may learn from them.'
 
   - id: 1307
     stem: >-
       Two engineers independently make the same invention, and both apply for a
       Philippine patent. Neither disclosed it earlier or has applied abroad. Who
-      has the right to the patent?
+      has the right to the patent under RA 8293?
     answer: 'The one who first filed an application'
+    source: 'RA 8293, Section 29'
     explain: |
       The Philippines, like nearly every country, follows the first-to-file rule.
       A filing date is certain and public, and the rule rewards prompt disclosure.
@@ -99,8 +105,9 @@ problems:
   - id: 1308
     stem: >-
       A startup is choosing a brand for its LED lamps. If nobody else uses any of
-      these names, which would make the strongest trademark?
+      these names, which would make the strongest trademark under RA 8293?
     answer: 'An invented word with no meaning'
+    source: 'RA 8293, Sections 121 and 123'
     explain: |
       A mark is protected because it distinguishes the goods of one seller from those of others.
       Coined words are the most distinctive; words that describe or name the goods must stay free for all sellers.
@@ -113,9 +120,10 @@ problems:
     stem: >-
       Ana holds a broad patent on an inverter. Ben later patents an improvement
       that cannot be built without using her invention. Both patents are in force
-      in the same country. With no license of any kind, who may sell the improved
-      inverter there?
+      under RA 8293. With no license of any kind, who may sell the improved
+      inverter in the Philippines?
     answer: 'Neither Ana nor Ben'
+    source: 'RA 8293, Section 71'
     explain: |
       A patent is a right to exclude others, not a permission to practice the invention.
       The improved inverter falls under both patents, so each owner can block the other. The usual cure is a cross-license.
