@@ -5,12 +5,12 @@ problems:
   EE-MGT-0101: { state: passed, fingerprint: 74bab75a4c16, first: agreed, ids: [ 101 ] }
   EE-MGT-0102: { state: passed, fingerprint: 0f5a16006b03, first: agreed, ids: [ 102 ] }
   EE-MGT-0103: { state: passed, fingerprint: 679233965e2b, first: agreed, ids: [ 103 ] }
-  EE-MGT-0104: { state: disputed, fingerprint: 81fce99199f4, first: agreed, ids: [], caught: Ignoring the weights gives 89 against a key of 88.7 in the first case; that real mistake was missing and a contrived one offered }
+  EE-MGT-0104: { state: passed, fingerprint: 18a97bf58107, first: agreed, ids: [ 104, 105, 106 ], caught: Ignoring the weights gives 89 against a key of 88.7 in the first case; that real mistake was missing and a contrived one offered }
   EE-MGT-0107: { state: passed, fingerprint: 45da2700e649, first: agreed, ids: [ 107 ] }
   EE-MGT-0108: { state: passed, fingerprint: 57f54e38bbcb, first: agreed, ids: [ 108 ] }
   EE-MGT-0109: { state: passed, fingerprint: 70846163cf52, first: agreed, ids: [ 109 ] }
   EE-MGT-0110: { state: passed, fingerprint: c1186ac07651, first: agreed, ids: [ 110 ] }
-  EE-MGT-0111: { state: disputed, fingerprint: 60773413883e, first: agreed, ids: [], caught: "The key was the only detailed choice, among strawmen" }
+  EE-MGT-0111: { state: passed, fingerprint: 9eaca7d650ea, first: agreed, ids: [ 111 ], caught: "The key was the only detailed choice, among strawmen" }
   EE-MGT-0201: { state: passed, fingerprint: 665bd21d66f2, first: agreed, ids: [ 201 ] }
   EE-MGT-0202: { state: passed, fingerprint: bf64ac168678, first: agreed, ids: [ 202 ] }
   EE-MGT-0203: { state: passed, fingerprint: d6b8db8a1c0b, first: agreed, ids: [ 203 ] }
@@ -33,7 +33,7 @@ problems:
   EE-MGT-0411: { state: passed, fingerprint: 773b7c1fbb8d, first: agreed, ids: [ 411 ] }
   EE-MGT-0412: { state: passed, fingerprint: 69d62b7acda9, first: agreed, ids: [ 412, 413, 414 ] }
   EE-MGT-0415: { state: passed, fingerprint: e1d30ca2f5f9, first: agreed, ids: [ 415, 416, 417 ] }
-  EE-MGT-0418: { state: disputed, fingerprint: 2ba634da9711, first: agreed, ids: [], caught: One wrong choice was a contrived double mistake in which delays shorten the project }
+  EE-MGT-0418: { state: passed, fingerprint: 46be28b8d8c2, first: agreed, ids: [ 418, 419, 420 ], caught: One wrong choice was a contrived double mistake in which delays shorten the project }
   EE-MGT-0421: { state: passed, fingerprint: fb20f171a389, first: agreed, ids: [ 421 ] }
   EE-MGT-0422: { state: passed, fingerprint: 6d18321c5180, first: agreed, ids: [ 422 ] }
   EE-MGT-0423: { state: passed, fingerprint: 43c294060649, first: agreed, ids: [ 423 ] }
@@ -61,9 +61,9 @@ problems:
   EE-MGT-0721: { state: passed, fingerprint: d25b788993b7, first: agreed, ids: [ 721 ] }
   EE-MGT-0722: { state: passed, fingerprint: 04749ca55534, first: agreed, ids: [ 722 ] }
   EE-MGT-0723: { state: passed, fingerprint: 007e57b40679, first: agreed, ids: [ 723 ] }
-  EE-MGT-0801: { state: disputed, fingerprint: 012f5e44867e, first: agreed, ids: [], caught: "The explanation implied that mitigation always lowers probability, but it may lower only the impact" }
+  EE-MGT-0801: { state: passed, fingerprint: df5ca56c38d3, first: agreed, ids: [ 801 ], caught: "The explanation implied that mitigation always lowers probability, but it may lower only the impact" }
   EE-MGT-0802: { state: passed, fingerprint: e061467feba0, first: agreed, ids: [ 802, 803, 804 ] }
-  EE-MGT-0805: { state: disputed, fingerprint: "68657e859472", first: agreed, ids: [], caught: "The stem could be read as asking for the value once the sensor works, which was a wrong choice" }
+  EE-MGT-0805: { state: passed, fingerprint: 774f17741736, first: agreed, ids: [ 805, 806, 807 ], caught: "The stem could be read as asking for the value once the sensor works, which was a wrong choice" }
   EE-MGT-0808: { state: passed, fingerprint: 98a4d2c0fe21, first: agreed, ids: [ 808 ] }
   EE-MGT-0809: { state: passed, fingerprint: d6996f85575a, first: agreed, ids: [ 809 ] }
   EE-MGT-0810: { state: passed, fingerprint: 83756f9137e5, first: agreed, ids: [ 810 ] }
@@ -82,7 +82,7 @@ problems:
   EE-MGT-1004: { state: passed, fingerprint: cec0c49d2e52, first: agreed, ids: [ 1004 ] }
   EE-MGT-1005: { state: passed, fingerprint: 51a27c839f26, first: agreed, ids: [ 1005 ] }
   EE-MGT-1006: { state: passed, fingerprint: 538b01d6bc22, first: agreed, ids: [ 1006 ] }
-  EE-MGT-1007: { state: disputed, fingerprint: 6d5160a5c608, first: agreed, ids: [], caught: "The key was the only choice naming the eager buyers in the stem, so it needed no knowledge of a pivot" }
+  EE-MGT-1007: { state: passed, fingerprint: 61f66119926c, first: agreed, ids: [ 1007 ], caught: "The key was the only choice naming the eager buyers in the stem, so it needed no knowledge of a pivot" }
   EE-MGT-1008: { state: passed, fingerprint: 77b25d483174, first: agreed, ids: [ 1008 ] }
   EE-MGT-1101: { state: passed, fingerprint: 4a4e91fadec3, first: agreed, ids: [ 1101, 1102, 1103 ] }
   EE-MGT-1104: { state: passed, fingerprint: 763ee0d2834a, first: agreed, ids: [ 1104 ] }
@@ -101,13 +101,13 @@ problems:
   EE-MGT-1212: { state: passed, fingerprint: 44c008141847, first: agreed, ids: [ 1212, 1213, 1214 ] }
   EE-MGT-1215: { state: passed, fingerprint: 537e9cd3eef2, first: agreed, ids: [ 1215 ] }
   EE-MGT-1216: { state: passed, fingerprint: 46c007084d33, first: agreed, ids: [ 1216 ] }
-  EE-MGT-1301: { state: disputed, fingerprint: 99eff51c3eb2, first: agreed, ids: [], caught: "Law key with no source; a note called any disclosure prior art, ignoring the grace period for the inventor" }
-  EE-MGT-1302: { state: disputed, fingerprint: 434234edd4f1, first: agreed, ids: [], caught: Law key with no source }
-  EE-MGT-1303: { state: disputed, fingerprint: 7d8017909b0b, first: agreed, ids: [], caught: Law key with no source }
-  EE-MGT-1304: { state: disputed, fingerprint: 9ae99d489f23, first: agreed, ids: [], caught: Law key with no source }
+  EE-MGT-1301: { state: passed, fingerprint: 4a90563f190c, first: agreed, ids: [ 1301 ], caught: "Law key with no source; a note called any disclosure prior art, ignoring the grace period for the inventor" }
+  EE-MGT-1302: { state: passed, fingerprint: 63232bccb44b, first: agreed, ids: [ 1302 ], caught: Law key with no source }
+  EE-MGT-1303: { state: passed, fingerprint: cbf7010ac077, first: agreed, ids: [ 1303 ], caught: Law key with no source }
+  EE-MGT-1304: { state: passed, fingerprint: 62d4550625ea, first: agreed, ids: [ 1304 ], caught: Law key with no source }
   EE-MGT-1305: { state: passed, fingerprint: 7dcd72054fa6, first: agreed, ids: [ 1305 ] }
-  EE-MGT-1306: { state: disputed, fingerprint: 89ca44d2eb21, first: agreed, ids: [], caught: The key was the only choice that echoed Japan from the stem }
-  EE-MGT-1307: { state: disputed, fingerprint: 67882e7cc16c, first: agreed, ids: [], caught: Law key with no source }
-  EE-MGT-1308: { state: disputed, fingerprint: beb6c26a930d, first: agreed, ids: [], caught: Law key with no source }
-  EE-MGT-1309: { state: disputed, fingerprint: 44a19760b471, first: agreed, ids: [], caught: Law key with no source }
+  EE-MGT-1306: { state: passed, fingerprint: bf783c6837df, first: agreed, ids: [ 1306 ], caught: The key was the only choice that echoed Japan from the stem }
+  EE-MGT-1307: { state: passed, fingerprint: 532308df4b8a, first: agreed, ids: [ 1307 ], caught: Law key with no source }
+  EE-MGT-1308: { state: passed, fingerprint: 7627395c5e85, first: agreed, ids: [ 1308 ], caught: Law key with no source }
+  EE-MGT-1309: { state: passed, fingerprint: 9dee2347be2d, first: agreed, ids: [ 1309 ], caught: Law key with no source }
   EE-MGT-1310: { state: passed, fingerprint: f1803308c92e, first: agreed, ids: [ 1310 ] }
