@@ -115,28 +115,6 @@ problems:
       Q * kv * f1 / f2: 'That makes the output fall with frequency, as the reactance does.'
 
   - stem: >-
-      A plant takes {P1} at {pf1} lagging power factor. An added load of {P2}
-      with an adjustable leading power factor is to bring the whole plant to
-      {pf2} lagging. What apparent power must the added load take?
-    cases:
-      717: { P1: 400 kW, pf1: 0.70, P2: 150 kW, pf2: 0.92 }
-      718: { P1: 750 kW, pf1: 0.75, P2: 250 kW, pf2: 0.90 }
-      719: { P1: 240 kW, pf1: 0.78, P2: 90 kW, pf2: 0.95 }
-    work:
-      Q1: P1 * tan(acos(pf1)) | kVAR | 5sf
-      Q2: (P1 + P2) * tan(acos(pf2)) | kVAR | 5sf
-      answer: hypot(P2, Q1 - Q2) | kVA
-    explain: |
-      The target power factor applies to the new total of real power. The added load supplies the surplus reactive power.
-      Q~1~ = P~1~ tan θ~1~ = {P1} × tan(cos^−1^ {pf1}) = {Q1}
-      Q~final~ = ({P1} + {P2}) × tan(cos^−1^ {pf2}) = {Q2}
-      S~2~ = √(P~2~² + (Q~1~ − Q~final~)²) = √({P2}² + ({Q1} − {Q2})²) = {answer}
-    wrong:
-      hypot(P2, Q1 - P1 * tan(acos(pf2))): 'That applies the target power factor to the original real power alone.'
-      hypot(P2, Q1): 'That cancels all the reactive power, which gives unity power factor.'
-      P2 + Q1 - Q2: 'That adds the real and reactive powers of the new load directly.'
-
-  - stem: >-
       A bakery draws {P} at {pf1} lagging power factor and has no capacitors. How
       much resistive oven load, added to this, brings the overall power factor to
       {pf2}?
@@ -157,20 +135,6 @@ problems:
       P / pf1 * pf2 - P: 'That holds the apparent power fixed, but it is the reactive power that stays the same.'
       Q - P * tan(acos(pf2)): 'That is the number of kVAR of capacitors that would make the same correction.'
       P2 / pf2 - P / pf1: 'That is the rise in apparent power, not in real power.'
-
-  - id: 726
-    stem: >-
-      A factory on an inductive feeder has a fixed capacitor bank sized for its
-      daytime motor load. The bank stays on at night, when most motors are off.
-      What is likely at the factory bus at night?
-    answer: 'A leading power factor and a higher voltage'
-    explain: |
-      A fixed bank keeps supplying reactive power after the motors stop needing it.
-      The surplus flows back through the feeder reactance and causes a voltage rise, which is why large banks are switched in steps.
-    wrong:
-      'A leading power factor and a reduced voltage': 'Leading current through an inductive feeder raises the voltage at the load end.'
-      'A lagging power factor and a higher voltage': 'With few motors running, the bank supplies more reactive power than is used.'
-      'A lagging power factor and a reduced voltage': 'That describes heavy motor load with too little correction.'
 
   - id: 727
     stem: >-

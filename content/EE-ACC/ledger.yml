@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 717, 718, 719, 726 ]
 problems:
   EE-ACC-0101: { state: passed, fingerprint: 6c6a6db88118, first: agreed, ids: [ 101, 102, 103 ] }
   EE-ACC-0104: { state: passed, fingerprint: 1cacb00e55ec, first: agreed, ids: [ 104, 105, 106 ] }

@@ -92,47 +92,6 @@ problems:
       sqrt(3) * 4.44 * kw * f * (S * c / 3) * phi: 'That uses conductors per phase with 4.44, which goes with turns.'
       sqrt(3) * E / kw: 'That leaves out the winding factor.'
 
-  - stem: >-
-      An alternator generates {V1} on open circuit at {N1}. Its speed is raised
-      to {N2} and its flux per pole is increased by {x}. What is the new
-      open-circuit voltage?
-    cases:
-      113: { V1: 382 V, N1: 1500 rpm, N2: 1800 rpm, x: 6% }
-      114: { V1: 208 V, N1: 1080 rpm, N2: 1200 rpm, x: 5% }
-      115: { V1: 365 V, N1: 780 rpm, N2: 900 rpm, x: 8% }
-    work:
-      k: 1 + x
-      answer: V1 * k * N2 / N1 | V
-    explain: |
-      Generated emf is proportional to flux and to frequency, and frequency is proportional to speed.
-      Φ~2~/Φ~1~ = 1 + {x} = {k}
-      E~2~ = E~1~(Φ~2~/Φ~1~)(N~2~/N~1~) = {V1} × {k} × {N2} / {N1} = {answer}
-    wrong:
-      V1 * k: 'That lets the speed change the frequency but not the voltage.'
-      V1 * N2 / N1: 'That allows for the speed but not for the stronger flux.'
-      V1 * k * N1 / N2: 'That inverts the speed ratio.'
-
-  - stem: >-
-      The phase emf of a wye-connected alternator has a fundamental of {E1}, a
-      third harmonic of {E3} and a fifth harmonic of {E5}, all rms. What is the
-      rms line voltage on open circuit?
-    close: true
-    cases:
-      116: { E1: 237 V, E3: 54 V, E5: 21 V }
-      117: { E1: 265 V, E3: 62 V, E5: 28 V }
-      118: { E1: 135 V, E3: 32 V, E5: 15 V }
-    work:
-      E: hypot(E1, E5) | V | 6sf
-      answer: sqrt(3) * E | V | 1dp
-    explain: |
-      Third harmonics are in phase in all three windings, so they cancel between lines. The rest combine as a root sum of squares.
-      E = √(E~1~² + E~5~²) = √({E1}² + {E5}²) = {E}
-      V~L~ = √3E = √3 × {E} = {answer}
-    wrong:
-      sqrt(3) * sqrt(E1^2 + E3^2 + E5^2): 'That keeps the third harmonic, which does not appear between lines.'
-      sqrt(3) * (E1 + E5): 'That adds rms values of different frequencies arithmetically.'
-      sqrt(3) * E1: 'That drops the fifth harmonic too, but only the third and its multiples cancel between lines.'
-
   - id: 119
     stem: >-
       Which coil span removes the fifth harmonic completely from the emf of an

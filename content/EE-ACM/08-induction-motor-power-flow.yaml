@@ -1,26 +1,6 @@
 skill: Induction motor power flow
 problems:
   - stem: >-
-      A {P}, {V}, three-phase induction motor has a delta-connected stator. At
-      full load its efficiency is {eff} and its power factor is {pf}. What current
-      flows in each phase of the winding?
-    cases:
-      801: { P: 50 hp, V: 460 V, eff: 92%, pf: 0.85 }
-      802: { P: 15 hp, V: 230 V, eff: 89%, pf: 0.82 }
-      803: { P: 100 hp, V: 400 V, eff: 94%, pf: 0.87 }
-    work:
-      Pi: P / eff | W | 5sf
-      answer: Pi / (3 * V * pf) | A | 1dp
-    explain: |
-      The rating is shaft output. Each delta phase has the full line voltage and takes a third of the input.
-      P~in~ = P~out~ / η = {P} × 746 / {eff} = {Pi}
-      I~ph~ = P~in~ / (3V cos θ) = {Pi} / (3 × {V} × {pf}) = {answer}
-    wrong:
-      Pi / (sqrt(3) * V * pf): 'That is the line current, which is √3 times the current in a delta phase.'
-      P / (3 * V * pf): 'That takes the rated horsepower as the electrical input.'
-      Pi / (3 * V): 'That leaves out the power factor.'
-
-  - stem: >-
       A {f}, {p}-pole, three-phase induction motor delivers {P} at {N}. Friction
       and windage take {Pf}. Neglecting stray loss, what is the rotor copper
       loss?

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 113, 114, 115, 116, 117, 118, 801, 802, 803 ]
 problems:
   EE-ACM-0101: { state: passed, fingerprint: 895baeec8013, first: agreed, ids: [ 101, 102, 103 ] }
   EE-ACM-0104: { state: passed, fingerprint: e58df6d38295, first: agreed, ids: [ 104, 105, 106 ] }

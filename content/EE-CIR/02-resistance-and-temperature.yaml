@@ -133,29 +133,6 @@ problems:
       (R2 / R1 - 1) * T0: 'That uses the coefficient for 0 °C, although the cold reading was taken at {T1}.'
 
   - stem: >-
-      A single-core cable {l} long has a conductor {d} in diameter. The
-      insulation between the conductor and the metal sheath is {th} thick, with
-      a resistivity of {rho}. What is the insulation resistance of the cable?
-    cases:
-      219: { l: 800 m, d: 10 mm, th: 4 mm, rho: 5e12 Ω·m }
-      220: { l: 2500 m, d: 16 mm, th: 5.5 mm, rho: 8e12 Ω·m }
-      221: { l: 1500 m, d: 12 mm, th: 8 mm, rho: 6e12 Ω·m }
-    work:
-      r1: d / 2 | mm
-      r2: r1 + th | mm
-      R: rho * ln(r2 / r1) / (2 * pi * l) | Ω
-      answer: R | MΩ
-    explain: |
-      Leakage flows radially, through cylindrical layers whose area grows with the radius.
-      r~1~ = d / 2 = {d} / 2 = {r1}
-      r~2~ = r~1~ + thickness = {r1} + {th} = {r2}
-      R = ρ ln(r~2~ / r~1~) / (2πℓ) = {rho} × ln({r2} / {r1}) / (2π × {l}) = {R} = {answer}
-    wrong:
-      rho * ln((d + th) / d) / (2 * pi * l): 'That adds the thickness to the diameter once, but the insulation lies on both sides.'
-      rho * log10(r2 / r1) / (2 * pi * l): 'That uses the common logarithm instead of the natural logarithm.'
-      rho * th / (pi * d * l): 'That treats the insulation as a flat sheet with the area of the conductor surface.'
-
-  - stem: >-
       A copper conductor of {Ac} and an aluminum conductor of {Aa} have the same
       length. In a test they are joined in parallel and carry {I} in total. What
       current flows in the copper? Aluminum has {k} times the resistivity of

@@ -130,30 +130,6 @@ problems:
       E * I: 'That is the power delivered by the voltage source.'
 
   - stem: >-
-      A two-wire DC feeder is supplied at {V}. One load takes {I1} at {l1} from
-      the supply, and a second takes {I2} at the far end, {l2} beyond the first.
-      Each conductor has {r}. What is the total voltage drop to the far end?
-    cases:
-      519: { V: 240 V, I1: 60 A, l1: 100 m, I2: 40 A, l2: 150 m, r: 0.3 Ω/km }
-      520: { V: 250 V, I1: 45 A, l1: 80 m, I2: 25 A, l2: 120 m, r: 0.5 Ω/km }
-      521: { V: 125 V, I1: 30 A, l1: 40 m, I2: 20 A, l2: 60 m, r: 0.8 Ω/km }
-    work:
-      k1: l1 | km
-      k2: l2 | km
-      d1: 2 * r * k1 * (I1 + I2) | V
-      d2: 2 * r * k2 * I2 | V
-      answer: d1 + d2 | V
-    explain: |
-      The first section carries both loads, and every section drops voltage in two conductors.
-      ΔV~1~ = 2rℓ~1~(I~1~ + I~2~) = 2 × {r} × {k1} × ({I1} + {I2}) = {d1}
-      ΔV~2~ = 2rℓ~2~I~2~ = 2 × {r} × {k2} × {I2} = {d2}
-      ΔV = ΔV~1~ + ΔV~2~ = {d1} + {d2} = {answer}
-    wrong:
-      (d1 + d2) / 2: 'That counts one conductor and leaves out the return.'
-      2 * r * k1 * I1 + d2: 'That has the first section carrying just the first load.'
-      2 * r * (k1 + k2) * (I1 + I2): 'That carries both loads all the way to the far end.'
-
-  - stem: >-
       In the circuit shown, E~1~ = {E1}, R~1~ = {R1}, R~2~ = {R2} and R~3~ =
       {R3}. What value of E~2~ makes {I3} flow downward through R~3~?
     figure: two-meshes

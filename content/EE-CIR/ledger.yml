@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 219, 220, 221, 519, 520, 521 ]
 problems:
   EE-CIR-0101: { state: passed, fingerprint: 96698b3019c6, first: agreed, ids: [ 101, 102, 103 ] }
   EE-CIR-0104: { state: passed, fingerprint: 75701bae9d79, first: agreed, ids: [ 104, 105, 106 ] }

@@ -96,29 +96,6 @@ problems:
       Nr * E / V: 'That takes the supply voltage as the back emf at {Nr}.'
       Nr * (V - I * Ra) / Er: 'That is the speed at this current with the resistor cut out.'
 
-  - stem: >-
-      A DC motor with constant flux develops {k}. Its starter holds the armature
-      current at {I} while it accelerates a total inertia of {J} against a steady
-      load torque of {TL}, friction included. How long does it take to go from
-      rest to {N}?
-    cases:
-      913: { k: 1.8 N·m/A, I: 60 A, J: 2.5 kg·m², TL: 65 N·m, N: 1150 rpm }
-      914: { k: 4.5 N·m/A, I: 150 A, J: 18 kg·m², TL: 410 N·m, N: 850 rpm }
-      915: { k: 1.2 N·m/A, I: 35 A, J: 0.6 kg·m², TL: 26 N·m, N: 1750 rpm }
-    work:
-      Ta: k * I - TL | N·m
-      w: 2 * pi * N | rad/s | 6sf
-      answer: J * w / Ta | s
-    explain: |
-      What is left of the motor torque after the load is served accelerates the inertia, here at a steady rate.
-      T~acc~ = kI~a~ − T~L~ = {k} × {I} − {TL} = {Ta}
-      ω = 2πN / 60 = 2π × {N} / 60 = {w}
-      t = Jω / T~acc~ = {J} × {w} / {Ta} = {answer}
-    wrong:
-      J * w / (k * I): 'That uses the whole motor torque for acceleration.'
-      J * w / (k * I + TL): 'That adds the load torque, which helps in braking but hinders in starting.'
-      J * N / Ta: 'That uses revolutions per second in place of radians per second.'
-
   - id: 916
     stem: >-
       The arm of the three-point starter shown keeps dropping back to OFF when

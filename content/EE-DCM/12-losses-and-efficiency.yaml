@@ -50,26 +50,6 @@ problems:
       I: 'That is the full-load current, at which the copper loss already exceeds the constant losses.'
 
   - stem: >-
-      With its flux held constant, a DC machine has a core loss of {P1} at {N1}
-      and {P2} at {N2}. What is its eddy-current loss at {N1}?
-    cases:
-      1207: { P1: 620 W, N1: 1200 rpm, P2: 305 W, N2: 700 rpm }
-      1208: { P1: 1450 W, N1: 900 rpm, P2: 760 W, N2: 550 rpm }
-      1209: { P1: 380 W, N1: 1750 rpm, P2: 200 W, N2: 1100 rpm }
-    work:
-      r: N2 / N1 | 6sf
-      answer: (P1 - P2 / r) / (1 - r) | W
-    explain: |
-      Hysteresis loss varies with speed, and eddy-current loss with its square.
-      r = N~2~ / N~1~ = {N2} / {N1} = {r}
-      So P~h~ + P~e~ = P~1~ and rP~h~ + r^2^P~e~ = P~2~. Eliminate P~h~.
-      P~e~ = (P~1~ − P~2~ / r) / (1 − r) = ({P1} − {P2} / {r}) / (1 − {r}) = {answer}
-    wrong:
-      P1 - answer: 'That is the hysteresis loss, the part proportional to speed.'
-      answer * r^2: 'That is the eddy-current loss at {N2}.'
-      P1 - P2 / r: 'That scales all of {P2} up as hysteresis, although part of it is eddy-current loss.'
-
-  - stem: >-
       A {V} long-shunt compound motor takes {IL}, of which {If} goes to the shunt
       field. The armature and series field total {R}, and the total brush drop
       is {Vb}. Rotational and stray losses come to {Pr}. What is its efficiency?

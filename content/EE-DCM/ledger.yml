@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 913, 914, 915, 1207, 1208, 1209 ]
 problems:
   EE-DCM-0101: { state: passed, fingerprint: 750c6db37c47, first: agreed, ids: [ 101, 102, 103 ] }
   EE-DCM-0104: { state: passed, fingerprint: 69d3337f7d4d, first: agreed, ids: [ 104, 105, 106 ] }

@@ -77,29 +77,6 @@ problems:
       (Sab + Sbc + Sca) / (sqrt(3) * V): 'That spreads the total evenly, as if the panel were balanced.'
       sqrt(3) * Iab: 'That would be the line current if every pair of lines carried the heaviest load.'
 
-  - stem: >-
-      A four-wire wye feeder supplies balanced single-phase electronic loads.
-      Each line carries {I} rms, made up of a fundamental and a third harmonic
-      that is {h} of the fundamental. What current flows in the neutral?
-    cases:
-      110: { I: 83 A, h: 45% }
-      111: { I: 126 A, h: 62% }
-      112: { I: 67 A, h: 38% }
-    work:
-      r: h
-      I1: I / sqrt(1 + r^2) | A | 5sf
-      I3: r * I1 | A | 5sf
-      answer: 3 * I3 | A
-    explain: |
-      Balanced fundamentals cancel in the neutral, but the third harmonics of the three lines are in phase and add.
-      I~1~ = I / √(1 + h²) = {I} / √(1 + {r}²) = {I1}
-      I~3~ = hI~1~ = {r} × {I1} = {I3}
-      I~N~ = 3I~3~ = 3 × {I3} = {answer}
-    wrong:
-      3 * h * I: 'That applies the percentage to the total rms current instead of to the fundamental.'
-      I3: 'That is the third harmonic of one line, and the neutral carries all three.'
-      sqrt(3) * I3: 'That combines the third harmonics with √3, but they are in phase and add directly.'
-
   - id: 113
     stem: >-
       A load schedule lists a feeder breaker as 150 AT, 250 AF, 3P, 25 kAIC.

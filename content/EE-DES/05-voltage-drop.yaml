@@ -74,32 +74,6 @@ problems:
       sqrt(3) * rho * L * (P / V) / dV: 'That finds the current as P / V, without √3.'
 
   - stem: >-
-      The two-wire circuit shown feeds three unity-power-factor loads:
-      I~1~ = {I1}, I~2~ = {I2} and I~3~ = {I3}. The sections are L~1~ = {L1},
-      L~2~ = {L2} and L~3~ = {L3} long, and each wire has {r}. What is the
-      voltage drop from the panel to the last load?
-    figure: distributed-loads
-    cases:
-      510: { I1: 8 A, I2: 6 A, I3: 5 A, L1: 20 m, L2: 25 m, L3: 30 m, r: 0.0039 Ω/m }
-      511: { I1: 12 A, I2: 7 A, I3: 9 A, L1: 25 m, L2: 15 m, L3: 30 m, r: 0.0027 Ω/m }
-      512: { I1: 6 A, I2: 4 A, I3: 3 A, L1: 15 m, L2: 22 m, L3: 35 m, r: 0.0061 Ω/m }
-    work:
-      Ia: I1 + I2 + I3 | A
-      Ib: I2 + I3 | A
-      M: Ia * L1 + Ib * L2 + I3 * L3 | A·m
-      answer: 2 * r * M | V
-    explain: |
-      Each section carries every load beyond it, in both wires, and the section drops add.
-      First section: {I1} + {I2} + {I3} = {Ia}
-      Second section: {I2} + {I3} = {Ib}
-      ΣIL = {Ia} × {L1} + {Ib} × {L2} + {I3} × {L3} = {M}
-      ΔV = 2r ΣIL = 2 × {r} × {M} = {answer}
-    wrong:
-      r * M: 'That counts one wire and forgets the return.'
-      2 * r * (I1 * L1 + I2 * L2 + I3 * L3): 'That lets each section carry only the load at its own end.'
-      2 * r * I3 * (L1 + L2 + L3): 'That is the drop caused by the last load alone.'
-
-  - stem: >-
       An unloaded {St} transformer of {Z} impedance, on a very stiff supply,
       starts a {P} motor across the line. At rated voltage the locked motor
       takes {c}. Treating both as constant reactances, what is the voltage dip

@@ -165,17 +165,3 @@ problems:
       'One with a higher impulse level': 'The impulse level concerns surges, not steady heating.'
       'One with a wider range of taps': 'Taps correct the voltage, which is already normal.'
       'One with a lower no-load loss': 'The extra heat comes from load current in the windings, not from magnetizing the core.'
-
-  - id: 819
-    stem: >-
-      A laboratory load must see no break at all when the supply fails, and a
-      steady 60 Hz even when a generator's frequency wanders for hours. Which
-      equipment provides both?
-    answer: 'A double-conversion UPS'
-    explain: |
-      A double-conversion UPS rectifies the input and feeds the load from its inverter all the time.
-      The battery sits on the DC link, so there is nothing to transfer, and the inverter sets its own frequency.
-    wrong:
-      'A line-interactive UPS': 'It passes the input frequency through and takes milliseconds to transfer.'
-      'A passive standby UPS': 'It feeds the load straight from the supply until that fails, then switches.'
-      'A servo voltage regulator': 'It stores no energy and cannot change the frequency.'

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 110, 111, 112, 510, 511, 512, 819 ]
 problems:
   EE-DES-0101: { state: passed, fingerprint: 5bc5966852b7, first: agreed, ids: [ 101, 102, 103 ] }
   EE-DES-0104: { state: passed, fingerprint: 6b0323454f9b, first: agreed, ids: [ 104, 105, 106 ] }

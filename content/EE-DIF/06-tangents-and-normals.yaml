@@ -140,16 +140,3 @@ problems:
       't = ±3': 'There dy/dt = 0, so the tangent is horizontal.'
       't = ±2√3': 'There x itself is zero, so the curve crosses the y-axis.'
       't = ±3√3': 'There y itself is zero, so the curve crosses the x-axis.'
-
-  - id: 620
-    stem: >-
-      Which family of curves crosses the hyperbolas xy = c at right angles? Both
-      c and k are nonzero constants.
-    answer: 'x² − y² = k'
-    explain: |
-      Two curves are orthogonal where the product of their slopes is −1.
-      On xy = c the slope is −y/x, so the other family needs the slope x/y, which 2x − 2yy′ = 0 provides.
-    wrong:
-      'x² + y² = k': 'The slope is −x/y, so the product of the slopes is +1.'
-      'x² + 2y² = k': 'The slope is −x/(2y), so the product of the slopes is +1/2.'
-      'y = kx²': 'The slope is 2y/x, so the product of the slopes changes from point to point.'

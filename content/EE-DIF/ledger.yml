@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 620 ]
 problems:
   EE-DIF-0101: { state: passed, fingerprint: 0cf0c8932990, first: agreed, ids: [ 101, 102, 103 ] }
   EE-DIF-0104: { state: passed, fingerprint: 7a63ce036695, first: agreed, ids: [ 104, 105, 106 ] }

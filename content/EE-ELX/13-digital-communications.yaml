@@ -44,29 +44,6 @@ problems:
       N * L * fs: 'That uses the number of levels as the number of bits in a sample.'
 
   - stem: >-
-      A recorder with no anti-aliasing filter samples a {f} current at {fs}.
-      The current contains a harmonic of order {h}. At what frequency does
-      this harmonic appear in the record?
-    const: { f: 60 Hz }
-    cases:
-      1307: { fs: 960 Hz, h: 13 }
-      1308: { fs: 1440 Hz, h: 19 }
-      1309: { fs: 800 Hz, h: 11 }
-    work:
-      fh: h * f | Hz
-      fn: fs / 2 | Hz
-      answer: fs - fh | Hz
-    explain: |
-      A component between half the sampling rate and the sampling rate is mirrored about the half rate.
-      f~h~ = hf = {h} × {f} = {fh}
-      f~s~ / 2 = {fs} / 2 = {fn}, which the harmonic exceeds.
-      f~alias~ = f~s~ − f~h~ = {fs} − {fh} = {answer}
-    wrong:
-      fh - fn: 'That is the excess over half the sampling rate, which must then be taken from {fn}.'
-      fh: 'That is the true frequency, which this sampling rate is too low to represent.'
-      fn: 'That is the highest frequency the record can hold; higher ones fold back below it.'
-
-  - stem: >-
       A radio sends {M}-QAM with raised-cosine shaping of roll-off factor {a}.
       Its whole spectrum must fit in an RF channel {B} wide. What is the
       highest gross bit rate?

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 1307, 1308, 1309 ]
 problems:
   EE-ELX-0101: { state: passed, fingerprint: 1665aa1d6007, first: agreed, ids: [ 101, 102, 103 ] }
   EE-ELX-0104: { state: passed, fingerprint: fd62cb55b42b, first: agreed, ids: [ 104, 105, 106 ] }

@@ -91,59 +91,6 @@ problems:
       P * r * k: 'That lets the loss rise with resistance, but the induced voltage is fixed, so the loss goes as V² / R.'
       P * r: 'That allows for the thinner sheets but not for their higher resistivity.'
 
-  - id: 913
-    stem: >-
-      The hysteresis loops of materials P and Q are shown to the same scales.
-      Which is the better choice for a permanent magnet, and why?
-    figure: hysteresis-loops
-    answer: 'Q, for its greater coercive force'
-    explain: |
-      A permanent magnet must resist the demagnetizing field of its own air gap and of nearby currents.
-      That resistance is the coercive force, read where the loop crosses the H axis. A wide loop marks a hard material.
-    wrong:
-      'P, for its greater saturation level': 'P does reach a higher flux density, but a weak reverse field wipes it out.'
-      'Q, for its lower hysteresis loss': 'Q encloses the larger area, so its loss per cycle is the higher one.'
-      'P, for its greater permeability': 'High permeability suits a transformer core, which must reverse its flux easily.'
-
-  - id: 914
-    stem: >-
-      A carbon steel billet is heated past its Curie temperature. What happens to its
-      magnetic behavior?
-    answer: 'It turns paramagnetic until it cools again'
-    explain: |
-      Above the Curie point, thermal agitation breaks up the alignment within the domains, and μ~r~ falls to about 1.
-      The atoms keep their magnetic moments, so domains form again on cooling.
-    wrong:
-      'It turns diamagnetic until it cools again': 'Its atoms still have permanent moments, so a field still attracts it weakly.'
-      'It turns paramagnetic and stays so when cold': 'Any earlier magnetization is lost, but the cold steel is ferromagnetic once more.'
-      'It turns diamagnetic and stays so when cold': 'Heat disorders the atomic moments without destroying them, and the order returns on cooling.'
-
-  - id: 915
-    stem: >-
-      A small sample at rest is weakly repelled by either pole of a strong, steady
-      magnet. What is its magnetic susceptibility?
-    answer: 'Slightly below zero'
-    explain: |
-      The sample is diamagnetic, like bismuth or copper: the field induces atomic moments that oppose it.
-      M is small and opposite to H, so χ~m~ = M / H is small and negative.
-    wrong:
-      'Slightly above zero': 'That describes a paramagnetic sample, which either pole weakly attracts.'
-      'Slightly below one': 'That is its relative permeability, μ~r~ = 1 + χ~m~, not its susceptibility.'
-      'Slightly above one': 'That is the relative permeability of a paramagnetic material.'
-
-  - id: 916
-    stem: >-
-      Why is ferrite preferred to silicon steel for the core of an inductor that
-      works at 200 kHz?
-    answer: 'Its resistivity is far higher'
-    explain: |
-      Eddy-current loss grows as the square of frequency, and at 200 kHz ordinary steel laminations would overheat.
-      Ferrite is a magnetic ceramic that conducts so poorly that even a solid core has small eddy currents.
-    wrong:
-      'Its saturation level is far higher': 'Ferrite saturates at about 0.3 to 0.5 T, well below steel.'
-      'Its Curie temperature is far higher': 'Ferrites lose their magnetism at much lower temperatures than steel.'
-      'Its thermal conductivity is far higher': 'As a ceramic, ferrite conducts heat worse than steel.'
-
   - id: 917
     stem: >-
       A steel shaft has become magnetized, and a coil is placed around it. Which

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 913, 914, 915, 916 ]
 problems:
   EE-EMG-0101: { state: passed, fingerprint: adde78448d5c, first: agreed, ids: [ 101, 102, 103 ] }
   EE-EMG-0104: { state: passed, fingerprint: be6f457e35d2, first: agreed, ids: [ 104, 105, 106 ] }

@@ -24,26 +24,6 @@ problems:
       acos(P / (A^2 * B^2)): 'That omits the square roots when finding the two magnitudes.'
 
   - stem: >-
-      A guy wire runs from the top of a pole at (0, 0, {h}) to an anchor at
-      ({x}, {y}, 0), in meters. Its tension is {T}. What is the x-component of
-      its pull on the pole?
-    cases:
-      1204: { h: 10, x: 4, y: 6, T: 12 kN }
-      1205: { h: 9, x: 3, y: 5, T: 8 kN }
-      1206: { h: 11, x: 5, y: 8, T: 15 kN }
-    work:
-      L: hypot(x, y, h) | 6sf
-      answer: T * x / L | kN
-    explain: |
-      The force is the tension times the unit vector along the wire, which points along ({x}, {y}, −{h}).
-      L = √(Δx² + Δy² + Δz²) = √({x}² + {y}² + {h}²) = {L} m
-      F~x~ = TΔx / L = {T} × {x} m / {L} m = {answer}
-    wrong:
-      T * x / hypot(x, y): 'That divides by the distance along the ground instead of the length of the wire.'
-      T * x / hypot(x, h): 'That leaves the y-offset of the anchor out of the length of the wire.'
-      T * hypot(x, y) / L: 'That is the whole horizontal pull, which combines the x- and y-components.'
-
-  - stem: >-
       A triangular canopy has its corners at O(0, 0, 0), A({a1}, {a2}, {a3}) and
       B({b1}, {b2}, {b3}), in meters. What is its area?
     cases:

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 1204, 1205, 1206 ]
 problems:
   EE-GEO-0101: { state: passed, fingerprint: e12b21126cde, first: agreed, ids: [ 101, 102, 103 ] }
   EE-GEO-0104: { state: passed, fingerprint: f29e554ad2f4, first: agreed, ids: [ 104, 105, 106 ] }

@@ -91,19 +91,6 @@ problems:
       p: 'That matches the x terms without the product of Bx and −{a}.'
       (q - A * c) / a: 'That matches the constant terms with +{a}C in place of −{a}C.'
 
-  - id: 613
-    stem: >-
-      How many unknown constants does the general partial-fraction form of a
-      proper fraction with the denominator x(x − 1)²(x² + 4)² contain?
-    answer: '7'
-    explain: |
-      Each power of a linear factor takes one constant, and each power of an irreducible quadratic takes two.
-      That makes 1 + 2 + 4, which equals the degree of the denominator.
-    wrong:
-      '3': 'That gives one constant to each different factor, ignoring the repeats.'
-      '5': 'That is the number of fractions; each one over a quadratic needs a numerator Bx + C.'
-      '4': 'That gives the quadratic a linear numerator but ignores the repeated powers.'
-
   - id: 614
     stem: >-
       Which integral gives an inverse tangent, tan^−1^, of a real linear

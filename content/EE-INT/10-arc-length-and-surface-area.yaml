@@ -102,19 +102,6 @@ problems:
       pi * R * sqrt(R^2 + d^2): 'That is the surface of a cone with the same rim and depth.'
       pi * (U^1.5 - 1) / (3 * k^2): 'That takes the circumference of each band as πx instead of 2πx.'
 
-  - id: 1016
-    stem: >-
-      A thin spherical shell is sliced by equally spaced horizontal planes into
-      five pieces of equal height. How do their curved areas compare?
-    answer: 'The caps and bands are all equal'
-    explain: |
-      A band has an area of 2πr ds. Toward the poles r shrinks, but the surface tilts so that ds grows in the same ratio.
-      The product r ds is R dz everywhere, so a zone of height h has an area of 2πRh.
-    wrong:
-      'The band at the equator is largest': 'It has the greatest radius but the shortest slant width.'
-      'The two polar caps are the largest': 'They have the greatest slant width but the smallest radius.'
-      'The bands are equal, the caps smaller': 'A cap is a zone too, and its area depends on its height in the same way.'
-
   - id: 1017
     stem: >-
       Between any two values of x, the length of a certain curve is

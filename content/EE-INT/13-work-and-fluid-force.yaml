@@ -1,28 +1,6 @@
 skill: Work and fluid force
 problems:
   - stem: >-
-      A linear spring has a free length of {L0}, and a pull of {F} holds it at
-      {L1}. How much more work stretches it from there to {L2}?
-    cases:
-      1301: { L0: 0.20 m, F: 90 N, L1: 0.26 m, L2: 0.35 m }
-      1302: { L0: 0.30 m, F: 140 N, L1: 0.35 m, L2: 0.42 m }
-      1303: { L0: 0.25 m, F: 200 N, L1: 0.33 m, L2: 0.44 m }
-    work:
-      x1: L1 - L0 | m
-      x2: L2 - L0 | m
-      k: F / x1 | N/m
-      answer: k * (x2^2 - x1^2) / 2 | J
-    explain: |
-      Work is the integral of the force kx, with x measured from the free length.
-      x~1~ = {L1} − {L0} = {x1} and x~2~ = {L2} − {L0} = {x2}
-      k = F / x~1~ = {F} / {x1} = {k}
-      W = ∫ kx dx = {k} × ({x2}² − {x1}²) / 2 = {answer}
-    wrong:
-      k * (x2 - x1)^2 / 2: 'That starts the added stretch from zero force, but the spring already pulls {F}.'
-      k * (L2^2 - L1^2) / 2: 'That uses the lengths of the spring as limits instead of its stretches.'
-      k * x2^2 / 2: 'That is all the work from the free length.'
-
-  - stem: >-
       The conical tank shown has R = {R} and H = {H}, and is full of water
       weighing {w}. How much work lifts all the water to an outlet d = {d} above
       the rim?

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 613, 1016, 1301, 1302, 1303 ]
 problems:
   EE-INT-0101: { state: passed, fingerprint: b42b9fc6b382, first: agreed, ids: [ 101, 102, 103 ] }
   EE-INT-0104: { state: passed, fingerprint: 5584608e962f, first: agreed, ids: [ 104, 105, 106 ], caught: "In case 105, putting x = 3 into y″ with no integration gives the key, 36." }

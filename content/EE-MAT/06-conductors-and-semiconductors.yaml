@@ -115,20 +115,6 @@ problems:
       'Concentration is steady and mobility falls': 'That describes a metal, whose electrons are already free.'
       'Concentration is steady and mobility rises': 'The gain in conductivity comes from new carriers, not from more mobile ones.'
 
-  - id: 615
-    stem: >-
-      An isolated crystal of pure silicon is doped with gallium, which has three
-      valence electrons. What are its majority carriers, and what is its net
-      charge?
-    answer: 'Holes, and it is neutral'
-    explain: |
-      Each gallium atom takes an electron to complete its four bonds, leaving a mobile hole.
-      The atom becomes a fixed negative ion that balances the hole, so p-type material has no net charge.
-    wrong:
-      'Holes, and it is positive': 'The p names the sign of the carriers; fixed acceptor ions cancel their charge.'
-      'Electrons, and it is neutral': 'That needs a donor with five valence electrons, such as arsenic.'
-      'Electrons, and it is positive': 'Gallium has no spare electron to give, and neutral atoms add no charge.'
-
   - id: 616
     stem: >-
       Gallium arsenide makes efficient light-emitting diodes, but silicon does

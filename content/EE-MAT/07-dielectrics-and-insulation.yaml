@@ -84,21 +84,6 @@ problems:
       'Stretching of bonds between atoms': 'Bond stretching follows the field well into the infrared.'
       'Switching of ferroelectric domains': 'Liquid water has no ferroelectric domains.'
 
-  - id: 711
-    stem: >-
-      A thin, flat air void in cast epoxy lies at right angles to an AC electric
-      field. Partial discharges start in it long before the epoxy is
-      overstressed. Compared with the epoxy, what field and what dielectric
-      strength does the void have?
-    answer: 'A higher field and a lower strength'
-    explain: |
-      The flux density D = εE is the same on both sides of the void's flat wall, so the low permittivity of air raises the field there.
-      Air also breaks down at a far lower field than epoxy. The discharges then slowly erode the solid.
-    wrong:
-      'A lower field and a lower strength': 'In series layers, the material of lower permittivity takes the higher field.'
-      'A higher field and a higher strength': 'Air withstands much less field than solid epoxy.'
-      'A lower field and a higher strength': 'Such a void would be the last place to break down.'
-
   - id: 712
     stem: >-
       At the same pressure, sulfur hexafluoride withstands nearly three times

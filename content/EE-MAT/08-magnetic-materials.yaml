@@ -1,27 +1,6 @@
 skill: Magnetic materials
 problems:
   - stem: >-
-      The hysteresis loop of a core steel encloses {A} on a plot where 1 cm
-      stands for {sh} on one axis and {sb} on the other. The steel's density is
-      {rho}. What is the hysteresis loss per kilogram at {f}?
-    const: { rho: 7650 kg/m³, f: 60 Hz }
-    cases:
-      801: { A: 28 cm², sh: 40 A/m, sb: 0.2 T }
-      802: { A: 46 cm², sh: 25 A/m, sb: 0.25 T }
-      803: { A: 37 cm², sh: 30 A/m, sb: 0.15 T }
-    work:
-      w: bare(A * sh * sb) | J/m³
-      answer: w * f / rho | W/kg
-    explain: |
-      The area of the B-H loop is the energy lost in each cubic meter during one full cycle.
-      w = area × H scale × B scale = {A} × {sh} per cm × {sb} per cm = {w}
-      p = wf / ρ = {w} × {f} / {rho} = {answer}
-    wrong:
-      2 * w * f / rho: 'That counts the loop once for each reversal, but it is traced once per cycle.'
-      2 * pi * w * f / rho: 'That multiplies by 2πf instead of the number of cycles per second.'
-      w * f / (2 * rho): 'That halves the area, as in the stored energy BH/2, but the whole area is lost.'
-
-  - stem: >-
       The demagnetization curve of a rare-earth magnet is a straight line from a
       remanence of {Br} to a coercive force of {Hc}. What is its maximum energy
       product, (BH)~max~?
@@ -122,17 +101,3 @@ problems:
       'Slightly above 1': 'That is a paramagnetic material, which is weakly attracted.'
       'Slightly below 0': 'It is the susceptibility that is slightly negative, not the permeability.'
       'Slightly above 0': 'That would shut out nearly all flux, as a superconductor does, and the push would be strong.'
-
-  - id: 813
-    stem: >-
-      A strip of core steel changes length slightly when it is magnetized. Its
-      flux alternates at 60 Hz with no DC bias. What is this effect called, and
-      at what fundamental frequency does it make the strip vibrate?
-    answer: 'Magnetostriction, at 120 Hz'
-    explain: |
-      Turning the domains into line strains the crystal by the same amount for either direction of flux.
-      The length thus peaks twice in each cycle, which is the main source of a transformer's hum.
-    wrong:
-      'Magnetostriction, at 60 Hz': 'The strain does not reverse with the flux, so it repeats every half cycle.'
-      'Magnetoresistance, at 120 Hz': 'Magnetoresistance is a change of resistance in a field, not of length.'
-      'Magnetoresistance, at 60 Hz': 'That names a change of resistance, and the strain repeats twice per cycle.'

@@ -73,28 +73,6 @@ problems:
       A * (1 - e1) / (1 - e2): 'That makes the escaping fraction inversely proportional to the area.'
       A * (n2 / n1 - 1): 'That is the area to be added, not the total.'
 
-  - stem: >-
-      One generator set gives a sound level of {L} at {r1}. What level do {n}
-      such sets, grouped together, give at {r2}? Treat them as independent
-      point sources in the open, with no absorption or background noise.
-    cases:
-      1110: { L: 84 dB, r1: 7 m, n: 3, r2: 45 m }
-      1111: { L: 78 dB, r1: 10 m, n: 5, r2: 85 m }
-      1112: { L: 88 dB, r1: 7 m, n: 4, r2: 120 m }
-    work:
-      up: 10 * log10(n) | dB | 2dp
-      down: 20 * log10(r2 / r1) | dB | 2dp
-      answer: L + up - down | dB | 1dp
-    explain: |
-      The intensities of independent sources add, and each falls as the square of the distance.
-      Rise from the number of sets = 10 log n = 10 log {n} = {up}
-      Fall with distance = 20 log(r~2~ / r~1~) = 20 log({r2} / {r1}) = {down}
-      L = {L} + {up} − {down} = {answer}
-    wrong:
-      L + up - down / 2: 'That uses 10 log for the distance, but intensity falls as its square.'
-      L + 2 * up - down: 'That uses 20 log for the number of sets, adding pressures instead of intensities.'
-      L + up: 'That is the level of the group at {r1}, with no allowance for distance.'
-
   - id: 1113
     stem: >-
       On a hot, sunny day, one pollutant peaks in the afternoon downwind of a

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 615, 711, 801, 802, 803, 813, 1110, 1111, 1112 ]
 problems:
   EE-MAT-0101: { state: passed, fingerprint: bc4a7e63c3fc, first: agreed, ids: [ 101, 102, 103 ] }
   EE-MAT-0104: { state: passed, fingerprint: 4097a3fc1457, first: agreed, ids: [ 104, 105, 106 ] }

@@ -1,26 +1,5 @@
 skill: Systems of differential equations
 problems:
-  - stem: >-
-      The system x′ = {a}x + {b}y, y′ = {c}x + {d}y has solutions proportional to
-      e^λt^. What is the larger value of λ?
-    cases:
-      1401: { a: 6, b: 2, c: 6, d: 5 }
-      1402: { a: 9, b: 3, c: 8, d: 7 }
-      1403: { a: 5, b: 4, c: 3, d: 9 }
-    work:
-      T: a + d
-      D: a * d - b * c
-      answer: (T + sqrt(T^2 - 4 * D)) / 2
-    explain: |
-      The exponents are the eigenvalues of the coefficient matrix, the roots of λ^2^ − (trace)λ + determinant = 0.
-      Trace = {a} + {d} = {T}
-      Determinant = {a} × {d} − {b} × {c} = {D}
-      λ = [{T} + √({T}^2^ − 4 × {D})] / 2 = {answer}
-    wrong:
-      max(a, d): 'That reads λ from the diagonal, ignoring the coupling terms.'
-      (T - sqrt(T^2 - 4 * D)) / 2: 'That is the smaller of the two eigenvalues.'
-      (sqrt(T^2 - 4 * D) - T) / 2: 'That gives the trace the wrong sign in the characteristic equation.'
-
   - id: 1404
     stem: >-
       The equation 2y″ + 6y′ − 10y = 0 is rewritten as a first-order system with

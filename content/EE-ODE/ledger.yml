@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 1401, 1402, 1403 ]
 problems:
   EE-ODE-0101: { state: passed, fingerprint: 5cee90d84680, first: agreed, ids: [ 101 ] }
   EE-ODE-0102: { state: passed, fingerprint: 6c00dca352e7, first: agreed, ids: [ 102 ] }

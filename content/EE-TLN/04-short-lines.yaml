@@ -100,25 +100,6 @@ problems:
       (P + I^2 * R) / hypot(P + I^2 * R, Q + I^2 * X): 'That adds the I²R and I²X of one phase to the three-phase load.'
 
   - stem: >-
-      A short line has R = {R} and X = {X} per phase. By the approximate
-      voltage-drop formula, at what load power factor is its regulation zero?
-    cases:
-      413: { R: 5 Ω, X: 14 Ω }
-      414: { R: 3.5 Ω, X: 6 Ω }
-      415: { R: 9 Ω, X: 20 Ω }
-    work:
-      th: atan(R / X) | ° | 5sf
-      answer: 0 - th | pf | 3dp
-    explain: |
-      The drop I(R cos θ ± X sin θ) can vanish only with the minus sign, which belongs to a leading current.
-      θ = tan^−1^(R/X) = tan^−1^({R} / {X}) = {th}
-      Power factor = cos {th} = {answer}
-    wrong:
-      atan(X / R): 'That matches the load angle to the impedance angle, which gives the greatest drop.'
-      0 - atan(X / R): 'That takes tan θ as X/R instead of R/X.'
-      th: 'With a lagging current the resistive and reactive drops add instead of canceling.'
-
-  - stem: >-
       A short line with R = {R} and X = {X} is fed at V~S~ = {Vs}. Its load draws a
       constant P = {P} and Q = {Q}, lagging. All values are in per unit. What is
       the exact voltage at the load in normal operation?

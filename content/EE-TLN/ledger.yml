@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 413, 414, 415 ]
 problems:
   EE-TLN-0101: { state: passed, fingerprint: 90ba7990e26d, first: agreed, ids: [ 101, 102, 103 ] }
   EE-TLN-0104: { state: passed, fingerprint: c8a6e3cecc0f, first: agreed, ids: [ 104, 105, 106 ] }

@@ -22,29 +22,6 @@ problems:
       2 * Vp: 'That adds two winding voltages arithmetically, although they are 120° apart.'
 
   - stem: >-
-      A wye-delta transformer bank feeds a {V} three-phase motor that delivers
-      {P} at {eff} efficiency and {pf} power factor. What current flows in each
-      winding of the delta secondary?
-    const: { k: 746 W/hp }
-    cases:
-      604: { V: 460 V, P: 150 hp, eff: 93%, pf: 0.86 }
-      605: { V: 230 V, P: 50 hp, eff: 91%, pf: 0.84 }
-      606: { V: 2300 V, P: 600 hp, eff: 94%, pf: 0.88 }
-    work:
-      S: P / (eff * pf) | VA | 0dp
-      IL: S / (sqrt(3) * V) | A | 5sf
-      answer: IL / sqrt(3) | A
-    explain: |
-      The bank supplies the input volt-amperes of the motor, and a delta winding carries 1/√3 of the line current.
-      S = P~out~ / (η cos θ) = {P} × {k} / ({eff} × {pf}) = {S}
-      I~L~ = S / (√3 V) = {S} / (√3 × {V}) = {IL}
-      I~winding~ = I~L~ / √3 = {IL} / √3 = {answer}
-    wrong:
-      IL: 'That is the line current, which two windings share.'
-      P / (eff * 3 * V): 'That leaves out the power factor.'
-      S / V: 'That puts the whole three-phase load on one winding.'
-
-  - stem: >-
       Two identical single-phase transformers, with secondaries connected as
       shown, supply a balanced three-phase load of {P} at {pf} power factor.
       What is the least rating that each must have?

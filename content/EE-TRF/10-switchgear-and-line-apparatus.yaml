@@ -126,19 +126,6 @@ problems:
       'The shunt-trip coil': 'That opens the breaker and has no control over closing.'
       'The racking interlock': 'That prevents a closed breaker from being moved into or out of its cell.'
 
-  - id: 1016
-    stem: >-
-      Which property of sulfur hexafluoride chiefly accounts for its high
-      dielectric strength in switchgear?
-    answer: 'Its molecules capture free electrons'
-    explain: |
-      SF~6~ is strongly electronegative: it turns free electrons into heavy negative ions.
-      These move too slowly to ionize other molecules, so an avalanche is hard to start.
-    wrong:
-      'Its molecules give up electrons easily': 'Easy ionization would promote a breakdown.'
-      'Its light molecules diffuse very quickly': 'It is a heavy gas, about five times as dense as air.'
-      'Its molecules absorb any moisture present': 'Moisture harms it, so the enclosures hold a separate desiccant.'
-
   - id: 1017
     stem: >-
       Why must a contactor be derated when its squirrel-cage motor is used for

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 604, 605, 606, 1016 ]
 problems:
   EE-TRF-0101: { state: passed, fingerprint: 6c39fa7df8af, first: agreed, ids: [ 101, 102, 103 ] }
   EE-TRF-0104: { state: passed, fingerprint: b193b3c08a56, first: agreed, ids: [ 104, 105, 106 ] }

@@ -102,19 +102,6 @@ problems:
       (-sqrt(S^2 + 4 * P) - S) / (2 * P): 'That root is extraneous: it makes the two angles add up to −135°.'
       (sqrt(S^2 + 4 * P) + S) / (2 * P): 'That uses +{S} instead of −{S} in the quadratic formula.'
 
-  - id: 516
-    stem: >-
-      To solve sin 2x = sin x for 0° ≤ x < 360°, a student divides both sides by
-      sin x and reports 60° and 300°. What is wrong with the result?
-    answer: 'It misses the roots 0° and 180°'
-    explain: |
-      Dividing by an expression discards the roots at which that expression is zero.
-      Factor instead: sin x (2 cos x − 1) = 0, so either sin x = 0 or cos x = 1/2.
-    wrong:
-      'It misses the roots 120° and 240°': 'There cos x = −1/2, so sin 2x and sin x have opposite signs.'
-      'It includes the false root 300°': 'That root is true: sin 600° and sin 300° are both −√3/2.'
-      'It includes the false root 60°': 'That root is true: sin 120° and sin 60° are both √3/2.'
-
   - id: 517
     stem: >-
       Squaring both sides of sin x − cos x = 1 gives the candidates 0°, 90°,

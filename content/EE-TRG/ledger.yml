@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 516 ]
 problems:
   EE-TRG-0101: { state: passed, fingerprint: 3cacb08b2d28, first: agreed, ids: [ 101, 102, 103 ], caught: "a note calls the supplement the larger side of an equation, whose sides are equal" }
   EE-TRG-0104: { state: passed, fingerprint: d7d62583316f, first: agreed, ids: [ 104, 105, 106 ] }

@@ -117,19 +117,6 @@ problems:
       'The motor is overloaded': 'An overload would raise the motor current, but A~2~ has not changed.'
       'The motor has shorted turns': 'A winding fault would show on A~2~, which still reads its usual 20 A.'
 
-  - id: 917
-    stem: >-
-      A power factor capacitor is added at the terminals of a motor, on the load
-      side of its overload relay. What should be done about the relay?
-    answer: 'Set it lower, for the reduced line current'
-    explain: |
-      The capacitor supplies part of the motor current, and that part no longer passes through the relay.
-      At the old setting, the motor could be overloaded without tripping it.
-    wrong:
-      'Set it higher, to add the capacitor current': 'The capacitor current cancels lagging current, so the relay carries less, not more.'
-      'Leave it at the motor nameplate current': 'The relay now sees less than the motor current, so it would trip too late.'
-      'Give it a longer delay, for the inrush': 'Capacitor inrush is far too brief to heat an overload relay.'
-
   - id: 918
     stem: >-
       At noon a plant's meter shows 0.96 lagging. On Sunday, with few motors

@@ -61,26 +61,6 @@ problems:
       1.732 * P: 'That multiplies by √3, but the two meters already give the power of all three phases.'
       W1: 'That drops the negative reading, which is part of the total.'
 
-  - stem: >-
-      A three-phase, three-wire feeder carries a balanced load of {S} at {V} between
-      lines. Each wire has a resistance of {R}. How much power is lost as heat in
-      the feeder?
-    cases:
-      1213: { S: 30 kVA, V: 230 V, R: 0.04 Ω }
-      1214: { S: 45 kVA, V: 400 V, R: 0.07 Ω }
-      1215: { S: 75 kVA, V: 440 V, R: 0.05 Ω }
-    work:
-      I: S / (1.732 * V) | A
-      answer: 3 * I^2 * R | kW | 2dp
-    explain: |
-      Each of the three wires carries the line current and loses I²R.
-      I = S × 1000 ÷ (√3 × V) = {S} × 1000 ÷ (1.732 × {V}) = {I}
-      Loss = 3 × I²R ÷ 1000 = 3 × {I}^2^ × {R} ÷ 1000 = {answer}
-    wrong:
-      I^2 * R: 'That is the loss in one wire.'
-      1.732 * I^2 * R: 'That multiplies by √3, but the heat of three wires simply adds.'
-      2 * I^2 * R: 'That counts two wires, as in a single-phase circuit.'
-
   - id: 1216
     stem: >-
       A balanced wye load is on a four-wire supply. One wattmeter has its current

@@ -63,19 +63,6 @@ problems:
       'The neutral carries 28 A and both breakers trip': 'Each breaker carries just its own heater current, which is under 20 A.'
       'The neutral carries 4 A and both breakers trip': 'In-phase currents add in the neutral, and each breaker carries less than 20 A.'
 
-  - id: 1307
-    stem: >-
-      A 60 Hz, four-wire wye feeder supplies rows of computers. Each line carries
-      80 A, yet the neutral carries 105 A at 180 Hz. What is the cause?
-    answer: 'Third harmonics that add in the neutral'
-    explain: |
-      Many electronic loads draw current in pulses, which contain a strong third harmonic: 3 × 60 Hz = 180 Hz.
-      These currents are in step on all three phases, so they add in the neutral even when the load is balanced.
-    wrong:
-      'Fifth harmonics that add in the neutral': 'The fifth harmonic is 300 Hz, and balanced fifth harmonics cancel in the neutral.'
-      'Unequal power factors on the phases': 'That can put current in the neutral, but at 60 Hz.'
-      'A loose connection at the neutral bar': 'A loose joint heats up and shifts voltages, but it does not create this current.'
-
   - id: 1308
     stem: >-
       A plant's power analyzer shows large harmonic currents. Which of these loads

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 917, 1213, 1214, 1215, 1307 ]
 problems:
   ME-ACC-0101: { state: passed, fingerprint: a7099b02401b, first: agreed, ids: [ 101, 102, 103 ] }
   ME-ACC-0104: { state: passed, fingerprint: 859029067a03, first: agreed, ids: [ 104, 105, 106 ] }

@@ -85,27 +85,6 @@ problems:
       ceil(sqrt(2) * x): 'That uses the peak voltage, but the supply and the lamps are both rated in effective volts.'
 
   - stem: >-
-      A field coil draws {I1} straight from a {V} DC supply. A rheostat is now
-      added in series. What rheostat setting lowers the current to {I2}?
-    cases:
-      413: { I1: 4 A, V: 120 V, I2: 3 A }
-      414: { I1: 2.5 A, V: 230 V, I2: 2 A }
-      415: { I1: 5.5 A, V: 110 V, I2: 4 A }
-    work:
-      Rc: V / I1 | Ω
-      RT: V / I2 | Ω
-      answer: RT - Rc | Ω
-    explain: |
-      Series resistances add, so the rheostat makes up the difference between the new total and the coil.
-      R~coil~ = V ÷ I~1~ = {V} ÷ {I1} = {Rc}
-      R~T~ = V ÷ I~2~ = {V} ÷ {I2} = {RT}
-      R = R~T~ − R~coil~ = {RT} − {Rc} = {answer}
-    wrong:
-      RT: 'That is the total needed, and the coil already gives part of it.'
-      V / (I1 - I2): 'That divides the supply voltage by the change in current.'
-      RT + Rc: 'That adds the coil resistance to the total instead of subtracting it.'
-
-  - stem: >-
       Two heaters are rated {P1} and {P2}, both at {V}. By mistake they are wired
       in series across {V}. Their resistances stay constant. What voltage is
       across the {P1} heater?

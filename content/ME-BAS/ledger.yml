@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 413, 414, 415 ]
 problems:
   ME-BAS-0101: { state: passed, fingerprint: 113b1e76d7b1, first: agreed, ids: [ 101, 102, 103 ] }
   ME-BAS-0104: { state: passed, fingerprint: 80c0e14a78c6, first: agreed, ids: [ 104, 105, 106 ] }

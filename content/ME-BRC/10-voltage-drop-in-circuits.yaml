@@ -39,27 +39,6 @@ problems:
       0.05 * V / (2 * r * I): 'That uses 5%, which is for the feeder and the branch together.'
 
   - stem: >-
-      A three-phase feeder is {L} long and carries a balanced {I} at unity power
-      factor. Each wire has a resistance of {r}. Ignoring reactance, how much
-      lower is the line-to-line voltage at the load than at the source?
-    cases:
-      1005: { L: 65 m, I: 58 A, r: 0.98 Ω/km }
-      1006: { L: 80 m, I: 85 A, r: 0.56 Ω/km }
-      1007: { L: 45 m, I: 42 A, r: 1.54 Ω/km }
-    work:
-      R: r * L | Ω
-      answer: sqrt(3) * I * R | V | 2dp
-    explain: |
-      In a balanced three-phase feeder, the line-to-line drop is √3 times the drop in one wire.
-      R of one wire = {r} × {L} ÷ 1000 = {R}
-      Drop = √3 × I × R = √3 × {I} × {R} = {answer}
-    wrong:
-      2 * I * R: 'That uses 2, the factor for a two-wire circuit.'
-      I * R: 'That is the drop in one wire, not between two lines.'
-      3 * I * R: 'That adds the drops of all three wires.'
-      2 * sqrt(3) * I * R: 'That doubles the length for a return wire and then uses √3 as well.'
-
-  - stem: >-
       With the full load on, you measure {V0} at the service, {V1} at a subpanel
       and {V2} at the farthest outlet of that subpanel. What is the total drop in
       the feeder and the branch circuit, as a percent of the service voltage?

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 1005, 1006, 1007 ]
 problems:
   ME-BRC-0101: { state: passed, fingerprint: e801641c07f8, first: agreed, ids: [ 101 ] }
   ME-BRC-0102: { state: passed, fingerprint: 2cdf4cab9253, first: agreed, ids: [ 102 ] }

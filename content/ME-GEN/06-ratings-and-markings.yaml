@@ -15,32 +15,6 @@ problems:
       'Yes, it trips before a fault reaches 10 kA': 'Fault current rises faster than the contacts can open, so the breaker must be rated for all of it.'
     source: 'Based on NEC Article 110'
 
-  - stem: >-
-      A main breaker is right at the {V} secondary of a {S} three-phase
-      transformer with {Z} impedance. Ignore motors and all other impedance.
-      What three-phase fault current must the breaker be able to interrupt?
-    cases:
-      602: { S: 300 kVA, V: 230 V, Z: 4.5% }
-      603: { S: 500 kVA, V: 400 V, Z: 5.5% }
-      604: { S: 150 kVA, V: 230 V, Z: 3.5% }
-    work:
-      VA: S | VA
-      I: VA / (sqrt(3) * V) | A | 5sf
-      z: Z | 3dp
-      If: I / z | A | 0dp
-      answer: If | kA | 1dp
-    explain: |
-      A breaker must be rated for the fault current available to it. Here just the impedance of the transformer limits that current.
-      S = {S} × 1,000 = {VA}
-      Full-load current I = S ÷ (√3 × V) = {VA} ÷ (√3 × {V}) = {I}
-      Impedance as a decimal: z = {Z} = {z}
-      Fault current = I ÷ z = {I} ÷ {z} = {If}
-      In kiloamperes: {If} ÷ 1,000 = {answer}
-    wrong:
-      VA / V / z: 'That leaves out √3, as if the transformer were single-phase.'
-      VA / (3 * V) / z: 'That divides by 3 instead of √3 when finding the full-load current.'
-      bare(I * Z / 1000): 'That multiplies the full-load current by the percent figure instead of dividing by the decimal.'
-
   - id: 605
     stem: >-
       The utility replaces the transformer of a factory with a much larger one

@@ -74,21 +74,6 @@ problems:
       'The neutral and one switched wire, but no line': 'The outlet would then go off with light b.'
       'The neutral and two switched wires, but no line': 'The outlet needs an unswitched line, and the switched wire for light a ends at light a.'
 
-  - id: 1006
-    stem: >-
-      The outlets shown are wired one after another, along the runs drawn. Outlets
-      1 and 2 work, but outlets 3, 4 and 5 are all dead. One joint has opened.
-      Which are the two boxes where it could be?
-    figure: outlet-chain
-    answer: 'The boxes of outlets 2 and 5'
-    explain: |
-      Follow the circuit from the home run, not in the order of the numbers. It goes 1, 2, 5, 4, 3.
-      The break is at the last outlet that works or the first dead one. Lock out and test for voltage before opening them.
-    wrong:
-      'The boxes of outlets 2 and 3': 'That follows the numbers, not the runs. Outlet 3 is at the far end of the circuit.'
-      'The boxes of outlets 3 and 4': 'These are the last two on the run. A break there would leave outlet 5 working.'
-      'The boxes of outlets 4 and 5': 'A break at 4 would leave outlet 5 working. The outgoing joint at outlet 2 is the other suspect.'
-
   - id: 1007
     stem: >-
       The plan shows a bedroom and the swing of its door. At which numbered spot

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 602, 603, 604, 1006 ]
 problems:
   ME-GEN-0101: { state: passed, fingerprint: c66a17f9f89e, first: agreed, ids: [ 101 ] }
   ME-GEN-0102: { state: passed, fingerprint: "0703712e0339", first: agreed, ids: [ 102 ] }

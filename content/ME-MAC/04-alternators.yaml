@@ -104,17 +104,6 @@ problems:
       'It changes taps on the stator': 'The stator connections stay fixed while the set runs.'
       'It switches in capacitors': 'An AVR has no capacitor bank; it feeds the field or the exciter.'
 
-  - id: 415
-    stem: 'Why is the size of an alternator given in kVA instead of in kW alone?'
-    answer: 'Its stator heats with current at any power factor'
-    explain: |
-      Heat limits what a winding can carry, and that heat depends on the amperes.
-      A load with a low power factor can take the full rated current while it uses few kilowatts.
-    wrong:
-      'Its engine burns fuel in proportion to the kVA': 'Fuel use follows the real power in kW.'
-      'Its kVA is the kW output plus its own losses': 'Output plus losses is the shaft input; kVA is kW divided by power factor.'
-      'Its kVA is the most it can give for a few seconds': 'Rated kVA is a running rating, not a surge rating.'
-
   - id: 416
     stem: >-
       The shaft of a brushless alternator also carries a much smaller generator

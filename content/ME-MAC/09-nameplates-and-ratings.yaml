@@ -23,27 +23,6 @@ problems:
       L * (sf - 1): 'That applies the service factor to the present load instead of the rating.'
 
   - stem: >-
-      A motor has Class {cls} insulation, good for {Tm} at its hottest spot. The
-      room is at {Ta}. The average winding temperature rises {dT} above the room,
-      and the hottest spot is {hs} above that average. How far is this spot below
-      its limit?
-    cases:
-      904: { cls: F, Tm: 155 °C, Ta: 38 °C, dT: 80 °C, hs: 10 °C }
-      905: { cls: B, Tm: 130 °C, Ta: 35 °C, dT: 68 °C, hs: 10 °C }
-      906: { cls: H, Tm: 180 °C, Ta: 42 °C, dT: 105 °C, hs: 15 °C }
-    work:
-      T: Ta + dT + hs | °C
-      answer: Tm - T | °C
-    explain: |
-      The limit of an insulation class is a total temperature, not a rise.
-      Hottest spot = room + rise + hot-spot allowance = {Ta} + {dT} + {hs} = {T}
-      Margin = {Tm} − {T} = {answer}
-    wrong:
-      Tm - Ta - dT: 'That is the margin of the average winding, not of its hottest spot.'
-      Tm - dT - hs: 'That leaves out the room temperature, from which the rise starts.'
-      Tm - dT: 'That compares the rise alone with the limit.'
-
-  - stem: >-
       An IEC three-phase motor is marked {P}, {V}, {I}, cos φ {pf}. At full load,
       how much power does the motor itself lose as heat?
     cases:

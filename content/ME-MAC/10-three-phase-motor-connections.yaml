@@ -1,25 +1,6 @@
 skill: Three-phase motor connections
 problems:
   - stem: >-
-      The three equal windings of a motor are connected in delta, as shown. With
-      the motor disconnected, an ohmmeter reads {R} between any two terminals. What
-      is the resistance of one winding?
-    figure: delta-windings
-    cases:
-      1001: { R: 2.4 Ω }
-      1002: { R: 3.6 Ω }
-      1003: { R: 8.4 Ω }
-    work:
-      answer: R * 3 / 2 | Ω
-    explain: |
-      The meter sees one winding in parallel with the other two in series. That comes to two thirds of one winding.
-      R~winding~ = reading × 3 ÷ 2 = {R} × 3 ÷ 2 = {answer}
-    wrong:
-      R / 2: 'That is the rule for wye, where the meter sees two windings in series.'
-      R: 'That ignores the second path, through the other two windings.'
-      R * 2 / 3: 'That turns the ratio around; it is the reading that is two thirds of a winding.'
-
-  - stem: >-
       The nine-lead motor shown has six equal coils. It is connected in series wye
       and runs on a {V} three-phase line. What voltage is across the coil from T1
       to T4?

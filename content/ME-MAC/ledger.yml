@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 415, 904, 905, 906, 1001, 1002, 1003 ]
 problems:
   ME-MAC-0101: { state: passed, fingerprint: ae1c26166a22, first: agreed, ids: [ 101, 102, 103 ] }
   ME-MAC-0104: { state: passed, fingerprint: 6c947634d2aa, first: agreed, ids: [ 104 ] }

@@ -47,27 +47,6 @@ problems:
       'Single-phase power, with b as the midpoint': 'That would need both primaries on the same phase.'
       'Two-phase power, with the phases 90° apart': 'Phases of a three-phase line are 120° apart; 90° needs a Scott connection.'
 
-  - stem: >-
-      The secondary shown has {V} between any two of lines a, b and c. The
-      neutral N is the center tap of one winding. What does a voltmeter read
-      from line b to N?
-    figure: four-wire-delta
-    cases:
-      706: { V: 240 V }
-      707: { V: 230 V }
-      708: { V: 220 V }
-    work:
-      Vh: V / 2 | V
-      answer: sqrt(3) * Vh | V | 0dp
-    explain: |
-      Line b is the high leg: it is the corner of the delta farthest from the center tap. Its voltage to N is √3 times that of the other lines.
-      V~aN~ = {V} ÷ 2 = {Vh}
-      V~bN~ = √3 × {Vh} = {answer}
-    wrong:
-      Vh: 'That is the voltage from a or c to N.'
-      V / sqrt(3): 'That is the rule for the neutral of a wye, but this secondary is a delta.'
-      V + Vh: 'That adds one and a half windings as if their voltages were in phase.'
-
   - id: 709
     stem: >-
       In a four-wire delta panel, busbars A and C read 120 V to the neutral,

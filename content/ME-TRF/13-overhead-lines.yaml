@@ -74,19 +74,6 @@ problems:
       L - D: 'That is the height of the top of the pole.'
       L - a: 'That forgets the part of the pole that is in the ground.'
 
-  - id: 1311
-    stem: >-
-      You are checking the clearance of an overhead line above a road. Under
-      which conditions does the wire hang lowest?
-    answer: 'A hot day with a heavy load'
-    explain: |
-      Metal expands as it warms, and a slightly longer wire sags much more.
-      The air, the sun and the I²R loss all heat the wire, so clearance must allow for all of them together.
-    wrong:
-      'A hot day with a light load': 'A heavy current would heat and lengthen the wire further.'
-      'A cool day with a heavy load': 'The same current makes the wire hotter on a hot day.'
-      'A cool day with a light load': 'The wire is then shortest, with the least sag and the most tension.'
-
   - id: 1312
     stem: >-
       A primary line ends at a pole, where the insulators must hold the full
@@ -99,19 +86,6 @@ problems:
       'Pin type, upright on the crossarm': 'A pin carries the weight of the wire on straight runs; the full pull would bend it.'
       'Spool type, on a rack on the pole': 'Spools are for low-voltage secondary and neutral wires.'
       'Post type, upright on the pole top': 'A post supports a passing wire and is not meant for a dead end.'
-
-  - id: 1313
-    stem: >-
-      A guy wire on a distribution pole has an egg-shaped porcelain piece
-      fitted into it, well above head height. What is this piece for?
-    answer: 'To keep the lower part of the guy from becoming live'
-    explain: |
-      This is a guy strain insulator. If a line wire touches the upper part of the guy, the part that people can reach stays dead.
-      The two guy loops link through each other, so the guy still holds if the porcelain breaks.
-    wrong:
-      'To break first if the pull on the guy gets too large': 'It is no weak link; the porcelain is in compression and very strong.'
-      'To lead lightning down the guy to the anchor rod': 'Porcelain blocks current; the pole ground wire carries lightning.'
-      'To let the crew adjust the tension of the guy': 'It has no moving part; guys are tightened with a hoist.'
 
   - id: 1314
     stem: >-

@@ -1,6 +1,6 @@
 # Written by `npm run bank`. See "The blind check" in docs/writing-questions.md.
 
-retired: []
+retired: [ 706, 707, 708, 1311, 1313 ]
 problems:
   ME-TRF-0101: { state: passed, fingerprint: 302d21fca225, first: agreed, ids: [ 101 ] }
   ME-TRF-0102: { state: passed, fingerprint: 5a6fbf04a213, first: agreed, ids: [ 102 ] }
