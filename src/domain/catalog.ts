@@ -46,7 +46,9 @@ export function createCatalog(index: BankIndex): Catalog {
     if (!skills) {
       skills = new Map();
       for (const skill of topicsById.get(topicId)?.skills ?? []) {
-        for (const number of skill.problems.flat()) skills.set(number, skill);
+        for (const problem of skill.problems) {
+          for (const number of problem) skills.set(number, skill);
+        }
       }
       skillsByNumber.set(topicId, skills);
     }

@@ -8,7 +8,7 @@ interface ListScreenProps<Item> extends FrameProps {
   keyOf(item: Item): string;
   renderItem(item: Item, index: number): ReactElement;
   /** How many rows are in view when the screen opens. The rest follow after the first frame. */
-  firstRows?: number;
+  firstRows: number;
   onEndReached?(): void;
   /** The cards above the rows. */
   children?: ReactNode;
@@ -19,7 +19,7 @@ export function ListScreen<Item>({
   items,
   keyOf,
   renderItem,
-  firstRows = 8,
+  firstRows,
   onEndReached,
   children,
   ...frame
@@ -45,8 +45,8 @@ export function ListScreen<Item>({
         }
         contentContainerStyle={styles.list}
         initialNumToRender={firstRows}
-        maxToRenderPerBatch={6}
-        windowSize={15}
+        maxToRenderPerBatch={3}
+        windowSize={9}
         onEndReached={onEndReached}
         tabIndex={0}
         bounces={false}

@@ -48,7 +48,7 @@ export function BookmarksScreen({
       onBack={navigation.goBack}
       items={ids}
       keyOf={id => id}
-      firstRows={6}
+      firstRows={5}
       renderItem={(id, startAt) => (
         <QuestionRow
           questionId={id}

@@ -18,15 +18,8 @@ export function HistoryScreen({
       onBack={navigation.goBack}
       items={attempts}
       keyOf={attempt => attempt.id}
-      renderItem={attempt => (
-        <AttemptRow
-          attempt={attempt}
-          onOpen={() =>
-            navigation.navigate('Results', { attemptId: attempt.id })
-          }
-          onDelete={() => remove(attempt.id)}
-        />
-      )}
+      renderItem={attempt => <AttemptRow attempt={attempt} onDelete={remove} />}
+      firstRows={6}
       onEndReached={loadMore}
     >
       {isEmpty && (

@@ -7,6 +7,7 @@ import { Tag } from '../../components/atoms/Tag';
 import { Text } from '../../components/atoms/Text';
 import { GroupHeading } from '../../components/molecules/GroupHeading';
 import { QuestionRow } from '../../components/organisms/QuestionRow';
+import { BelowTheFold } from '../../components/templates/BelowTheFold';
 import { ListScreen } from '../../components/templates/ListScreen';
 import { useApp } from '../../context/AppContext';
 import { quickQuiz } from '../../domain/draw';
@@ -57,7 +58,7 @@ export function ProgressScreen({
         ...group.missed,
       ])}
       keyOf={item => ('topic' in item ? item.topic.id : item.questionId)}
-      firstRows={topicId ? 6 : 2}
+      firstRows={topicId ? 5 : 1}
       renderItem={(item, index) =>
         'topic' in item ? (
           <GroupHeading
@@ -88,8 +89,10 @@ export function ProgressScreen({
       {!topicId && (
         <>
           <PaperStandings examId={examId} stats={stats} />
-          <SkillsToWorkOn examId={examId} stats={stats} onStart={startQuiz} />
-          <RecentScores examId={examId} />
+          <BelowTheFold>
+            <SkillsToWorkOn examId={examId} stats={stats} onStart={startQuiz} />
+            <RecentScores examId={examId} />
+          </BelowTheFold>
         </>
       )}
       <Card>

@@ -32,7 +32,7 @@ export function TopicListScreen({
       onBack={navigation.goBack}
       items={items}
       keyOf={item => item.id}
-      firstRows={6}
+      firstRows={5}
       renderItem={(item, index) =>
         'weight' in item ? (
           <GroupHeading

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Row } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { bandColor } from '../../../components/bandColor';
@@ -18,28 +19,29 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface AttemptRowProps {
   attempt: Attempt;
-  onOpen(): void;
-  onDelete(): Promise<void>;
+  onDelete(id: string): Promise<void>;
 }
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function AttemptRow({
+export const AttemptRow = memo(function SwipeableAttempt({
   attempt,
-  onOpen,
   onDelete,
 }: AttemptRowProps): ReactElement {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('Results', { attemptId: attempt.id });
+  const remove = () => onDelete(attempt.id);
   const { catalog } = useApp().bank;
   const date = format(attempt.finishedAt, 'MMM d, yyyy, h:mm a');
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={remove}>
       {isSwiping => (
         <ListRow
           stripe={bandColor(percentOf(attempt.score, attempt.total))}
-          onPress={() => isSwiping() || onOpen()}
+          onPress={() => isSwiping() || open()}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && onDelete()
+            nativeEvent.actionName === 'delete' && remove()
           }
         >
           <Row spread>
@@ -60,4 +62,4 @@ export function AttemptRow({
       )}
     </SwipeToDelete>
   );
-}
+});

@@ -34,6 +34,17 @@ export function useAttempts(): Attempts {
     }, [history, wanted]),
   );
 
+  const remove = useCallback(
+    async (id: string) => {
+      if (!(await confirm(DELETE))) return;
+      setDeleted(ids => [...ids, id]);
+      if (await history.remove(id)) return;
+      setDeleted(ids => ids.filter(other => other !== id));
+      shell.showToast('The attempt could not be deleted. Try again.');
+    },
+    [confirm, history, shell],
+  );
+
   const attempts =
     found?.attempts.filter(({ id }) => !deleted.includes(id)) ?? [];
   return {
@@ -43,12 +54,6 @@ export function useAttempts(): Attempts {
       if (found && found.next !== null)
         setWanted(found.attempts.length + BATCH);
     },
-    async remove(id) {
-      if (!(await confirm(DELETE))) return;
-      setDeleted(ids => [...ids, id]);
-      if (await history.remove(id)) return;
-      setDeleted(ids => ids.filter(other => other !== id));
-      shell.showToast('The attempt could not be deleted. Try again.');
-    },
+    remove,
   };
 }
