@@ -16,8 +16,11 @@ export const browserDevice: Device = {
   vibrate: isCorrect => navigator.vibrate?.(isCorrect ? 20 : [40, 60, 40]),
   playSound(isCorrect) {
     const clip = isCorrect ? right : wrong;
-    clip.currentTime = 0;
-    clip.play().catch(() => {});
+    // A phone plays on another thread, so this too keeps out of the tap's frame.
+    setTimeout(() => {
+      clip.currentTime = 0;
+      clip.play().catch(() => {});
+    });
   },
   ask: askInPage,
   keepAwake(isOn) {

@@ -38,19 +38,23 @@ export function ScreenStack(): ReactElement {
         }}
       >
         <Screen name="Home" component={HomeScreen} />
-        <Screen name="TopicList" component={TopicListScreen} />
-        <Screen name="QuizSetup" component={QuizSetupScreen} />
+        {/* Metro inlines imports, so each of these loads when first opened. */}
+        <Screen name="TopicList" getComponent={() => TopicListScreen} />
+        <Screen name="QuizSetup" getComponent={() => QuizSetupScreen} />
         <Screen
           name="Quiz"
-          component={QuizScreen}
+          getComponent={() => QuizScreen}
           options={{ gestureEnabled: false }}
         />
-        <Screen name="Results" component={ResultsScreen} />
-        <Screen name="QuestionReview" component={QuestionReviewScreen} />
-        <Screen name="Progress" component={ProgressScreen} />
-        <Screen name="History" component={HistoryScreen} />
-        <Screen name="Bookmarks" component={BookmarksScreen} />
-        <Screen name="Settings" component={SettingsScreen} />
+        <Screen name="Results" getComponent={() => ResultsScreen} />
+        <Screen
+          name="QuestionReview"
+          getComponent={() => QuestionReviewScreen}
+        />
+        <Screen name="Progress" getComponent={() => ProgressScreen} />
+        <Screen name="History" getComponent={() => HistoryScreen} />
+        <Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+        <Screen name="Settings" getComponent={() => SettingsScreen} />
       </Navigator>
     </NavigationContainer>
   );

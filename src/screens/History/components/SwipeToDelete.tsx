@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useRef } from 'react';
 import { View } from 'react-native';
 // Deprecated in favour of one that needs Reanimated, so it is used in this file alone.
 import { Swipeable } from 'react-native-gesture-handler';
@@ -30,6 +30,9 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const isSwiping = useRef(false);
+  // The gesture costs more to mount than the row, so the row is shown first.
+  if (!useDeferredValue(true, false)) return children(() => false);
+
   const renderAction = () => (
     <View style={styles.action}>
       <Icon name="trash" color="wrong" />
