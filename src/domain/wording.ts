@@ -26,7 +26,11 @@ export const questionCount = (count: number): string =>
   `${formatCount(count)} ${count === 1 ? 'question' : 'questions'}`;
 
 export const missRecord = (stat: QuestionStat): string =>
-  `Missed ${timesMissed(stat)} of ${stat.timesSeen} times`;
+  timesMissed(stat) === 0
+    ? 'Never missed'
+    : stat.timesSeen === 1
+      ? 'Missed once'
+      : `Missed ${timesMissed(stat)} of ${stat.timesSeen} times`;
 
 export const verdictOf = ({
   isCorrect,

@@ -17,7 +17,7 @@ async function expectMissed(student, missed) {
   await student.tap('Back');
   await student.tap(/Your progress/);
   await expect(student.heading('Missed questions')).toBeVisible();
-  await expect(student.button(/^Missed \d of \d/)).toHaveCount(missed);
+  await expect(student.button(/^Missed (once|\d of \d)/)).toHaveCount(missed);
 }
 
 test('a miss is found, reviewed, retried and cleared, and every count agrees', async ({
@@ -35,7 +35,7 @@ test('a miss is found, reviewed, retried and cleared, and every count agrees', a
   await expectMissed(student, 3);
 
   await student
-    .button(/^Missed 1 of 1/)
+    .button(/^Missed once/)
     .first()
     .click();
   for (const [index, id] of missed.entries()) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../atoms/Stack';
 import { Ring } from './Ring';
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 130 } });
 
 /** A ring with words beside it, or under it on a narrow screen. */
 export function RingRow({

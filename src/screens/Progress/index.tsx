@@ -1,25 +1,26 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Heading } from '../../components/atoms/Heading';
 import { Stack } from '../../components/atoms/Stack';
 import { Tag } from '../../components/atoms/Tag';
 import { Text } from '../../components/atoms/Text';
-import { GroupHeading } from '../../components/molecules/GroupHeading';
 import { QuestionRow } from '../../components/organisms/QuestionRow';
 import { BelowTheFold } from '../../components/templates/BelowTheFold';
 import { ListScreen } from '../../components/templates/ListScreen';
 import { useApp } from '../../context/AppContext';
+import { MAX_COUNT } from '../../domain/count';
 import { quickQuiz } from '../../domain/draw';
-import { missedByTopic, type MissedGroup } from '../../domain/progress';
 import type { QuestionStat, Source } from '../../domain/records';
 import { formatCount, missRecord } from '../../domain/wording';
 import { useProgress } from '../../hooks/useScreenStore';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import type { ScreenProps } from '../routes';
+import { MissedTopic } from './components/MissedTopic';
 import { PaperStandings } from './components/PaperStandings';
 import { RecentScores } from './components/RecentScores';
 import { SkillsToWorkOn } from './components/SkillsToWorkOn';
+import { useMissedList } from './hooks/useMissedList';
 
 export function ProgressScreen({
   navigation,
@@ -30,15 +31,11 @@ export function ProgressScreen({
   const stats = useProgress(progress => progress.stats);
   const startQuiz = useStartQuiz();
 
-  const groups = useMemo(
-    () =>
-      missedByTopic(
-        catalog.topicsOf(examId).filter(({ id }) => !topicId || id === topicId),
-        stats,
-      ),
-    [catalog, examId, topicId, stats],
+  const { missed, items, isOpen, toggle } = useMissedList(
+    stats,
+    examId,
+    topicId,
   );
-  const missed = groups.flatMap(group => group.missed);
   const source: Source = topicId
     ? { kind: 'topic', topicId, missedOnly: true }
     : { kind: 'examMissed', examId };
@@ -53,18 +50,15 @@ export function ProgressScreen({
       title="Progress"
       subtitle={catalog.exam(examId).name}
       onBack={navigation.goBack}
-      items={groups.flatMap<MissedGroup | QuestionStat>(group => [
-        group,
-        ...group.missed,
-      ])}
+      items={items}
       keyOf={item => ('topic' in item ? item.topic.id : item.questionId)}
       firstRows={topicId ? 5 : 1}
-      renderItem={(item, index) =>
+      renderItem={item =>
         'topic' in item ? (
-          <GroupHeading
-            title={item.topic.name}
-            remark={`${item.missed.length} missed`}
-            isFirst={index === 0}
+          <MissedTopic
+            group={item}
+            isOpen={isOpen(item)}
+            onToggle={() => toggle(item)}
           />
         ) : (
           <QuestionRow
@@ -107,7 +101,7 @@ export function ProgressScreen({
           />
           <Text variant="caption" color="muted">
             {missed.length > 0
-              ? 'Most missed first. Answer one right in a quiz to clear it.'
+              ? `Most missed first. A quiz takes up to ${MAX_COUNT} of them, and each right answer clears one.`
               : 'Nothing to review. A question you get wrong waits here until you get it right.'}
           </Text>
         </Stack>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '../../components/atoms/Text';
 import { Coverage } from '../../components/molecules/Coverage';
-import { GroupHeading } from '../../components/molecules/GroupHeading';
 import { LinkCard } from '../../components/molecules/LinkCard';
 import { ListScreen } from '../../components/templates/ListScreen';
 import { useApp } from '../../context/AppContext';
@@ -10,6 +9,7 @@ import { tallyOf } from '../../domain/progress';
 import { formatCount } from '../../domain/wording';
 import { useProgress } from '../../hooks/useScreenStore';
 import type { ScreenProps } from '../routes';
+import { PaperHeading } from './components/PaperHeading';
 import { TopicRow } from './components/TopicRow';
 
 export function TopicListScreen({
@@ -35,7 +35,7 @@ export function TopicListScreen({
       firstRows={5}
       renderItem={(item, index) =>
         'weight' in item ? (
-          <GroupHeading
+          <PaperHeading
             title={item.name}
             remark={`${item.weight}% of the exam`}
             isFirst={index === 0}
@@ -65,7 +65,7 @@ export function TopicListScreen({
       </LinkCard>
       {tally.attempted > 0 && (
         <Text variant="caption" color="muted">
-          Accuracy counts every try; Progress, only the last.
+          Accuracy counts all your answers, old and new.
         </Text>
       )}
     </ListScreen>

@@ -16,6 +16,7 @@ export const BankText = memo(function MarkedUpText({
   ...props
 }: BankTextProps): ReactElement {
   const spans = parseMarkup(text);
+  const plain = inUnicode(spans);
   return (
     <Text
       {...props}
@@ -24,7 +25,7 @@ export const BankText = memo(function MarkedUpText({
     >
       {spans.map(
         (span, index) =>
-          inUnicode(span) ?? (
+          plain[index] ?? (
             <Script key={index} span={span} color={props.color} />
           ),
       )}

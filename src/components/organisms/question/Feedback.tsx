@@ -37,11 +37,11 @@ export function Feedback({
           </Text>
         </Row>
       )}
-      {!isCorrect && typeof chosenIndex === 'number' && (
+      {typeof chosenIndex === 'number' && (
         <ChoiceNote
           question={question}
           index={chosenIndex}
-          color="wrong"
+          color={color}
           label="You chose"
         />
       )}

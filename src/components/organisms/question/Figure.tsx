@@ -63,12 +63,12 @@ export function Figure({
   if (!isEnlarged) return drawing;
   return (
     <>
-      <ScrollView horizontal persistentScrollbar>
-        {drawing}
-      </ScrollView>
       <Text variant="caption" color="muted" centered>
         Scroll sideways for more. Tap to shrink.
       </Text>
+      <ScrollView horizontal persistentScrollbar>
+        {drawing}
+      </ScrollView>
     </>
   );
 }

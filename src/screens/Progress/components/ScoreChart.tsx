@@ -12,7 +12,7 @@ const PLOT = { left: 44, right: WIDTH - 8, top: 12, bottom: HEIGHT - 26 };
 const styles = StyleSheet.create({
   chart: {
     width: '100%',
-    maxWidth: 440,
+    maxWidth: 360,
     alignSelf: 'center',
   },
   plot: { aspectRatio: WIDTH / HEIGHT },

@@ -47,7 +47,7 @@ export function TopicRow({
       </Row>
       <Coverage
         tally={tallyOf([topic], stats)}
-        caption={`Vitali-3 best: ${best?.vitali3Best ?? 0}`}
+        caption={`Vitali-3 best: ${best?.vitali3Best ?? 'none yet'}`}
       />
     </ListRow>
   );

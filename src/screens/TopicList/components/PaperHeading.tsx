@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import { Heading } from '../atoms/Heading';
+import { Heading } from '../../../components/atoms/Heading';
+import { space } from '../../../theme';
 
 const styles = StyleSheet.create({ later: { paddingTop: space.md } });
 
-/** Opens a group of rows in a list. */
-export function GroupHeading({
+/** Opens a board paper's topics. */
+export function PaperHeading({
   isFirst,
   ...heading
 }: ComponentProps<typeof Heading> & { isFirst: boolean }): ReactElement {
