@@ -14,7 +14,7 @@ test('check 1: a fresh install is empty', async ({ student }) => {
   ).toBeVisible();
   await student.tap('Back');
   await student.byId('exam-EE').click();
-  await expect(await student.topic('EE-CIR')).toContainText('—');
+  await expect(student.byId('topic-EE-CIR')).toContainText('—');
 });
 
 test('check 2: the slider stops at 20 and 100', async ({ student, page }) => {

@@ -38,17 +38,7 @@ export class Student {
 
   async setUp(topicId) {
     await this.byId(`exam-${topicId.slice(0, 2)}`).click();
-    await this.topic(topicId).then(row => row.click());
-  }
-
-  /** A topic's row, scrolling the list until it is drawn. */
-  async topic(topicId) {
-    const row = this.byId(`topic-${topicId}`);
-    while (!(await row.isVisible()))
-      await this.byId(/^topic-/)
-        .last()
-        .scrollIntoViewIfNeeded();
-    return row;
+    await this.byId(`topic-${topicId}`).click();
   }
 
   async start(topicId, ...options) {
@@ -122,6 +112,14 @@ export class Student {
   }
 }
 
+/** Makes a test draw the same questions on every run, and other ones after each reload. */
+function seedRandom() {
+  sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;
+  let state = sessionStorage.loads * 7_654_321;
+  Math.random = () =>
+    (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
 /** Every test also fails on a console warning or error. */
 export const test = base.extend({
   student: async ({ page }, run) => {
@@ -133,6 +131,7 @@ export const test = base.extend({
         ['warning', 'error'].includes(message.type()) &&
         complaints.push(message.text()),
     );
+    await page.addInitScript(seedRandom);
     await run(new Student(page));
     expect(complaints).toEqual([]);
   },

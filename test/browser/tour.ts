@@ -15,7 +15,7 @@ export async function tour(student, visit) {
   await student.byId('exam-EE').click();
   await visit('topics-new');
   await aside(/Your progress/, 'progress-new');
-  await (await student.topic('EE-CIR')).click();
+  await student.byId('topic-EE-CIR').click();
   await student.radio('Timed').click();
   await student.radio('90 s').click();
   await visit('setup');

@@ -5,24 +5,18 @@ import { Tag } from '../atoms/Tag';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { useStyles } from './styles';
 
-interface ScrollScreenProps extends FrameProps {
+interface ColumnProps {
   scrollRef?: RefObject<ScrollView | null>;
   /** Shown at the bottom edge while content lies below it. */
   moreHint?: string;
   children: ReactNode;
 }
 
-/** A screen of cards in one scrolling column. */
-export function ScrollScreen({
-  scrollRef,
-  moreHint,
-  children,
-  ...frame
-}: ScrollScreenProps): ReactElement {
+function Column({ scrollRef, moreHint, children }: ColumnProps): ReactElement {
   const styles = useStyles();
   const [hasMore, watchers] = useMoreBelow(moreHint !== undefined);
   return (
-    <ScreenFrame {...frame}>
+    <>
       <ScrollView {...watchers} ref={scrollRef} tabIndex={0} bounces={false}>
         <View style={styles.overlap} />
         <View style={[styles.column, styles.cards]}>{children}</View>
@@ -37,6 +31,28 @@ export function ScrollScreen({
           />
         </View>
       )}
+    </>
+  );
+}
+
+interface ScrollScreenProps extends FrameProps, ColumnProps {
+  /** Each page gets a new column, which opens at its top even if the last was still moving. */
+  page?: number;
+}
+
+/** A screen of cards in one scrolling column. */
+export function ScrollScreen({
+  page,
+  scrollRef,
+  moreHint,
+  children,
+  ...frame
+}: ScrollScreenProps): ReactElement {
+  return (
+    <ScreenFrame {...frame}>
+      <Column key={page} scrollRef={scrollRef} moreHint={moreHint}>
+        {children}
+      </Column>
     </ScreenFrame>
   );
 }

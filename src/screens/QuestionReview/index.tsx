@@ -14,7 +14,6 @@ import { missRecord } from '../../domain/wording';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useQuestion } from '../../hooks/useQuestion';
 import { useProgress } from '../../hooks/useScreenStore';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import type { ScreenProps } from '../routes';
 import { OtherChoices } from './components/OtherChoices';
 
@@ -29,7 +28,6 @@ export function QuestionReviewScreen({
   const { question, hasFailed, retry } = useQuestion(questionId);
   const stat = useProgress(({ stats }) => statOf(stats, questionId));
   const chosenIndex = asked ? asked.chosenIndex : stat?.lastChosenIndex;
-  const scrollRef = useScrollReset(index);
   useAnnouncement(question ? spokenText(question.stem) : null);
 
   function turnTo(page: number): void {
@@ -42,7 +40,7 @@ export function QuestionReviewScreen({
       title={`Review ${index + 1} of ${items.length}`}
       subtitle={stat ? missRecord(stat) : 'Not answered yet'}
       onBack={navigation.goBack}
-      scrollRef={scrollRef}
+      page={index}
       footer={
         <>
           <Button

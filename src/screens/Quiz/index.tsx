@@ -39,7 +39,7 @@ export function QuizScreen(): ReactElement {
   const isCovered = mode === 'timed' && status !== 'in_progress' && !answer;
 
   const leave = useLeaving();
-  const { scrollRef, onFeedbackLayout } = useFeedbackScroll(position);
+  const { scrollRef, onFeedbackLayout } = useFeedbackScroll();
   useQuestionClock(session, isRunning);
   useAnswerSignals(session, question, answer);
   useKeepAwake(live);
@@ -67,6 +67,7 @@ export function QuizScreen(): ReactElement {
           )}
         </>
       }
+      page={position}
       scrollRef={scrollRef}
       moreHint={isRunning ? 'More choices' : undefined}
       footer={

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
+import { Heading } from '../../components/atoms/Heading';
+import { Stack } from '../../components/atoms/Stack';
 import { Text } from '../../components/atoms/Text';
 import { Coverage } from '../../components/molecules/Coverage';
 import { LinkCard } from '../../components/molecules/LinkCard';
-import { ListScreen } from '../../components/templates/ListScreen';
+import { BelowTheFold } from '../../components/templates/BelowTheFold';
+import { ScrollScreen } from '../../components/templates/ScrollScreen';
 import { useApp } from '../../context/AppContext';
-import type { Paper, Topic } from '../../domain/bank';
 import { tallyOf } from '../../domain/progress';
 import { formatCount } from '../../domain/wording';
 import { useProgress } from '../../hooks/useScreenStore';
 import type { ScreenProps } from '../routes';
-import { PaperHeading } from './components/PaperHeading';
 import { TopicRow } from './components/TopicRow';
+import { styles } from './styles';
+
+const ROWS_IN_VIEW = 4;
 
 export function TopicListScreen({
   navigation,
@@ -21,36 +25,26 @@ export function TopicListScreen({
   const stats = useProgress(progress => progress.stats);
   const bests = useProgress(progress => progress.bests);
   const tally = tallyOf(catalog.topicsOf(examId), stats);
-  const items = catalog
-    .papersOf(examId)
-    .flatMap<Paper | Topic>(({ paper, topics }) => [paper, ...topics]);
+
+  const rows = catalog.papersOf(examId).flatMap(({ paper, topics }, index) => [
+    <Stack key={paper.id} style={index > 0 && styles.laterPaper}>
+      <Heading title={paper.name} remark={`${paper.weight}% of the exam`} />
+    </Stack>,
+    ...topics.map(topic => (
+      <TopicRow
+        key={topic.id}
+        topic={topic}
+        ownStats={stats[topic.id]}
+        best={bests[topic.id]}
+      />
+    )),
+  ]);
 
   return (
-    <ListScreen
+    <ScrollScreen
       title={catalog.exam(examId).name}
       subtitle="Pick a topic"
       onBack={navigation.goBack}
-      items={items}
-      keyOf={item => item.id}
-      firstRows={5}
-      renderItem={(item, index) =>
-        'weight' in item ? (
-          <PaperHeading
-            title={item.name}
-            remark={`${item.weight}% of the exam`}
-            isFirst={index === 0}
-          />
-        ) : (
-          <TopicRow
-            topic={item}
-            stats={stats}
-            best={bests[item.id]}
-            onPress={() =>
-              navigation.navigate('QuizSetup', { topicId: item.id })
-            }
-          />
-        )
-      }
     >
       <LinkCard
         icon="chart"
@@ -68,6 +62,10 @@ export function TopicListScreen({
           Accuracy counts all your answers, old and new.
         </Text>
       )}
-    </ListScreen>
+      <Stack gap="sm">
+        {rows.slice(0, ROWS_IN_VIEW)}
+        <BelowTheFold>{rows.slice(ROWS_IN_VIEW)}</BelowTheFold>
+      </Stack>
+    </ScrollScreen>
   );
 }

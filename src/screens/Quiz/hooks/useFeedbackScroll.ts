@@ -1,7 +1,6 @@
 import { type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { useScrollReset } from '../../../hooks/useScrollReset';
 import { space } from '../../../theme';
 
 interface FeedbackScroll {
@@ -9,23 +8,25 @@ interface FeedbackScroll {
   onFeedbackLayout(event: LayoutChangeEvent): void;
 }
 
-/** Opens each question at its top, and brings its feedback into view once. */
-export function useFeedbackScroll(position: number): FeedbackScroll {
-  const ref = useScrollReset(position);
-  const shownAt = useRef<number>(undefined);
+/** Brings the feedback into view, once for each question's scroll view. */
+export function useFeedbackScroll(): FeedbackScroll {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrolled = useRef<ScrollView>(null);
   const isReduced = useReducedMotion();
 
   return {
-    scrollRef: ref,
+    scrollRef,
     onFeedbackLayout({ nativeEvent }) {
-      if (shownAt.current === position) return;
-      shownAt.current = position;
+      const view = scrollRef.current;
+      if (view === scrolled.current) return;
+      scrolled.current = view;
       // Scrolling stops at the end of the content, so short feedback leaves the choices in view.
-      // It waits a frame for the scroll view to learn that the content has grown.
       const y = nativeEvent.layout.y - space.md;
-      requestAnimationFrame(() =>
-        ref.current?.scrollTo({ y, animated: !isReduced }),
-      );
+      // The scroll view needs a frame to learn that its content has grown.
+      requestAnimationFrame(() => {
+        if (view === scrollRef.current)
+          view?.scrollTo({ y, animated: !isReduced });
+      });
     },
   };
 }

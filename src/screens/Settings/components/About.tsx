@@ -7,7 +7,7 @@ import { useApp } from '../../../context/AppContext';
 
 const NOTES = [
   'The questions are model-written and model-checked: an AI model wrote each one, and a separate run solved it without seeing the answer. No licensed engineer has reviewed them. If one looks wrong, trust your textbook, and quote the id shown above it in a store review so that it can be mended.',
-  'Code questions follow the Philippine Electrical Code 2017. Their figures come from secondary sources, so check the Code itself before using one on a job.',
+  'Code questions follow the Philippine Electrical Code 2017. Their figures come from secondary sources, and many rules from the US code that it is adapted from, so check the Code itself before using one on a job.',
   'Ohmstretch works offline and sends nothing anywhere. It is not affiliated with the Professional Regulation Commission.',
 ];
 

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
@@ -8,30 +9,30 @@ import { Coverage } from '../../../components/molecules/Coverage';
 import { ListRow } from '../../../components/molecules/ListRow';
 import type { Topic } from '../../../domain/bank';
 import { accuracyOf, tallyOf } from '../../../domain/progress';
-import type { BestScore, Stats } from '../../../domain/records';
+import type { BestScore, TopicStats } from '../../../domain/records';
 import { formatPercent, questionCount } from '../../../domain/wording';
 
 interface TopicRowProps {
   topic: Topic;
-  stats: Stats;
+  ownStats: TopicStats | undefined;
   best: BestScore | undefined;
-  onPress(): void;
 }
 
 const styles = StyleSheet.create({ accuracy: { alignItems: 'flex-end' } });
 
-export function TopicRow({
+export const TopicRow = memo(function TopicSummary({
   topic,
-  stats,
+  ownStats,
   best,
-  onPress,
 }: TopicRowProps): ReactElement {
+  const navigation = useNavigation();
+  const stats = { [topic.id]: ownStats };
   const accuracy = accuracyOf(topic, stats);
   return (
     <ListRow
       testID={`topic-${topic.id}`}
       stripe={bandColor(accuracy)}
-      onPress={onPress}
+      onPress={() => navigation.navigate('QuizSetup', { topicId: topic.id })}
     >
       <Row spread>
         <Captioned
@@ -51,4 +52,4 @@ export function TopicRow({
       />
     </ListRow>
   );
-}
+});
