@@ -1,6 +1,6 @@
 import type { Topic } from './bank';
 import type { Catalog } from './catalog';
-import type { Attempt, QuestionStat, Stats } from './records';
+import type { Attempt, QuestionStat, Stats, TopicStats } from './records';
 import { percentOf, timesMissed } from './stats';
 
 /** RA 7920, Section 19: a weighted average of 70%, with no paper under 50%. */
@@ -20,8 +20,15 @@ export interface Tally {
   missed: number;
 }
 
-const statsIn = (topic: Topic, stats: Stats): QuestionStat[] =>
-  Object.values(stats[topic.id] ?? {});
+// A topic's stats are replaced, never changed, and listing them costs more than counting them.
+const listed = new WeakMap<TopicStats, QuestionStat[]>();
+
+function statsIn(topic: Topic, stats: Stats): readonly QuestionStat[] {
+  const own = stats[topic.id] ?? {};
+  const list = listed.get(own) ?? Object.values(own);
+  listed.set(own, list);
+  return list;
+}
 
 export function tallyOf(topics: Topic[], stats: Stats): Tally {
   const tally = { total: 0, attempted: 0, right: 0, missed: 0 };
