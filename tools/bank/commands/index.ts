@@ -4,7 +4,7 @@ import type { Command, Outcome } from './command';
 const USAGE = `npm run bank                       build the bank into generated/bank
 npm run bank check [TOPIC…]        apply the rules and print the report
 npm run bank show TOPIC [ID…]      print problems with keys, steps and notes
-npm run bank sheet [TOPIC]         draw a topic's figures, or the symbols, on one sheet
+npm run bank sheet [TOPIC]         draw a topic's figures, or the symbols, on contact sheets
 npm run bank blind TOPIC           print unchecked problems without their keys
 npm run bank mark TOPIC FILE       mark blind answers: "412 B" or "412 ? reason" on each line
 npm run bank read TOPIC            print the marked problems for a critical reading
