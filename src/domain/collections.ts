@@ -8,11 +8,3 @@ export const chunksOf = <T>(items: T[], size: number): T[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
-
-export const pickKeys = <T>(
-  record: Record<string, T>,
-  keep: (key: string) => boolean,
-): Record<string, T> =>
-  Object.keys(record).every(keep)
-    ? record
-    : Object.fromEntries(Object.entries(record).filter(([key]) => keep(key)));

@@ -4,7 +4,7 @@ import { distinct } from './collections';
 import { MAX_COUNT, MIN_COUNT } from './count';
 import { type Random, shuffle } from './random';
 import type { Bookmark, QuizRequest, Source, Stats } from './records';
-import { isMissed, statOf } from './stats';
+import { missedIn, statsById } from './stats';
 
 export interface DrawContext {
   catalog: Catalog;
@@ -22,17 +22,23 @@ export const quickQuiz = (source: Source): QuizRequest => ({
 });
 
 /**
- * Deals a pool at random: those that `leads` picks, then the unseen, then the
+ * Deals a pool at random: the missed if `missedFirst`, then the unseen, then the
  * rest. Among equals, problems that the quiz does not hold yet come first.
  */
 function deal(
   pool: string[],
   { catalog, stats, random }: DrawContext,
-  leads: (id: string) => boolean = () => false,
+  missedFirst = false,
 ): string[] {
+  const seen = statsById(stats, pool);
+  function tierOf(id: string): number {
+    const stat = seen.get(id);
+    if (!stat) return 1;
+    return missedFirst && !stat.lastCorrect ? 0 : 2;
+  }
   const held = new Map<string, number>();
   return shuffle(pool, random)
-    .map(id => ({ id, tier: leads(id) ? 0 : statOf(stats, id) ? 2 : 1 }))
+    .map(id => ({ id, tier: tierOf(id) }))
     .sort((a, b) => a.tier - b.tier)
     .map(card => {
       const [problem] = catalog.casesOf(card.id);
@@ -59,9 +65,9 @@ function poolOf(source: Source, context: DrawContext): string[] {
   const { catalog, stats, bookmarks } = context;
   switch (source.kind) {
     case 'topic':
-      return catalog
-        .idsOf(source.topicId)
-        .filter(id => !source.missedOnly || isMissed(stats, id));
+      return source.missedOnly
+        ? missedIn(stats, source.topicId).map(stat => stat.questionId)
+        : catalog.idsOf(source.topicId);
     case 'skill':
       return catalog.idsOf(source.topicId, source.skill);
     case 'examMissed':
@@ -94,7 +100,7 @@ export function draw(
   return deal(
     context.catalog.idsOf(source.topicId),
     context,
-    id => source.missedOnly && isMissed(context.stats, id),
+    source.missedOnly,
   );
 }
 

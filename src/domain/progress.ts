@@ -1,7 +1,7 @@
 import type { Topic } from './bank';
 import type { Catalog } from './catalog';
 import type { Attempt, QuestionStat, Stats, TopicStats } from './records';
-import { percentOf, timesMissed } from './stats';
+import { missedIn, percentOf, timesMissed } from './stats';
 
 /** RA 7920, Section 19: a weighted average of 70%, with no paper under 50%. */
 export const PASS_MARK = 70;
@@ -20,26 +20,30 @@ export interface Tally {
   missed: number;
 }
 
-// A topic's stats are replaced, never changed, and listing them costs more than counting them.
-const listed = new WeakMap<TopicStats, QuestionStat[]>();
+const statsIn = (topic: Topic, stats: Stats): TopicStats =>
+  stats[topic.id] ?? [];
 
-function statsIn(topic: Topic, stats: Stats): readonly QuestionStat[] {
-  const own = stats[topic.id] ?? {};
-  const list = listed.get(own) ?? Object.values(own);
-  listed.set(own, list);
-  return list;
+// Four screens count the same lists, and an answer replaces only one of them.
+const rightCounts = new WeakMap<TopicStats, number>();
+
+function rightIn(own: TopicStats): number {
+  const count =
+    rightCounts.get(own) ?? own.filter(stat => stat.lastCorrect).length;
+  rightCounts.set(own, count);
+  return count;
 }
 
 export function tallyOf(topics: Topic[], stats: Stats): Tally {
-  const tally = { total: 0, attempted: 0, right: 0, missed: 0 };
+  let total = 0;
+  let attempted = 0;
+  let right = 0;
   for (const topic of topics) {
-    tally.total += topic.questionCount;
-    for (const stat of statsIn(topic, stats)) {
-      tally.attempted++;
-      tally[stat.lastCorrect ? 'right' : 'missed']++;
-    }
+    const own = statsIn(topic, stats);
+    total += topic.questionCount;
+    attempted += own.length;
+    right += rightIn(own);
   }
-  return tally;
+  return { total, attempted, right, missed: attempted - right };
 }
 
 /** Right answers as a percent of all answers ever given in the topic. */
@@ -114,9 +118,9 @@ export const missedByTopic = (topics: Topic[], stats: Stats): MissedGroup[] =>
   topics
     .map(topic => ({
       topic,
-      missed: statsIn(topic, stats)
-        .filter(stat => !stat.lastCorrect)
-        .sort((a, b) => timesMissed(b) - timesMissed(a)),
+      missed: missedIn(stats, topic.id).sort(
+        (a, b) => timesMissed(b) - timesMissed(a),
+      ),
     }))
     .filter(({ missed }) => missed.length > 0)
     .sort((a, b) => b.missed.length - a.missed.length);

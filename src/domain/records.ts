@@ -96,8 +96,8 @@ export interface QuestionStat {
   lastChosenIndex: number | null;
 }
 
-/** One topic's stats, by question id. */
-export type TopicStats = Record<string, QuestionStat>;
+/** One topic's stats, in the order first answered. A list is replaced, never changed. */
+export type TopicStats = readonly QuestionStat[];
 /** All stats, by topic id. */
 export type Stats = Partial<Record<string, TopicStats>>;
 

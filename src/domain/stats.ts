@@ -1,4 +1,5 @@
 import { topicIdOf } from './bank';
+import { distinct } from './collections';
 import type { Answer, QuestionStat, Stats, TopicStats } from './records';
 
 export const percentOf = (part: number, whole: number): number | null =>
@@ -7,11 +8,26 @@ export const percentOf = (part: number, whole: number): number | null =>
 export const statOf = (
   stats: Stats,
   questionId: string,
-): QuestionStat | undefined => stats[topicIdOf(questionId)]?.[questionId];
+): QuestionStat | undefined =>
+  stats[topicIdOf(questionId)]?.find(stat => stat.questionId === questionId);
+
+/** The stats of these questions' topics by id, for when there are many to look up. */
+export const statsById = (
+  stats: Stats,
+  questionIds: string[],
+): Map<string, QuestionStat> =>
+  new Map(
+    distinct(questionIds.map(topicIdOf))
+      .flatMap(topicId => stats[topicId] ?? [])
+      .map(stat => [stat.questionId, stat]),
+  );
 
 /** Missed means that the last answer was wrong. */
 export const isMissed = (stats: Stats, questionId: string): boolean =>
   statOf(stats, questionId)?.lastCorrect === false;
+
+export const missedIn = (stats: Stats, topicId: string): QuestionStat[] =>
+  stats[topicId]?.filter(stat => !stat.lastCorrect) ?? [];
 
 export const timesMissed = (stat: QuestionStat): number =>
   stat.timesSeen - stat.timesCorrect;
@@ -30,19 +46,34 @@ const statAfter = (
   lastChosenIndex: answer.chosenIndex,
 });
 
-export const withAnswer = (
-  stats: TopicStats | undefined,
-  answer: Answer,
-): TopicStats => ({
-  ...stats,
-  [answer.questionId]: statAfter(stats?.[answer.questionId], answer),
-});
+export function withAnswer(stats: TopicStats, answer: Answer): TopicStats {
+  const before = stats.find(stat => stat.questionId === answer.questionId);
+  const after = statAfter(before, answer);
+  return before
+    ? stats.map(stat => (stat === before ? after : stat))
+    : [...stats, after];
+}
 
-/** Counts answers, oldest first. Pass `running` to carry on a count, which is changed in place. */
-export function recount(answers: Answer[], running: Stats = {}): Stats {
-  for (const answer of answers) {
-    const topic = (running[topicIdOf(answer.questionId)] ??= {});
-    topic[answer.questionId] = statAfter(topic[answer.questionId], answer);
+/** Counts stats afresh, from answers that come in batches, oldest first. */
+export class Recount {
+  private readonly counted = new Map<string, QuestionStat>();
+
+  add(answers: Answer[]): this {
+    for (const answer of answers) {
+      const { questionId } = answer;
+      this.counted.set(
+        questionId,
+        statAfter(this.counted.get(questionId), answer),
+      );
+    }
+    return this;
   }
-  return running;
+
+  stats(): Stats {
+    const byTopic: Record<string, QuestionStat[]> = {};
+    this.counted.forEach((stat, id) =>
+      (byTopic[topicIdOf(id)] ??= []).push(stat),
+    );
+    return byTopic;
+  }
 }

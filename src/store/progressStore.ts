@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 import { topicIdOf } from '../domain/bank';
 import { bestOf, withBest } from '../domain/bests';
 import { withBookmark } from '../domain/bookmarks';
-import { pickKeys } from '../domain/collections';
 import type { Answer, Bests, Bookmark, Quiz, Stats } from '../domain/records';
 import { withAnswer } from '../domain/stats';
 import type { Bank } from '../services/bank/Bank';
@@ -38,16 +37,16 @@ export function createProgressStore(
     const { topics, has } = bank.catalog;
     const stored = await repository.loadProgress(topics.map(topic => topic.id));
     const held = store.getState();
-    const stats = Object.entries(stored.stats).map(([topicId, own = {}]) => [
+    const isInBank = ({ questionId }: { questionId: string }) =>
+      has(questionId);
+    const stats = Object.entries(stored.stats).map(([topicId, own = []]) => [
       topicId,
-      pickKeys(own, has),
+      own.filter(isInBank),
     ]);
     return {
       stats: { ...held.stats, ...Object.fromEntries(stats) },
       bests: stored.bests ?? held.bests,
-      bookmarks:
-        stored.bookmarks?.filter(({ questionId }) => has(questionId)) ??
-        held.bookmarks,
+      bookmarks: stored.bookmarks?.filter(isInBank) ?? held.bookmarks,
     };
   }
 
@@ -59,7 +58,10 @@ export function createProgressStore(
       if (answer) {
         const topicId = topicIdOf(answer.questionId);
         store.setState(({ stats }) => ({
-          stats: { ...stats, [topicId]: withAnswer(stats[topicId], answer) },
+          stats: {
+            ...stats,
+            [topicId]: withAnswer(stats[topicId] ?? [], answer),
+          },
         }));
       }
       if (quiz.session.status === 'finished') {

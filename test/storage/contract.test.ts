@@ -50,7 +50,7 @@ describe.each([
     const fixed = await saveQuiz(repository, '++++++');
     await saveQuiz(repository, '+', { requestedCount: 3 });
     await repository.deleteAttempt(fixed.session.id);
-    const stats = Object.values((await contentsOf(repository)).stats['ME-FEW']);
+    const stats = (await contentsOf(repository)).stats['ME-FEW'];
     expect(stats.filter(stat => stat.lastCorrect)).toMatchObject([
       { timesSeen: 2, timesCorrect: 1 },
     ]);
@@ -74,7 +74,7 @@ describe.each([
         await contentsOf(repository);
       expect(attempts).toMatchObject([{ score: 6, total: 6 }]);
       expect(
-        [quizzes[0].answers, Object.keys(stats['ME-FEW']), bookmarks].map(
+        [quizzes[0].answers, stats['ME-FEW'], bookmarks].map(
           list => list.length,
         ),
       ).toEqual(isPurged ? [5, 5, 0] : [6, 6, 1]);

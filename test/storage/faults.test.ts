@@ -145,5 +145,5 @@ test('a purge that meets a damaged list still purges', async () => {
     has: id => id.startsWith('EE'),
     opensWhole: async () => true,
   });
-  expect(recountOf(store)).toEqual({ ...sample.contents.stats, 'ME-FEW': {} });
+  expect(recountOf(store)).toEqual({ ...sample.contents.stats, 'ME-FEW': [] });
 });

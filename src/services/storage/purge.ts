@@ -1,4 +1,3 @@
-import { pickKeys } from '../../domain/collections';
 import type { Database } from './Database';
 import { bookmarksDoc, namesIn } from './format/layout';
 import { quizIdsIn } from './quizzes';
@@ -25,7 +24,7 @@ export async function purgeRemoved(
     bank.has(questionId);
   const topicIds: string[] = [];
   for (const topicId of namesIn(await docs.keys(), db.head.era, 'stats')) {
-    if (!Object.values(await docs.get(history.stats(topicId))).every(stays))
+    if (!(await docs.get(history.stats(topicId))).every(stays))
       topicIds.push(topicId);
   }
 
@@ -50,7 +49,7 @@ export async function purgeRemoved(
 
   docs.put(bookmarksDoc, (await docs.get(bookmarksDoc)).filter(stays));
   topicIds.forEach(topicId =>
-    docs.edit(history.stats(topicId), stats => pickKeys(stats, bank.has)),
+    docs.edit(history.stats(topicId), stats => stats.filter(stays)),
   );
   db.updateHead({ needsPurge: false });
 }

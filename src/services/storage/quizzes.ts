@@ -86,7 +86,7 @@ export async function deleteQuiz(db: Database, id: string): Promise<void> {
   );
   const stats = await recountQuizzes(docs, history, remaining);
   topicIds.forEach(topicId =>
-    docs.edit(history.stats(topicId), () => stats[topicId] ?? {}),
+    docs.edit(history.stats(topicId), () => stats[topicId] ?? []),
   );
   docs.edit(history.page(pageOf(quiz.sequence)), entries =>
     entries.filter(entry => entry.id !== id),

@@ -2,7 +2,7 @@ import { bestOf, withBest } from '../../domain/bests';
 import { distinct } from '../../domain/collections';
 import { isOpen } from '../../domain/quiz';
 import type { Stats } from '../../domain/records';
-import { recount } from '../../domain/stats';
+import { Recount } from '../../domain/stats';
 import type { DocumentStore } from './DocumentStore';
 import {
   eraOf,
@@ -21,11 +21,11 @@ export async function recountQuizzes(
   history: HistoryDocs,
   ids: string[],
 ): Promise<Stats> {
-  const stats: Stats = {};
+  const recount = new Recount();
   await docs.scan(ids.map(history.quiz), quizzes =>
-    quizzes.forEach(quiz => recount(quiz?.answers ?? [], stats)),
+    quizzes.forEach(quiz => recount.add(quiz?.answers ?? [])),
   );
-  return stats;
+  return recount.stats();
 }
 
 /** Works the head, list, stats and bests out from the quizzes, which are the truth. */
@@ -60,7 +60,7 @@ export async function rebuild(
     ...namesIn(keys, era, 'stats'),
     ...Object.keys(stats),
   ])) {
-    docs.edit(history.stats(topicId), () => stats[topicId] ?? {});
+    docs.edit(history.stats(topicId), () => stats[topicId] ?? []);
   }
   for (const page of distinct([
     ...namesIn(keys, era, 'list').map(Number),

@@ -88,7 +88,7 @@ export const historyDocs = (era: number): HistoryDocs => ({
   }),
   stats: topicId => ({
     key: `history/${era}/stats/${topicId}`,
-    empty: {},
+    empty: [],
     decode: decodeStats,
     encode: encodeStats,
   }),

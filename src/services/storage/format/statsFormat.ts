@@ -24,31 +24,18 @@ const stored = z.custom<Row[]>(
   rows => Array.isArray(rows) && rows.every(isRow),
 );
 
-export function decodeStats(json: unknown): TopicStats {
-  // Without a prototype, engines make it a hash table at once, not a new shape for each key.
-  const stats: TopicStats = Object.create(null);
-  for (const [
-    questionId,
-    timesSeen,
-    timesCorrect,
-    lastWrongAt,
-    lastCorrect,
-    lastChosenIndex,
-  ] of stored.parse(json)) {
-    stats[questionId] = {
-      questionId,
-      timesSeen,
-      timesCorrect,
-      lastWrongAt,
-      lastCorrect,
-      lastChosenIndex,
-    };
-  }
-  return stats;
-}
+export const decodeStats = (json: unknown): TopicStats =>
+  stored.parse(json).map(row => ({
+    questionId: row[0],
+    timesSeen: row[1],
+    timesCorrect: row[2],
+    lastWrongAt: row[3],
+    lastCorrect: row[4],
+    lastChosenIndex: row[5],
+  }));
 
 export const encodeStats = (stats: TopicStats): z.infer<typeof stored> =>
-  Object.values(stats).map(stat => [
+  stats.map(stat => [
     stat.questionId,
     stat.timesSeen,
     stat.timesCorrect,
