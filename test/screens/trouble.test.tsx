@@ -1,7 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import sample from '../storage/formats/format-1.json';
 import { reopen } from '../storage/reopen';
-import { choose, launch, leave, play, reply, start, tap, wait } from './phone';
+import {
+  choose,
+  launch,
+  leave,
+  play,
+  reply,
+  setAppState,
+  start,
+  tap,
+  wait,
+} from './phone';
 
 test('storage that fills in mid-quiz gets one message, and the next write saves what was missed', async () => {
   const { store, repository } = reopen();
@@ -63,4 +73,16 @@ test('a crash shows the recovery screen, and the quiz can be resumed', async () 
   expect(screen.getByText('Question 2 of 6')).toBeOnTheScreen();
   expect(screen.getByTestId('feedback')).toHaveTextContent(/^Incorrect/);
   logged.mockRestore();
+});
+
+test('feedback is drawn before the answer is written, and leaving the app writes it with timers stopped', async () => {
+  const { store, repository } = reopen();
+  await launch({ repository });
+  await start('ME-FEW');
+  await act(async () => fireEvent.press(screen.getByTestId('choice-0')));
+  expect(screen.getByTestId('feedback')).toBeOnTheScreen();
+  expect(store.quizzes()[0].answers).toHaveLength(0);
+
+  await setAppState('background');
+  expect(store.quizzes()[0].answers).toHaveLength(1);
 });

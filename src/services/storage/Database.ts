@@ -32,6 +32,7 @@ export class Database {
   private onTrouble: (trouble: Trouble) => void = () => {};
   private hasNewerData = false;
   private turn: Promise<unknown> = Promise.resolve();
+  private stopYielding = () => {};
   /** Changes made before the head could be read. */
   private readonly held: (() => void)[] = [];
 
@@ -69,6 +70,23 @@ export class Database {
     });
   }
 
+  /**
+   * The same, but the screen draws first. Any later call ends the wait, so the
+   * pause on leaving the app saves it, although Android then stops timers.
+   */
+  changeAfterDrawing(apply: () => void): Promise<void> {
+    let start = () => {};
+    const started = new Promise<void>(resolve => (start = resolve));
+    const timer = setTimeout(start, 0);
+    this.turn = this.turn.then(() => started);
+    const saved = this.change(apply);
+    this.stopYielding = () => {
+      clearTimeout(timer);
+      start();
+    };
+    return saved;
+  }
+
   /** Runs work that reads. If it meets damage, that is repaired and the work runs again. */
   run<T>(ifUnreadable: T, work: () => Promise<T>): Promise<T> {
     return this.inTurn(ifUnreadable, async () => {
@@ -95,6 +113,7 @@ export class Database {
   }
 
   private inTurn<T>(ifUnreadable: T, task: () => Promise<T>): Promise<T> {
+    this.stopYielding();
     const result = unlessUnreadable(this.turn.then(task), ifUnreadable);
     this.turn = result.catch(() => {});
     return result;

@@ -1,6 +1,6 @@
 import { bestOf, withBest } from '../../domain/bests';
 import { withBookmark } from '../../domain/bookmarks';
-import type { BestScore, Stats } from '../../domain/records';
+import type { Answer, BestScore, Quiz, Stats } from '../../domain/records';
 import type { Clock } from '../clock';
 import { Database } from './Database';
 import { startNewEra, sweepPastEras } from './eras';
@@ -37,6 +37,12 @@ export function createAsyncStorageRepository(
   const db = new Database(store, clock.now);
   const offerBest = (best: BestScore | null) =>
     best && db.docs.edit(db.history.bests, bests => withBest(bests, best));
+  function saveQuiz(quiz: Quiz, answer?: Answer): Promise<void> {
+    const put = () => putQuiz(db, quiz, answer);
+    return quiz.session.status === 'in_progress'
+      ? db.changeAfterDrawing(put)
+      : db.change(put);
+  }
   const sweep = () => db.run(undefined, () => sweepPastEras(db));
 
   return {
@@ -50,9 +56,9 @@ export function createAsyncStorageRepository(
     loadProgress: topicIds =>
       db.run({ stats: {} }, () => readProgress(db, topicIds)),
 
-    saveSession: quiz => db.change(() => putQuiz(db, quiz)),
+    saveSession: saveQuiz,
     getPausedSession: () => db.run(null, () => getQuiz(db, db.head.openQuizId)),
-    recordAnswer: (quiz, answer) => db.change(() => putQuiz(db, quiz, answer)),
+    recordAnswer: saveQuiz,
     finishSession: (quiz, lastAnswer) =>
       db.change(() => {
         putQuiz(db, quiz, lastAnswer);
