@@ -10,6 +10,12 @@ import {
   topicIdOf,
 } from './bank';
 
+/** The cases of a problem share one of these. */
+export interface Problem {
+  skill: string;
+  numbers: number[];
+}
+
 /** What is known of the bank without loading any question's text. */
 export interface Catalog {
   version: number;
@@ -22,11 +28,23 @@ export interface Catalog {
   /** An exam's board papers that have any topic. */
   papersOf(examId: ExamId): { paper: Paper; topics: Topic[] }[];
   has(questionId: string): boolean;
+  problemOf(questionId: string): Problem | undefined;
   skillOf(questionId: string): string | undefined;
   /** A topic's question ids, or those of one of its skills. */
   idsOf(topicId: string, skill?: string): string[];
   /** Every case of the question's problem, itself included. */
   casesOf(questionId: string): string[];
+}
+
+function problemsByNumber(skills: Skill[]): Map<number, Problem> {
+  const found = new Map<number, Problem>();
+  skills.forEach(({ name, problems }) =>
+    problems.forEach(numbers => {
+      const problem = { skill: name, numbers };
+      numbers.forEach(number => found.set(number, problem));
+    }),
+  );
+  return found;
 }
 
 export function createCatalog(index: BankIndex): Catalog {
@@ -35,25 +53,22 @@ export function createCatalog(index: BankIndex): Catalog {
   const examsById = Object.fromEntries(
     index.exams.map(exam => [exam.id, exam]),
   );
-  const skillsByNumber = new Map<string, Map<number, Skill>>();
+  const problemsByTopic = new Map<string, Map<number, Problem>>();
 
   const topicsOf = (examId: ExamId) =>
     topics.filter(topic => topic.examId === examId);
 
-  function findSkill(questionId: string): Skill | undefined {
-    const topicId = topicIdOf(questionId);
-    let skills = skillsByNumber.get(topicId);
-    if (!skills) {
-      skills = new Map();
-      for (const skill of topicsById.get(topicId)?.skills ?? []) {
-        for (const problem of skill.problems) {
-          for (const number of problem) skills.set(number, skill);
-        }
-      }
-      skillsByNumber.set(topicId, skills);
+  function problemsIn(topicId: string): Map<number, Problem> {
+    let problems = problemsByTopic.get(topicId);
+    if (!problems) {
+      problems = problemsByNumber(topicsById.get(topicId)?.skills ?? []);
+      problemsByTopic.set(topicId, problems);
     }
-    return skills.get(numberOf(questionId));
+    return problems;
   }
+
+  const problemOf = (questionId: string) =>
+    problemsIn(topicIdOf(questionId)).get(numberOf(questionId));
 
   return {
     version: index.version,
@@ -71,20 +86,21 @@ export function createCatalog(index: BankIndex): Catalog {
           ),
         }))
         .filter(group => group.topics.length > 0),
-    has: questionId => findSkill(questionId) !== undefined,
-    skillOf: questionId => findSkill(questionId)?.name,
-    idsOf: (topicId, skill) =>
-      (topicsById.get(topicId)?.skills ?? [])
-        .filter(({ name }) => skill === undefined || name === skill)
-        .flatMap(({ problems }) => problems.flat())
-        .map(number => questionIdOf(topicId, number)),
-    casesOf(questionId) {
-      const own = numberOf(questionId);
-      const numbers =
-        findSkill(questionId)?.problems.find(problem =>
-          problem.includes(own),
-        ) ?? [];
-      return numbers.map(number => questionIdOf(topicIdOf(questionId), number));
+    has: questionId => problemOf(questionId) !== undefined,
+    problemOf,
+    skillOf: questionId => problemOf(questionId)?.skill,
+    idsOf(topicId, skill) {
+      const problems = problemsIn(topicId);
+      return [...problems.keys()]
+        .filter(
+          number =>
+            skill === undefined || problems.get(number)?.skill === skill,
+        )
+        .map(number => questionIdOf(topicId, number));
     },
+    casesOf: questionId =>
+      problemOf(questionId)?.numbers.map(number =>
+        questionIdOf(topicIdOf(questionId), number),
+      ) ?? [],
   };
 }

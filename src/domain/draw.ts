@@ -1,5 +1,5 @@
 import { bookmarkedIds } from './bookmarks';
-import type { Catalog } from './catalog';
+import type { Catalog, Problem } from './catalog';
 import { distinct } from './collections';
 import { MAX_COUNT, MIN_COUNT } from './count';
 import { type Random, shuffle } from './random';
@@ -36,18 +36,20 @@ function deal(
     if (!stat) return 1;
     return missedFirst && !stat.lastCorrect ? 0 : 2;
   }
-  const held = new Map<string, number>();
-  return shuffle(pool, random)
-    .map(id => ({ id, tier: tierOf(id) }))
-    .sort((a, b) => a.tier - b.tier)
-    .map(card => {
-      const [problem] = catalog.casesOf(card.id);
+  const tiers: string[][] = [[], [], []];
+  shuffle(pool, random).forEach(id => tiers[tierOf(id)].push(id));
+
+  const held = new Map<Problem | undefined, number>();
+  return tiers.flatMap(tier => {
+    const byRepeat: string[][] = [];
+    for (const id of tier) {
+      const problem = catalog.problemOf(id);
       const repeat = held.get(problem) ?? 0;
       held.set(problem, repeat + 1);
-      return { ...card, repeat };
-    })
-    .sort((a, b) => a.tier - b.tier || a.repeat - b.repeat)
-    .map(({ id }) => id);
+      (byRepeat[repeat] ??= []).push(id);
+    }
+    return byRepeat.flat();
+  });
 }
 
 /** For each missed calculation that has any, its cases with other numbers. */
