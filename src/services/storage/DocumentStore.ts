@@ -15,8 +15,10 @@ export class UnreadableError extends Error {}
 
 /** A set and a remove share no transaction, so a removal is first written as this. */
 const TOMBSTONE = '"removed"';
-/** Far below SQLite's 999, and few enough to decode without holding up the screen. */
-const BATCH_SIZE = 50;
+/** Below SQLite's 999. */
+const BATCH_SIZE = 500;
+/** Few enough to decode without holding up the screen. */
+const SCAN_SIZE = 10;
 
 /**
  * Typed values over a key-value store. A change waits until its value has been
@@ -60,7 +62,7 @@ export class DocumentStore {
     docs: Doc<T>[],
     visit: (values: T[]) => unknown,
   ): Promise<void> {
-    for (const batch of chunksOf(docs, BATCH_SIZE)) {
+    for (const batch of chunksOf(docs, SCAN_SIZE)) {
       const found = await this.read(batch);
       if (batch.some(({ key }) => !found.has(key))) throw new UnreadableError();
       await visit(batch.map(({ key }) => found.get(key) as T));
@@ -143,7 +145,7 @@ export class DocumentStore {
   /** Frees the space of keys that no longer count. Failing to loses nothing. */
   async erase(keys: string[]): Promise<boolean> {
     try {
-      for (const batch of chunksOf(keys, 10 * BATCH_SIZE))
+      for (const batch of chunksOf(keys, BATCH_SIZE))
         await this.store.removeMany(batch);
       return true;
     } catch {
