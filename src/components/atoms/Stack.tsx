@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapValues } from '../../domain/collections';
 import { space } from '../../theme';
 
 interface StackProps extends ViewProps {
@@ -14,6 +15,8 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });
 
+const gaps = StyleSheet.create(mapValues(space, gap => ({ gap })));
+
 export function Stack({
   gap,
   fill,
@@ -21,10 +24,7 @@ export function Stack({
   ...props
 }: StackProps): ReactElement {
   return (
-    <View
-      {...props}
-      style={[gap && { gap: space[gap] }, fill && styles.fill, style]}
-    />
+    <View {...props} style={[gap && gaps[gap], fill && styles.fill, style]} />
   );
 }
 

@@ -26,6 +26,12 @@ const styles = StyleSheet.create({
 
 export function Tag({ label, color, icon, ground }: TagProps): ReactElement {
   const palette = usePalette();
+  const words = (
+    <Text variant="tag" color={color}>
+      {label}
+    </Text>
+  );
+  if (!icon && !ground) return words;
   return (
     <Row
       gap="xs"
@@ -35,9 +41,7 @@ export function Tag({ label, color, icon, ground }: TagProps): ReactElement {
       ]}
     >
       {icon && <Icon name={icon} color={color} small />}
-      <Text variant="tag" color={color}>
-        {label}
-      </Text>
+      {words}
     </Row>
   );
 }

@@ -4,7 +4,8 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { usePalette } from '../../context/PaletteContext';
+import { mapValues } from '../../domain/collections';
+import { makeStyles } from '../../hooks/makeStyles';
 import { type ColorRole, type TextVariant, textVariants } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
@@ -19,6 +20,10 @@ const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
 });
 
+const useColors = makeStyles(palette =>
+  mapValues(palette, color => ({ color })),
+);
+
 /** All text goes through here, so that all of it is in a bundled font. */
 export function Text({
   variant = 'body',
@@ -27,7 +32,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <NativeText
       {...props}
@@ -35,7 +40,7 @@ export function Text({
         styles.base,
         styles[variant],
         centered && styles.centered,
-        { color: palette[color] },
+        colors[color],
         style,
       ]}
     />

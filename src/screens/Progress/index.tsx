@@ -6,7 +6,6 @@ import { Stack } from '../../components/atoms/Stack';
 import { Tag } from '../../components/atoms/Tag';
 import { Text } from '../../components/atoms/Text';
 import { QuestionRow } from '../../components/organisms/QuestionRow';
-import { BelowTheFold } from '../../components/templates/BelowTheFold';
 import { ListScreen } from '../../components/templates/ListScreen';
 import { useApp } from '../../context/AppContext';
 import { MAX_COUNT } from '../../domain/count';
@@ -52,6 +51,7 @@ export function ProgressScreen({
       onBack={navigation.goBack}
       items={items}
       keyOf={item => ('topic' in item ? item.topic.id : item.questionId)}
+      firstCards={topicId ? undefined : 1}
       firstRows={topicId ? 5 : 1}
       renderItem={item =>
         'topic' in item ? (
@@ -80,15 +80,11 @@ export function ProgressScreen({
         )
       }
     >
+      {!topicId && <PaperStandings examId={examId} stats={stats} />}
       {!topicId && (
-        <>
-          <PaperStandings examId={examId} stats={stats} />
-          <BelowTheFold>
-            <SkillsToWorkOn examId={examId} stats={stats} onStart={startQuiz} />
-            <RecentScores examId={examId} />
-          </BelowTheFold>
-        </>
+        <SkillsToWorkOn examId={examId} stats={stats} onStart={startQuiz} />
       )}
+      {!topicId && <RecentScores examId={examId} stats={stats} />}
       <Card>
         <Stack gap="xs">
           <Heading

@@ -4,11 +4,12 @@ import { Stack } from '../../components/atoms/Stack';
 import { Text } from '../../components/atoms/Text';
 import { Coverage } from '../../components/molecules/Coverage';
 import { LinkCard } from '../../components/molecules/LinkCard';
-import { BelowTheFold } from '../../components/templates/BelowTheFold';
+import { RoomForMore } from '../../components/templates/RoomForMore';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
 import { useApp } from '../../context/AppContext';
 import { tallyOf } from '../../domain/progress';
 import { formatCount } from '../../domain/wording';
+import { useGradualCount } from '../../hooks/useGradualCount';
 import { useProgress } from '../../hooks/useScreenStore';
 import type { ScreenProps } from '../routes';
 import { TopicRow } from './components/TopicRow';
@@ -39,6 +40,7 @@ export function TopicListScreen({
       />
     )),
   ]);
+  const drawn = useGradualCount(rows.length, ROWS_IN_VIEW, ROWS_IN_VIEW);
 
   return (
     <ScrollScreen
@@ -63,8 +65,8 @@ export function TopicListScreen({
         </Text>
       )}
       <Stack gap="sm">
-        {rows.slice(0, ROWS_IN_VIEW)}
-        <BelowTheFold>{rows.slice(ROWS_IN_VIEW)}</BelowTheFold>
+        {rows.slice(0, drawn)}
+        {drawn < rows.length && <RoomForMore />}
       </Stack>
     </ScrollScreen>
   );

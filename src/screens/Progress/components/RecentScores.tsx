@@ -6,18 +6,29 @@ import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { useApp } from '../../../context/AppContext';
 import type { ExamId } from '../../../domain/bank';
-import { TREND_LENGTH, trendOf } from '../../../domain/progress';
+import { tallyOf, TREND_LENGTH, trendOf } from '../../../domain/progress';
+import type { Stats } from '../../../domain/records';
 import { ScoreChart } from './ScoreChart';
 
-export function RecentScores({ examId }: { examId: ExamId }): ReactElement {
-  const { history } = useApp();
+export function RecentScores({
+  examId,
+  stats,
+}: {
+  examId: ExamId;
+  stats: Stats;
+}): ReactElement {
+  const { bank, history } = useApp();
+  const isUntried =
+    tallyOf(bank.catalog.topicsOf(examId), stats).attempted === 0;
   const [percents, setPercents] = useState<number[]>();
   useFocusEffect(
     useCallback(() => {
+      // Searching for an exam that was never tried would read the whole history.
+      if (isUntried) return setPercents([]);
       history
         .find(TREND_LENGTH, undefined, attempt => attempt.examId === examId)
         .then(({ attempts }) => setPercents(trendOf(attempts)));
-    }, [history, examId]),
+    }, [history, examId, isUntried]),
   );
 
   return (

@@ -45,6 +45,7 @@ export function AttemptResults({
       onBack={navigation.goBack}
       items={shown}
       keyOf={answer => String(answer.position)}
+      firstCards={2}
       firstRows={1}
       renderItem={(answer, index) => (
         <AnswerRow answer={answer} onPress={() => review(shown, index)} />
