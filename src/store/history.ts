@@ -3,6 +3,8 @@ import type { AttemptPage, Repository } from '../services/storage/types';
 import type { ProgressStore } from './progressStore';
 import type { QuizStore } from './quizStore';
 
+const SCREENFUL = 10;
+
 /** Past attempts. They stay in storage and are read as screens need them. */
 export interface History {
   /** Reads pages from `cursor` until `count` attempts match or none is left. */
@@ -11,6 +13,10 @@ export interface History {
     cursor?: number,
     matches?: (attempt: Attempt) => boolean,
   ): Promise<AttemptPage>;
+  /** Reads `newest` afresh, so that History can open with its rows. */
+  readAhead(): Promise<void>;
+  /** The first attempts as last read ahead. Undefined while that is under way. */
+  newest?: AttemptPage;
   open(id: string): Promise<Quiz | null>;
   /** False when the attempt could not be deleted. */
   remove(id: string): Promise<boolean>;
@@ -31,6 +37,11 @@ export const createHistory = (
       next = page.next;
     } while (next !== null && attempts.length < count);
     return { attempts, next };
+  },
+
+  async readAhead() {
+    this.newest = undefined;
+    this.newest = await this.find(SCREENFUL);
   },
 
   open: id => repository.getAttempt(id),

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { LinkCard } from '../../components/molecules/LinkCard';
 import { Notice } from '../../components/molecules/Notice';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
@@ -12,9 +13,15 @@ import { Logo } from './components/Logo';
 import { Shortcut } from './components/Shortcut';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { bank, quiz, shell } = useApp();
+  const { bank, history, quiz, shell } = useApp();
   const session = useScreenStore(quiz, state => state.quiz?.session);
   const hasNewerData = useScreenStore(shell, state => state.hasNewerData);
+
+  useFocusEffect(
+    useCallback(() => {
+      history.readAhead();
+    }, [history]),
+  );
 
   function resume(): void {
     quiz.resume();

@@ -3,7 +3,6 @@ import { useCallback, useState } from 'react';
 import { useApp } from '../../../context/AppContext';
 import type { Attempt } from '../../../domain/records';
 import { useConfirm } from '../../../hooks/useConfirm';
-import type { AttemptPage } from '../../../services/storage/types';
 
 const BATCH = 30;
 
@@ -25,7 +24,7 @@ export function useAttempts(): Attempts {
   const { history, shell } = useApp();
   const confirm = useConfirm();
   const [wanted, setWanted] = useState(BATCH);
-  const [found, setFound] = useState<AttemptPage>();
+  const [found, setFound] = useState(history.newest);
   const [deleted, setDeleted] = useState<string[]>([]);
 
   useFocusEffect(
