@@ -14,7 +14,9 @@ import { Shortcut } from './components/Shortcut';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { bank, history, quiz, shell } = useApp();
-  const session = useScreenStore(quiz, state => state.quiz?.session);
+  const paused = useScreenStore(quiz, ({ quiz: live }) =>
+    live && isOpen(live.session) ? live.session : null,
+  );
   const hasNewerData = useScreenStore(shell, state => state.hasNewerData);
 
   useFocusEffect(
@@ -47,12 +49,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           message="Your saved data is from a newer version of Ohmstretch and is left untouched. Update the app to see it. Until then, nothing new is saved."
         />
       )}
-      {session && isOpen(session) && (
+      {paused && (
         <LinkCard
           highlighted
           icon="play"
           title="Continue quiz"
-          caption={summaryOf(session, bank.catalog)}
+          caption={summaryOf(paused, bank.catalog)}
           onPress={resume}
         />
       )}

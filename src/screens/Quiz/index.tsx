@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Bar } from '../../components/atoms/Bar';
-import { Button } from '../../components/atoms/Button';
 import { Notice } from '../../components/molecules/Notice';
-import { BookmarkButton } from '../../components/organisms/BookmarkButton';
 import { Choices } from '../../components/organisms/question/Choices';
 import { Feedback } from '../../components/organisms/question/Feedback';
 import { QuestionUnavailable } from '../../components/organisms/question/QuestionUnavailable';
@@ -15,13 +13,14 @@ import { answeredCount, currentAnswer } from '../../domain/quiz';
 import type { Quiz } from '../../domain/records';
 import { attemptOf } from '../../domain/results';
 import { positionOf, subjectOf } from '../../domain/wording';
+import { useLoadAhead } from '../../hooks/useLoadAhead';
 import { useQuestion } from '../../hooks/useQuestion';
+import { Controls } from './components/Controls';
 import { Countdown } from './components/Countdown';
 import { Hearts } from './components/Hearts';
 import { useAnswerSignals } from './hooks/useAnswerSignals';
 import { useFeedbackScroll } from './hooks/useFeedbackScroll';
 import { useKeepAwake } from './hooks/useKeepAwake';
-import { useLeaving } from './hooks/useLeaving';
 import { useQuestionClock } from './hooks/useQuestionClock';
 
 export function QuizScreen(): ReactElement {
@@ -33,12 +32,11 @@ export function QuizScreen(): ReactElement {
   const answer = currentAnswer(live);
 
   const { question, hasFailed, retry } = useQuestion(questionId);
-  useQuestion(questionIds[position + 1] ?? questionId); // Loads its topic ahead of Next.
+  useLoadAhead(questionIds[position + 1]);
   const isRunning =
     status === 'in_progress' && question !== undefined && !answer;
   const isCovered = mode === 'timed' && status !== 'in_progress' && !answer;
 
-  const leave = useLeaving();
   const { scrollRef, onFeedbackLayout } = useFeedbackScroll();
   useQuestionClock(session, isRunning);
   useAnswerSignals(session, question, answer);
@@ -71,22 +69,11 @@ export function QuizScreen(): ReactElement {
       scrollRef={scrollRef}
       moreHint={isRunning ? 'More choices' : undefined}
       footer={
-        <>
-          <Button
-            kind="outlined"
-            label="Pause"
-            aria-label="Pause / Quit"
-            disabled={status === 'finished'}
-            onPress={leave}
-          />
-          <BookmarkButton questionId={questionId} />
-          <Button
-            wide
-            label="Next"
-            disabled={!answer}
-            onPress={status === 'finished' ? leave : quiz.next}
-          />
-        </>
+        <Controls
+          questionId={questionId}
+          isAnswered={answer !== undefined}
+          isFinished={status === 'finished'}
+        />
       }
     >
       {hasFailed && <QuestionUnavailable onRetry={retry} />}

@@ -10,7 +10,7 @@ import { MIN_COUNT } from '../../domain/count';
 import { tallyOf } from '../../domain/progress';
 import type { Mode } from '../../domain/records';
 import { questionCount } from '../../domain/wording';
-import { useQuestion } from '../../hooks/useQuestion';
+import { useLoadAhead } from '../../hooks/useLoadAhead';
 import { useProgress } from '../../hooks/useScreenStore';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import type { ScreenProps } from '../routes';
@@ -29,7 +29,7 @@ export function QuizSetupScreen({
   const stats = useProgress(progress => progress.stats);
   const best = useProgress(progress => progress.bests[topicId]);
   const tally = tallyOf([topic], stats);
-  useQuestion(bank.catalog.idsOf(topicId)[0]); // Loads the topic ahead of Start.
+  useLoadAhead(bank.catalog.idsOf(topicId)[0]);
 
   const [mode, setMode] = useState<Mode>('normal');
   const [count, setCount] = useState(MIN_COUNT);
