@@ -14,7 +14,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,tools,test/storage}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,tools,bench,test/storage}/**/*.test.ts'],
     },
     {
       ...shared,

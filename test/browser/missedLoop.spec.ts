@@ -93,3 +93,12 @@ test('the verdict and the reason come into view by themselves', async ({
     await student.tap('Next');
   }
 });
+
+test('the topic list arrives whole, even when it is left as it opens', async ({
+  student,
+}) => {
+  await student.open();
+  await student.setUp('EE-ALG');
+  await student.tap('Back');
+  await expect(student.byId(/^topic-/)).toHaveCount(32);
+});
