@@ -28,7 +28,7 @@ export const quickQuiz = (source: Source): QuizRequest => ({
 function deal(
   pool: string[],
   { catalog, stats, random }: DrawContext,
-  missedFirst = false,
+  { count = Infinity, missedFirst = false } = {},
 ): string[] {
   const seen = statsById(stats, pool);
   function tierOf(id: string): number {
@@ -40,16 +40,18 @@ function deal(
   shuffle(pool, random).forEach(id => tiers[tierOf(id)].push(id));
 
   const held = new Map<Problem | undefined, number>();
-  return tiers.flatMap(tier => {
+  const dealt = tiers.flatMap(tier => {
     const byRepeat: string[][] = [];
     for (const id of tier) {
       const problem = catalog.problemOf(id);
       const repeat = held.get(problem) ?? 0;
       held.set(problem, repeat + 1);
       (byRepeat[repeat] ??= []).push(id);
+      if (byRepeat[0]?.length === count) break;
     }
     return byRepeat.flat();
   });
+  return dealt.slice(0, count);
 }
 
 /** For each missed calculation that has any, its cases with other numbers. */
@@ -96,14 +98,12 @@ export function draw(
 ): string[] {
   const pool = poolOf(source, context);
   if (mode !== 'vitali3' || source.kind !== 'topic' || pool.length === 0) {
-    return deal(pool, context).slice(0, requestedCount);
+    return deal(pool, context, { count: requestedCount });
   }
   // A run always covers the whole topic, so one memorised question cannot farm a best.
-  return deal(
-    context.catalog.idsOf(source.topicId),
-    context,
-    source.missedOnly,
-  );
+  return deal(context.catalog.idsOf(source.topicId), context, {
+    missedFirst: source.missedOnly,
+  });
 }
 
 /** Another pass through a topic, which does not open with the question just asked. */

@@ -1,5 +1,4 @@
 import { topicIdOf } from './bank';
-import { distinct } from './collections';
 import type { Answer, QuestionStat, Stats, TopicStats } from './records';
 
 export const percentOf = (part: number, whole: number): number | null =>
@@ -12,15 +11,15 @@ export const statOf = (
   stats[topicIdOf(questionId)]?.find(stat => stat.questionId === questionId);
 
 /** The stats of these questions' topics by id, for when there are many to look up. */
-export const statsById = (
+export function statsById(
   stats: Stats,
   questionIds: string[],
-): Map<string, QuestionStat> =>
-  new Map(
-    distinct(questionIds.map(topicIdOf))
-      .flatMap(topicId => stats[topicId] ?? [])
-      .map(stat => [stat.questionId, stat]),
-  );
+): Map<string, QuestionStat> {
+  const found = new Map<string, QuestionStat>();
+  for (const topicId of new Set(questionIds.map(topicIdOf)))
+    stats[topicId]?.forEach(stat => found.set(stat.questionId, stat));
+  return found;
+}
 
 /** Missed means that the last answer was wrong. */
 export const isMissed = (stats: Stats, questionId: string): boolean =>
