@@ -1,7 +1,6 @@
 import { Children, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { useGradualCount } from '../../hooks/useGradualCount';
-import { RoomForMore } from './RoomForMore';
 import { useStyles } from './styles';
 
 type RenderItem<Item> = (item: Item, index: number) => ReactElement;
@@ -12,7 +11,7 @@ export interface ListColumnProps<Item> {
   renderItem: RenderItem<Item>;
   /** When the cards fill the view: how many the screen opens with. The others follow, and then the rows. */
   firstCards?: number;
-  /** How many rows are in view when the screen opens. The rest follow after the first frame. */
+  /** How many rows are drawn at first, enough to fill the view. The rest follow a few at a time. */
   firstRows: number;
   onEndReached?(): void;
   /** The cards above the rows. */
@@ -67,7 +66,6 @@ export function ListColumn<Item>({
               {cards.slice(0, drawn)}
             </View>
           )}
-          {!hasAllCards && <RoomForMore />}
         </>
       }
       contentContainerStyle={styles.list}

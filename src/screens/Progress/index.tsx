@@ -52,7 +52,7 @@ export function ProgressScreen({
       items={items}
       keyOf={item => ('topic' in item ? item.topic.id : item.questionId)}
       firstCards={topicId ? undefined : 1}
-      firstRows={topicId ? 5 : 1}
+      firstRows={topicId ? 5 : catalog.topicsOf(examId).length}
       renderItem={item =>
         'topic' in item ? (
           <MissedTopic
@@ -104,7 +104,7 @@ export function ProgressScreen({
         {topicId !== undefined && (
           <Button
             kind="outlined"
-            label="Show the whole exam"
+            label="Progress for the whole exam"
             onPress={() => navigation.setParams({ topicId: undefined })}
           />
         )}

@@ -4,7 +4,6 @@ import { Stack } from '../../components/atoms/Stack';
 import { Text } from '../../components/atoms/Text';
 import { Coverage } from '../../components/molecules/Coverage';
 import { LinkCard } from '../../components/molecules/LinkCard';
-import { RoomForMore } from '../../components/templates/RoomForMore';
 import { ScrollScreen } from '../../components/templates/ScrollScreen';
 import { useApp } from '../../context/AppContext';
 import { tallyOf } from '../../domain/progress';
@@ -64,10 +63,7 @@ export function TopicListScreen({
           Accuracy counts all your answers, old and new.
         </Text>
       )}
-      <Stack gap="sm">
-        {rows.slice(0, drawn)}
-        {drawn < rows.length && <RoomForMore />}
-      </Stack>
+      <Stack gap="sm">{rows.slice(0, drawn)}</Stack>
     </ScrollScreen>
   );
 }

@@ -46,7 +46,7 @@ export function AttemptResults({
       items={shown}
       keyOf={answer => String(answer.position)}
       firstCards={2}
-      firstRows={1}
+      firstRows={5}
       renderItem={(answer, index) => (
         <AnswerRow answer={answer} onPress={() => review(shown, index)} />
       )}
